@@ -1,0 +1,35 @@
+import { subDays } from 'date-fns';
+import { sql } from 'drizzle-orm';
+
+import { selectActiveAccounts } from '../../src/modules/accounts/queries.ts';
+import type { DevDependencies } from '../dependencies.ts';
+import { seedAssessments } from './assessments.ts';
+import { seedOpenInvites } from './invites.ts';
+import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
+import { type SeededSchool, seedSchool } from './school.ts';
+
+const HISTORY_DAYS = 170;
+
+/** Each adds one feature's records. It starts with the clock at `now`, and may set the clock back. */
+const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, now: Date) => Promise<void>)[] = [
+  seedOpenInvites,
+  seedAssessments,
+];
+
+export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {
+  if ((await selectActiveAccounts(dependencies.database, PRINCIPAL_EMAIL)).length > 0) return;
+  const { clock } = dependencies;
+  const now = clock.getTime();
+  await dependencies.database.transaction(async (database) => {
+    const transaction = { ...dependencies, database };
+    clock.setTime(subDays(now, HISTORY_DAYS));
+    const school = await seedSchool(transaction, DEMO_CLASSES, now);
+    for (const seedFeature of FEATURE_SEEDERS) {
+      clock.setTime(now);
+      await seedFeature(transaction, school, now);
+    }
+    // The seeded history sends no e-mail.
+    await database.execute(sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
+  });
+  clock.setTime(null);
+}

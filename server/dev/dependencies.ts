@@ -1,0 +1,46 @@
+import { pino, stdSerializers } from 'pino';
+
+import type { Mailer } from '../src/adapters/mailer.ts';
+import { createDiskMediaStore } from '../src/adapters/media-store.ts';
+import { connectDatabase } from '../src/db/connection.ts';
+import type { Dependencies, Settings } from '../src/dependencies.ts';
+import { RecordingMailer, RecordingPushSender, SettableClock } from './stand-ins.ts';
+
+export interface DevDependencies extends Dependencies {
+  clock: SettableClock;
+  mailer: RecordingMailer;
+  pushSender: RecordingPushSender;
+}
+
+interface DevOptions {
+  databaseUrl: string;
+  mediaDirectory: string;
+  settings?: Partial<Settings>;
+  realMailer?: Mailer;
+}
+
+/** The dependencies of the dev entry, the tests and the benchmark. */
+export function createDevDependencies({
+  databaseUrl,
+  mediaDirectory,
+  settings,
+  realMailer,
+}: DevOptions): DevDependencies {
+  // Unlike the production logger, this one prints error messages.
+  const logger = pino({ level: process.env.LOG_LEVEL ?? 'error', serializers: { error: stdSerializers.err } });
+  return {
+    ...connectDatabase(databaseUrl, logger),
+    settings: {
+      jwtSecret: 'a-secret-for-development-only-0123456789',
+      publicUrl: 'https://dassie.example',
+      appLinkPrefix: 'dassie://',
+      addressAttemptLimit: 1_000_000,
+      ...settings,
+    },
+    logger,
+    clock: new SettableClock(),
+    mailer: new RecordingMailer(realMailer),
+    mediaStore: createDiskMediaStore(mediaDirectory),
+    pushSender: new RecordingPushSender(),
+  };
+}

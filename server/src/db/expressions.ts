@@ -1,0 +1,16 @@
+import { type SQL, sql, type SQLWrapper, type Table } from 'drizzle-orm';
+
+/** Sorts names alphabetically regardless of case, accents and the database's default collation. */
+export function collateAlphabetically(column: SQLWrapper): SQL {
+  return sql`${column} collate "und-x-icu"`;
+}
+
+/** Like `inArray`, with `values` as one parameter, so their number is unlimited. */
+export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** A correlated subquery: whether `table` has a row that meets `condition`. */
+export function hasRow(table: Table, condition: SQL | undefined): SQL<boolean> {
+  return sql<boolean>`exists (select from ${table} where ${condition})`;
+}

@@ -1,0 +1,20 @@
+import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+import { createSchoolIdColumn } from '../tenancy.ts';
+
+const AUDIT_ACTIONS = ['child_identity_read', 'guardian_linked', 'guardian_unlinked', 'report_approved'] as const;
+
+/** The id columns have no foreign keys, so an entry outlives the records that it refers to. */
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    sequenceNumber: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    schoolId: createSchoolIdColumn(),
+    actorId: uuid().notNull(),
+    action: text({ enum: AUDIT_ACTIONS }).notNull(),
+    childId: uuid(),
+    refId: uuid(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index('audit_entries_school_index').on(table.schoolId, table.sequenceNumber)],
+);

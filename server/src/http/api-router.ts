@@ -1,0 +1,79 @@
+import { type Request, type Response, Router } from 'express';
+
+import type { Authenticator, CurrentUser } from './authentication.ts';
+import { ApiError } from './errors.ts';
+import type {
+  FileResponse,
+  HttpMethod,
+  Operation,
+  RouteContext,
+  RouteDefinition,
+  RouteHandler,
+} from './route-definition.ts';
+import { readUpload } from './upload.ts';
+import { parseInput } from './validation.ts';
+
+type RouteRegistrar = <const Definition extends RouteDefinition>(
+  path: string,
+  definition: Definition,
+  handler: NoInfer<RouteHandler<Definition>>,
+) => void;
+
+/** Derives access control, validation, handler types and the OpenAPI entry of a route from one definition. */
+export class ApiRouter {
+  readonly expressRouter = Router();
+  readonly operations: Operation[] = [];
+
+  readonly get = this.createRegistrar('get');
+  readonly post = this.createRegistrar('post');
+  readonly put = this.createRegistrar('put');
+  readonly patch = this.createRegistrar('patch');
+  readonly delete = this.createRegistrar('delete');
+
+  constructor(private readonly authenticateUser: Authenticator) {}
+
+  private createRegistrar(method: HttpMethod): RouteRegistrar {
+    return (path, definition, handler) => {
+      this.operations.push({ ...definition, method, path });
+      this.expressRouter[method](path, async (request, response) => {
+        const user = await this.authorizeRequest(request, definition);
+        const file = definition.maxUploadBytes && (await readUpload(request, response, definition.maxUploadBytes));
+        const context = {
+          user,
+          file,
+          params: definition.params && parseInput(definition.params, request.params),
+          query: definition.query && parseInput(definition.query, request.query),
+          body: definition.body && parseInput(definition.body, request.body ?? {}),
+          ipAddress: request.ip ?? '',
+        };
+        const result: unknown = handler(context as RouteContext<typeof definition>);
+        sendResult(response, definition, await result);
+      });
+    };
+  }
+
+  private async authorizeRequest(
+    request: Request,
+    { roles, operationId }: RouteDefinition,
+  ): Promise<CurrentUser | undefined> {
+    if (roles === 'public') return undefined;
+    const user = await this.authenticateUser(request.headers.authorization);
+    if (!roles.includes(user.role)) {
+      throw new ApiError('FORBIDDEN', `role=${user.role} may not call operationId=${operationId}`);
+    }
+    return user;
+  }
+}
+
+function sendResult(response: Response, definition: RouteDefinition, result: unknown): void {
+  if (!definition.response) {
+    response.status(204).end();
+  } else if (definition.response === 'file') {
+    const { content, contentType, fileName } = result as FileResponse;
+    if (fileName) response.attachment(fileName);
+    response.type(contentType).send(content);
+  } else {
+    // Parsing drops every field that the schema does not declare, such as `passwordHash`.
+    response.json(definition.response.parse(result));
+  }
+}

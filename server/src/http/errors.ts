@@ -1,0 +1,76 @@
+/** Every error code with its HTTP status. The app has a translation for each code. */
+export const ERROR_STATUSES = {
+  VALIDATION_FAILED: 400,
+  LINK_INVALID: 400,
+  UNSUPPORTED_IMAGE: 400,
+
+  INVALID_CREDENTIALS: 401,
+  UNAUTHENTICATED: 401,
+
+  FORBIDDEN: 403,
+  PLAN_LIMIT: 403,
+
+  NOT_FOUND: 404,
+
+  CHILD_ARCHIVED: 409,
+  CLASS_NAME_IN_USE: 409,
+  CLASS_NOT_EMPTY: 409,
+  COMMENT_LANGUAGE_MISSING: 409,
+  EMAIL_IN_USE: 409,
+  INVALID_TRANSITION: 409,
+  INVITE_NOT_OPEN: 409,
+  LAST_PRINCIPAL: 409,
+  NO_RATINGS: 409,
+  REPORT_READ_ONLY: 409,
+  SCHOOL_CHOICE_REQUIRED: 409,
+
+  PAYLOAD_TOO_LARGE: 413,
+
+  RATE_LIMITED: 429,
+
+  INTERNAL_ERROR: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** The reasons for which one field of a request is invalid. The app shows their translation at that field. */
+export const FIELD_ERROR_CODES = [
+  'date_before_birth',
+  'date_in_future',
+  'date_order',
+  'date_outside_year',
+  'date_overlap',
+  'invalid',
+  'invalid_email',
+  'invalid_id_number',
+  'invalid_phone',
+  'password_too_short',
+  'required',
+  'too_long',
+  'wrong_password',
+] as const;
+
+export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details?: Record<string, unknown>,
+  ) {
+    super(message);
+  }
+}
+
+export class FieldError extends ApiError {
+  constructor(path: string, code: FieldErrorCode, message: string) {
+    super('VALIDATION_FAILED', message, { fields: [{ path, code }] });
+  }
+}
+
+/** Also covers a record that exists but is not visible to the caller. */
+export class NotFoundError extends ApiError {
+  constructor(parameterName: string, value: string | number) {
+    super('NOT_FOUND', `No record found for ${parameterName}=${value}`);
+  }
+}

@@ -1,0 +1,50 @@
+import type { z } from 'zod';
+
+import type { Role } from '../lib/enums.ts';
+import type { CurrentUser } from './authentication.ts';
+
+export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+export interface RouteDefinition {
+  operationId: string;
+  roles: readonly Role[] | 'public';
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodObject;
+  /** Makes the request multipart, with a `file` part beside the fields of `body`. */
+  maxUploadBytes?: number;
+  /** The schema of a JSON response, or `'file'`. A route without it answers 204. */
+  response?: z.ZodType | 'file';
+}
+
+export interface Operation extends RouteDefinition {
+  method: HttpMethod;
+  path: string;
+}
+
+export interface FileResponse {
+  content: Buffer;
+  contentType: string;
+  fileName?: string;
+}
+
+type ParsedInput<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+export interface RouteContext<Definition extends RouteDefinition> {
+  user: Definition['roles'] extends 'public' ? undefined : CurrentUser;
+  params: ParsedInput<Definition['params']>;
+  query: ParsedInput<Definition['query']>;
+  body: ParsedInput<Definition['body']>;
+  file: Definition['maxUploadBytes'] extends number ? Buffer : undefined;
+  ipAddress: string;
+}
+
+type RouteResult<Response> = Response extends z.ZodType
+  ? z.input<Response> | Promise<z.input<Response>>
+  : Response extends 'file'
+    ? Promise<FileResponse>
+    : Promise<void>;
+
+export type RouteHandler<Definition extends RouteDefinition> = (
+  context: RouteContext<Definition>,
+) => RouteResult<Definition['response']>;

@@ -1,0 +1,28 @@
+import type { Language } from '../lib/enums.ts';
+import { notifications } from './en/notifications.ts';
+import { getTranslator } from './translator.ts';
+
+export type NotificationType = keyof typeof notifications;
+export const NOTIFICATION_TYPES = Object.keys(notifications) as NotificationType[];
+
+/** Interpolation values. They reach e-mail and push, so they hold no medical detail or ID number. */
+export type NotificationParams = Record<string, string | number>;
+
+interface NotificationContent {
+  notificationType: NotificationType;
+  params: NotificationParams;
+  childName: string | null;
+}
+
+/** The bell, e-mail and push share this text. */
+export function formatNotification(
+  { notificationType, params, childName }: NotificationContent,
+  language: Language,
+): { title: string; body: string } {
+  const t = getTranslator(language);
+  const values = { replace: { ...params, childName } };
+  return {
+    title: t(`notifications.${notificationType}.title`, values),
+    body: t(`notifications.${notificationType}.body`, values),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Dependencies } from '../dependencies.ts';
+import { deleteExpiredRateLimits } from '../modules/accounts/jobs.ts';
+import { linkEmailJob } from '../modules/links/jobs.ts';
+import { fileDeletionJob } from '../modules/media/storage.ts';
+import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
+import { processTrials } from '../modules/plans/jobs.ts';
+import type { QueuedJob } from './queue.ts';
+
+interface ScheduledJob {
+  name: string;
+  /** A cron pattern in UTC. South African midnight is 22:00. */
+  schedule: string;
+  /** Must be idempotent and must catch up after a missed run. */
+  run(dependencies: Dependencies): Promise<void>;
+}
+
+export const QUEUED_JOBS: QueuedJob<unknown>[] = [
+  fileDeletionJob,
+  linkEmailJob,
+  notificationEmailJob,
+  notificationPushJob,
+];
+
+export const SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
+  { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
+];

@@ -1,0 +1,61 @@
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type Runner,
+  type RunnerOptions,
+  runOnce,
+  type Task,
+} from 'graphile-worker';
+
+import type { Dependencies } from '../dependencies.ts';
+import type { QueuedJob } from './queue.ts';
+import { QUEUED_JOBS, SCHEDULED_JOBS } from './registry.ts';
+
+const WORKER_CONCURRENCY = 3;
+const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
+
+function createTask(dependencies: Dependencies, job: QueuedJob<unknown>): Task {
+  return (payload) =>
+    job.run(dependencies, payload).catch((error: unknown) => {
+      // The worker logs and stores the message of a thrown error, and the original may hold personal data.
+      dependencies.logger.error({ error, job: job.name }, 'Job failed');
+      throw new Error(`job=${job.name} failed`);
+    });
+}
+
+function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
+  const jobs = [...QUEUED_JOBS, ...SCHEDULED_JOBS];
+  return {
+    pgPool: dependencies.pool,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(dependencies, job)])),
+    logger: new Logger(() => (level: string, message) => {
+      dependencies.logger[level === 'error' ? 'warn' : 'debug'](message);
+    }),
+  };
+}
+
+export function migrateJobQueue(dependencies: Dependencies): Promise<void> {
+  return runMigrations(createRunnerOptions(dependencies));
+}
+
+export function startWorker(dependencies: Dependencies): Promise<Runner> {
+  // `jobKey` collapses the runs that were missed during downtime into one.
+  const cronItems = SCHEDULED_JOBS.map(({ name, schedule }) => ({
+    task: name,
+    match: schedule,
+    options: { backfillPeriod: BACKFILL_PERIOD_MS, jobKey: name },
+  }));
+  return run({
+    ...createRunnerOptions(dependencies),
+    concurrency: WORKER_CONCURRENCY,
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}
+
+/** Runs queued jobs until none is due. */
+export function drainJobQueue(dependencies: Dependencies): Promise<void> {
+  return runOnce(createRunnerOptions(dependencies));
+}

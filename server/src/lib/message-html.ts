@@ -1,0 +1,43 @@
+import escapeHtml from 'escape-html';
+
+import { COLORS } from './colors.ts';
+import type { Language } from './enums.ts';
+
+export interface MessageContent {
+  title: string;
+  body: string;
+  action: { label: string; url: string };
+}
+
+interface Message extends MessageContent {
+  language: Language;
+  senderName: string;
+  logoUrl?: string;
+  footer: string;
+}
+
+/** The layout of e-mails and link pages. Styles are inline because mail clients drop style sheets. */
+export function renderMessageHtml({ language, senderName, logoUrl, title, body, action, footer }: Message): string {
+  const logo = logoUrl
+    ? `<img src="${escapeHtml(logoUrl)}" alt="" height="44" style="vertical-align:middle;margin-right:12px;border-radius:12px">`
+    : '';
+  return `<!doctype html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<title>${escapeHtml(title)}</title>
+</head>
+<body style="margin:0;padding:32px 20px;background:${COLORS.page};color:${COLORS.text};font-family:Inter,system-ui,Arial,sans-serif">
+<div role="main" style="max-width:480px;margin:0 auto">
+<p style="margin:0 4px 16px;font-size:18px;font-weight:700">${logo}${escapeHtml(senderName)}</p>
+<div style="padding:28px 24px;border-radius:24px;background:${COLORS.surface}">
+<h1 style="margin:0 0 12px;font-size:22px;line-height:28px">${escapeHtml(title)}</h1>
+<p style="margin:0 0 24px;font-size:16px;line-height:24px">${escapeHtml(body)}</p>
+<a href="${escapeHtml(action.url)}" style="display:block;padding:17px;border-radius:18px;background:${COLORS.primary};color:${COLORS.surface};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(action.label)}</a>
+</div>
+<p style="margin:16px 4px 0;font-size:13px;line-height:19px;color:${COLORS.neutral}">${escapeHtml(footer)}</p>
+</div>
+</body>
+</html>`;
+}

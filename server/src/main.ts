@@ -1,0 +1,34 @@
+import { systemClock } from './adapters/clock.ts';
+import { createSmtpMailer } from './adapters/mailer.ts';
+import { createDiskMediaStore } from './adapters/media-store.ts';
+import { createApp } from './app.ts';
+import { parseConfig } from './config.ts';
+import { connectDatabase } from './db/connection.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createLogger } from './lib/logger.ts';
+import { exitWithStartupError, prepareDatabase, startServer } from './startup.ts';
+
+const ADDRESS_ATTEMPT_LIMIT = 600;
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const dependencies: Dependencies = {
+    ...connectDatabase(config.DATABASE_URL, logger),
+    settings: {
+      jwtSecret: config.JWT_SECRET,
+      publicUrl: config.PUBLIC_URL,
+      appLinkPrefix: 'dassie://',
+      addressAttemptLimit: ADDRESS_ATTEMPT_LIMIT,
+    },
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+  };
+  await prepareDatabase(dependencies);
+  const app = createApp(dependencies).set('trust proxy', config.TRUSTED_PROXIES);
+  await startServer(dependencies, app, config.PORT);
+}
+
+main().catch(exitWithStartupError);

@@ -1,0 +1,18 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { hasGuardianLinks } from '../guardians/queries.ts';
+import { updateUserRow } from './queries.ts';
+import type { Account, AccountChanges } from './schemas.ts';
+
+export async function getAccount({ database }: Dependencies, user: CurrentUser): Promise<Account> {
+  return { ...user, schoolName: user.school.name, isGuardian: await hasGuardianLinks(database, user.id) };
+}
+
+export async function updateAccount(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  changes: AccountChanges,
+): Promise<Account> {
+  const updatedUser = await updateUserRow(dependencies.database, user.id, changes);
+  return getAccount(dependencies, { ...updatedUser, school: user.school });
+}

@@ -1,0 +1,63 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { ApiRouter } from '../../http/api-router.ts';
+import { ALL_ROLES, STAFF_ROLES } from '../../lib/enums.ts';
+import { classParamsSchema } from '../classes/schemas.ts';
+import { reportParamsSchema } from '../reports/schemas.ts';
+import { listAssessments } from './list-service.ts';
+import { getClassAssessments, getTermProgress } from './progress-service.ts';
+import {
+  assessmentFilterSchema,
+  assessmentListSchema,
+  assessmentSchema,
+  classAssessmentsSchema,
+  commentChangesSchema,
+  newAssessmentSchema,
+  ratingChangesSchema,
+  termProgressSchema,
+  termQuerySchema,
+} from './schemas.ts';
+import { getAssessment, saveComments, saveRatings, startAssessment } from './service.ts';
+
+export function registerAssessmentRoutes(router: ApiRouter, dependencies: Dependencies): void {
+  router.get(
+    '/assessments',
+    { operationId: 'listAssessments', roles: ALL_ROLES, query: assessmentFilterSchema, response: assessmentListSchema },
+    ({ user, query }) => listAssessments(dependencies, user, query),
+  );
+  router.post(
+    '/assessments',
+    { operationId: 'startAssessment', roles: STAFF_ROLES, body: newAssessmentSchema, response: assessmentSchema },
+    ({ user, body }) => startAssessment(dependencies, user, body),
+  );
+  router.get(
+    '/assessments/:reportId',
+    { operationId: 'getAssessment', roles: ALL_ROLES, params: reportParamsSchema, response: assessmentSchema },
+    ({ user, params }) => getAssessment(dependencies, user, params.reportId),
+  );
+  router.patch(
+    '/assessments/:reportId',
+    { operationId: 'saveComments', roles: STAFF_ROLES, params: reportParamsSchema, body: commentChangesSchema },
+    ({ user, params, body }) => saveComments(dependencies, user, params.reportId, body),
+  );
+  router.post(
+    '/assessments/:reportId/ratings',
+    { operationId: 'saveRatings', roles: STAFF_ROLES, params: reportParamsSchema, body: ratingChangesSchema },
+    ({ user, params, body }) => saveRatings(dependencies, user, params.reportId, body),
+  );
+  router.get(
+    '/assessment-progress',
+    { operationId: 'getTermProgress', roles: STAFF_ROLES, query: termQuerySchema, response: termProgressSchema },
+    ({ user, query }) => getTermProgress(dependencies, user, query),
+  );
+  router.get(
+    '/classes/:classId/assessments',
+    {
+      operationId: 'getClassAssessments',
+      roles: STAFF_ROLES,
+      params: classParamsSchema,
+      query: termQuerySchema,
+      response: classAssessmentsSchema,
+    },
+    ({ user, params, query }) => getClassAssessments(dependencies, user, params.classId, query),
+  );
+}

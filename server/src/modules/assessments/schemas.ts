@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { cursorSchema } from '../../db/pagination.ts';
+import {
+  createClearableSchema,
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  languageSchema,
+  termSchema,
+  yearSchema,
+} from '../../http/schemas.ts';
+import { RATINGS } from '../../lib/enums.ts';
+import { childSummarySchema } from '../children/schemas.ts';
+import { classSchema, classSummarySchema } from '../classes/schemas.ts';
+import { reportSchema, reportStatusSchema } from '../reports/schemas.ts';
+import { schoolTermSchema } from '../schools/schemas.ts';
+
+const ratingSchema = z.enum(RATINGS).meta({ id: 'Rating' });
+const commentSchema = createTextSchema(4000);
+
+export const assessmentSummarySchema = reportSchema
+  .extend({
+    templateId: idSchema,
+    templateName: z.string(),
+    year: z.int(),
+    term: z.int(),
+    skillCount: z.int(),
+    ratedCount: z.int(),
+  })
+  .meta({ id: 'AssessmentSummary' });
+export type AssessmentSummary = z.output<typeof assessmentSummarySchema>;
+
+export const assessmentListSchema = createListSchema(assessmentSummarySchema);
+
+const assessedSkillSchema = z
+  .object({ id: idSchema, text: z.string(), rating: ratingSchema.nullable(), note: z.string().nullable() })
+  .meta({ id: 'AssessedSkill' });
+
+const assessedAreaSchema = z
+  .object({ area: z.string(), name: z.string(), skills: z.array(assessedSkillSchema) })
+  .meta({ id: 'AssessedArea' });
+export type AssessedArea = z.output<typeof assessedAreaSchema>;
+
+export const assessmentSchema = assessmentSummarySchema
+  .extend({
+    commentEn: z.string(),
+    commentAf: z.string(),
+    outputLanguage: languageSchema,
+    guardianLanguages: z.array(languageSchema),
+    areas: z.array(assessedAreaSchema),
+  })
+  .meta({ id: 'Assessment' });
+export type Assessment = z.output<typeof assessmentSchema>;
+
+export const assessmentFilterSchema = z.object({
+  childId: idSchema.optional(),
+  authorId: idSchema.optional(),
+  status: reportStatusSchema.optional(),
+  cursor: cursorSchema,
+});
+export type AssessmentFilter = z.output<typeof assessmentFilterSchema>;
+
+export const newAssessmentSchema = z
+  .object({ childId: idSchema, templateId: idSchema, term: termSchema, year: yearSchema.optional() })
+  .meta({ id: 'NewAssessment' });
+export type NewAssessment = z.output<typeof newAssessmentSchema>;
+
+export const commentChangesSchema = z
+  .object({ clientId: idSchema, commentEn: commentSchema, commentAf: commentSchema })
+  .partial()
+  .refine(({ commentEn, commentAf }) => (commentEn ?? commentAf) !== undefined, 'Expected commentEn or commentAf');
+export type CommentChanges = z.output<typeof commentChangesSchema>;
+
+/** An omitted `rating` or `note` keeps its value, and null clears it. */
+const ratingChangeSchema = z
+  .object({ skillId: idSchema, rating: ratingSchema.nullish(), note: createClearableSchema(createTextSchema(500)) })
+  .meta({ id: 'RatingChange' });
+
+export const ratingChangesSchema = z.object({
+  clientId: idSchema,
+  ratings: z.array(ratingChangeSchema).min(1).max(2000),
+});
+export type RatingChanges = z.output<typeof ratingChangesSchema>;
+
+export const termQuerySchema = z.object({
+  year: z.coerce.number().pipe(yearSchema).optional(),
+  term: z.coerce.number().pipe(termSchema).optional(),
+});
+
+export const reportCountsSchema = z
+  .object({ expectedCount: z.int(), draftCount: z.int(), submittedCount: z.int(), approvedCount: z.int() })
+  .meta({ id: 'ReportCounts' });
+export type ReportCounts = z.output<typeof reportCountsSchema>;
+
+export const classProgressSchema = classSummarySchema
+  .extend({ reportCounts: reportCountsSchema })
+  .meta({ id: 'ClassProgress' });
+
+export const termProgressSchema = schoolTermSchema
+  .extend({ classes: z.array(classProgressSchema) })
+  .meta({ id: 'TermProgress' });
+export type TermProgress = z.output<typeof termProgressSchema>;
+
+const childAssessmentsSchema = childSummarySchema
+  .extend({ reportCounts: reportCountsSchema, assessments: z.array(assessmentSummarySchema) })
+  .meta({ id: 'ChildAssessments' });
+
+export const classAssessmentsSchema = schoolTermSchema
+  .extend({ schoolClass: classSchema, children: z.array(childAssessmentsSchema) })
+  .meta({ id: 'ClassAssessments' });
+export type ClassAssessments = z.output<typeof classAssessmentsSchema>;

@@ -1,0 +1,54 @@
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { collateAlphabetically } from '../../db/expressions.ts';
+import { getSingleRow } from '../../db/rows.ts';
+import { children, type ChildRow } from '../../db/tables/children.ts';
+import { classes } from '../../db/tables/classes.ts';
+import type { UserRow } from '../../db/tables/users.ts';
+import type { AgeBand } from '../../lib/enums.ts';
+import type { ChildFilter } from './schemas.ts';
+import { isChildVisibleTo, isGuardianOfChild } from './visibility.ts';
+
+export interface Child extends ChildRow {
+  className: string;
+  ageBand: AgeBand;
+}
+
+function selectVisibleChildren(database: Database, user: UserRow, condition: SQL | undefined): Promise<Child[]> {
+  return database
+    .select({ ...getTableColumns(children), className: classes.name, ageBand: classes.ageBand })
+    .from(children)
+    .innerJoin(classes, eq(classes.id, children.classId))
+    .where(and(isChildVisibleTo(user), condition))
+    .orderBy(children.status, collateAlphabetically(children.firstName), collateAlphabetically(children.lastName));
+}
+
+export function selectChildren(
+  database: Database,
+  user: UserRow,
+  { classId, status = 'active' }: ChildFilter,
+): Promise<Child[]> {
+  return selectVisibleChildren(
+    database,
+    user,
+    and(eq(children.status, status), classId ? eq(children.classId, classId) : undefined),
+  );
+}
+
+export function selectChildrenByIds(database: Database, user: UserRow, childIds: string[]): Promise<Child[]> {
+  return selectVisibleChildren(database, user, inArray(children.id, childIds));
+}
+
+/** Returns the children of whom `user` is a guardian, whatever the user's role, archived ones last. */
+export function selectOwnChildren(database: Database, user: UserRow): Promise<Child[]> {
+  return selectVisibleChildren(database, user, isGuardianOfChild(user.id, children.id));
+}
+
+export async function insertChild(database: Database, values: typeof children.$inferInsert): Promise<ChildRow> {
+  return getSingleRow(await database.insert(children).values(values).returning());
+}
+
+export async function updateChildRow(database: Database, childId: string, changes: Partial<ChildRow>): Promise<void> {
+  await database.update(children).set(changes).where(eq(children.id, childId));
+}

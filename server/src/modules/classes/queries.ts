@@ -1,0 +1,73 @@
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { collateAlphabetically } from '../../db/expressions.ts';
+import { getSingleRow } from '../../db/rows.ts';
+import { children } from '../../db/tables/children.ts';
+import { classes, type ClassRow } from '../../db/tables/classes.ts';
+import { type UserRow, users } from '../../db/tables/users.ts';
+import { AGE_BANDS } from '../../lib/enums.ts';
+import type { ClassSummary } from './schemas.ts';
+
+/** Returns the user's own class first, then the others from youngest to oldest. */
+export function selectClassSummaries(database: Database, user: UserRow): Promise<ClassSummary[]> {
+  const isOwnClass = sql<boolean>`${classes.id} is not distinct from ${user.classId}`;
+  const staffNames = database
+    .select({ name: users.name })
+    .from(users)
+    .where(and(eq(users.schoolId, user.schoolId), eq(users.classId, classes.id), eq(users.status, 'active')))
+    .orderBy(users.name);
+  return database
+    .select({
+      ...getTableColumns(classes),
+      isOwnClass,
+      childCount: database.$count(children, and(eq(children.classId, classes.id), eq(children.status, 'active'))),
+      staffNames: sql<string[]>`array${staffNames}`,
+    })
+    .from(classes)
+    .where(and(eq(classes.schoolId, user.schoolId), eq(classes.isArchived, false)))
+    .orderBy(
+      sql`${isOwnClass} desc`,
+      classes.year,
+      sql`array_position(${sql.param(AGE_BANDS)}::text[], ${classes.ageBand})`,
+      collateAlphabetically(classes.name),
+    );
+}
+
+export function selectOpenClasses(database: Database, schoolId: string): Promise<ClassRow[]> {
+  return database
+    .select()
+    .from(classes)
+    .where(and(eq(classes.schoolId, schoolId), eq(classes.isArchived, false)));
+}
+
+export async function findClass(database: Database, schoolId: string, classId: string): Promise<ClassRow | undefined> {
+  const [row] = await database
+    .select()
+    .from(classes)
+    .where(and(eq(classes.schoolId, schoolId), eq(classes.id, classId)));
+  return row;
+}
+
+export async function insertClass(database: Database, values: typeof classes.$inferInsert): Promise<ClassRow> {
+  return getSingleRow(await database.insert(classes).values(values).returning());
+}
+
+export async function updateClassRow(
+  database: Database,
+  classId: string,
+  changes: Partial<ClassRow>,
+): Promise<ClassRow> {
+  return getSingleRow(await database.update(classes).set(changes).where(eq(classes.id, classId)).returning());
+}
+
+export async function countActiveChildren(database: Database, classId: string): Promise<number> {
+  return database.$count(children, and(eq(children.classId, classId), eq(children.status, 'active')));
+}
+
+export async function unassignStaff(database: Database, schoolId: string, classId: string): Promise<void> {
+  await database
+    .update(users)
+    .set({ classId: null })
+    .where(and(eq(users.schoolId, schoolId), eq(users.classId, classId)));
+}

@@ -1,0 +1,26 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { listFamilyAssessments } from '../assessments/list-service.ts';
+import { selectOwnChildren } from '../children/queries.ts';
+import { listClasses } from '../classes/service.ts';
+import type { FamilyHome } from './schemas.ts';
+
+const LATEST_ASSESSMENT_COUNT = 3;
+
+/** Covers the user's own children, so it also serves a staff member who is a guardian. */
+export async function getFamilyHome(dependencies: Dependencies, user: CurrentUser): Promise<FamilyHome> {
+  const [children, classes, assessments] = await Promise.all([
+    selectOwnChildren(dependencies.database, user),
+    listClasses(dependencies, user),
+    listFamilyAssessments(dependencies, user),
+  ]);
+  return {
+    children: children.map((child) => ({
+      ...child,
+      staffNames: classes.items.find((schoolClass) => schoolClass.id === child.classId)?.staffNames ?? [],
+      latestAssessments: assessments
+        .filter((assessment) => assessment.childId === child.id)
+        .slice(0, LATEST_ASSESSMENT_COUNT),
+    })),
+  };
+}

@@ -1,0 +1,57 @@
+import { differenceInDays } from 'date-fns';
+
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { listAssessments } from '../assessments/list-service.ts';
+import { getTermProgress, sumReportCounts } from '../assessments/progress-service.ts';
+import { selectOpenClasses } from '../classes/queries.ts';
+import { countGuardianLinks } from '../guardians/queries.ts';
+import { getPlanStatus } from '../plans/plan.ts';
+import { getPlanUsage } from '../plans/service.ts';
+import { countSubmittedReports } from '../reports/queries.ts';
+import type { SetupChecklist, StaffHome } from './schemas.ts';
+
+/** After this, a school that has no logo or no second staff member is no longer prompted for them. */
+const SETUP_PERIOD_DAYS = 30;
+
+async function getSetupChecklist(
+  dependencies: Dependencies,
+  { role, school }: CurrentUser,
+): Promise<SetupChecklist | null> {
+  const { database, clock } = dependencies;
+  if (role !== 'principal' || differenceInDays(clock.getTime(), school.createdAt) > SETUP_PERIOD_DAYS) return null;
+  const [classes, usage, guardianLinkCount] = await Promise.all([
+    selectOpenClasses(database, school.id),
+    getPlanUsage(dependencies, school.id),
+    countGuardianLinks(database, school.id),
+  ]);
+  const checklist = {
+    hasClass: classes.length > 0,
+    hasChild: usage.children > 0,
+    hasTeacher: usage.teachers > 0,
+    hasGuardian: guardianLinkCount > 0,
+    hasLogo: school.logoMediaId !== null,
+  };
+  return Object.values(checklist).every(Boolean) ? null : checklist;
+}
+
+export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
+  const isPrincipal = user.role === 'principal';
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist] = await Promise.all([
+    getTermProgress(dependencies, user),
+    listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
+    isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
+    getSetupChecklist(dependencies, user),
+  ]);
+  const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
+  return {
+    ...getPlanStatus(user.school, dependencies.clock.getTime()),
+    childCount: classes.reduce((sum, schoolClass) => sum + schoolClass.childCount, 0),
+    currentTerm,
+    classes,
+    reportCounts: ownClass?.reportCounts ?? sumReportCounts(classes.map((schoolClass) => schoolClass.reportCounts)),
+    approvalCount,
+    returnedAssessments: returnedAssessments.items,
+    setupChecklist,
+  };
+}

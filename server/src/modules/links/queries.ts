@@ -1,0 +1,53 @@
+import { and, eq, gt } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { type SchoolRow, schools } from '../../db/tables/schools.ts';
+import { type LinkPurpose, linkTokens, type UserRow, users } from '../../db/tables/users.ts';
+import { computeSha256 } from '../../lib/hash.ts';
+
+export interface LinkRecipient {
+  user: UserRow;
+  school: SchoolRow;
+}
+
+/** Replaces the user's previous token for the same purpose. */
+export async function upsertLinkToken(
+  database: Database,
+  user: UserRow,
+  purpose: LinkPurpose,
+  token: string,
+  expiresAt: Date,
+): Promise<void> {
+  const values = { tokenHash: computeSha256(token), expiresAt };
+  await database
+    .insert(linkTokens)
+    .values({ ...values, schoolId: user.schoolId, userId: user.id, purpose })
+    .onConflictDoUpdate({ target: [linkTokens.userId, linkTokens.purpose], set: values });
+}
+
+/** Locks the token's row, so of two concurrent transactions only one can use it. */
+export async function findLinkRecipient(
+  database: Database,
+  purpose: LinkPurpose,
+  token: string,
+  now: Date,
+): Promise<LinkRecipient | undefined> {
+  const [recipient] = await database
+    .select({ user: users, school: schools })
+    .from(linkTokens)
+    .innerJoin(users, eq(users.id, linkTokens.userId))
+    .innerJoin(schools, eq(schools.id, linkTokens.schoolId))
+    .where(
+      and(
+        eq(linkTokens.tokenHash, computeSha256(token)),
+        eq(linkTokens.purpose, purpose),
+        gt(linkTokens.expiresAt, now),
+      ),
+    )
+    .for('update', { of: linkTokens });
+  return recipient;
+}
+
+export async function deleteLinkTokens(database: Database, userId: string): Promise<void> {
+  await database.delete(linkTokens).where(eq(linkTokens.userId, userId));
+}

@@ -1,0 +1,125 @@
+import { and, count, desc, eq, getTableColumns, inArray, lt, ne, not, or } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { isAnyOf } from '../../db/expressions.ts';
+import { PAGE_SIZE } from '../../db/pagination.ts';
+import { getSingleRow } from '../../db/rows.ts';
+import { children, guardianLinks } from '../../db/tables/children.ts';
+import { type NotificationRow, notifications } from '../../db/tables/notifications.ts';
+import { type SchoolRow, schools } from '../../db/tables/schools.ts';
+import { type UserRow, users } from '../../db/tables/users.ts';
+import { STAFF_ROLES } from '../../lib/enums.ts';
+import { isGuardianOfChild } from '../children/visibility.ts';
+import type { NotificationFilter } from './schemas.ts';
+
+export type NewNotification = typeof notifications.$inferInsert;
+type NotificationWithChild = NotificationRow & { childName: string | null };
+
+const notificationColumns = { ...getTableColumns(notifications), childName: children.firstName };
+
+/** A condition on `notifications` joined to `users`: the recipient still has the role or guardian link. */
+const isRecipientInAudience = or(
+  and(eq(notifications.audience, 'principal'), eq(users.role, 'principal')),
+  and(eq(notifications.audience, 'staff'), inArray(users.role, STAFF_ROLES)),
+  and(eq(notifications.audience, 'guardian'), isGuardianOfChild(notifications.userId, notifications.childId)),
+);
+
+export function selectNotificationPage(
+  database: Database,
+  userId: string,
+  cursor?: number,
+): Promise<NotificationWithChild[]> {
+  return database
+    .select(notificationColumns)
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .leftJoin(children, eq(children.id, notifications.childId))
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isRecipientInAudience,
+        cursor ? lt(notifications.sequenceNumber, cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(notifications.sequenceNumber))
+    .limit(PAGE_SIZE + 1);
+}
+
+export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+  const rows = await database
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .where(and(eq(notifications.userId, userId), not(notifications.isRead), isRecipientInAudience));
+  return getSingleRow(rows).unreadCount;
+}
+
+export async function findDeliverableNotification(
+  database: Database,
+  notificationId: string,
+): Promise<(NotificationWithChild & { user: UserRow; school: SchoolRow }) | undefined> {
+  const [row] = await database
+    .select({ ...notificationColumns, user: users, school: schools })
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .innerJoin(schools, eq(schools.id, notifications.schoolId))
+    .leftJoin(children, eq(children.id, notifications.childId))
+    .where(and(eq(notifications.id, notificationId), eq(users.status, 'active'), isRecipientInAudience));
+  return row;
+}
+
+export async function setNotificationsRead(
+  database: Database,
+  userId: string,
+  { id, refId }: NotificationFilter,
+): Promise<void> {
+  await database
+    .update(notifications)
+    .set({ isRead: true })
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        not(notifications.isRead),
+        id ? eq(notifications.id, id) : undefined,
+        refId ? eq(notifications.refId, refId) : undefined,
+      ),
+    );
+}
+
+/** Skips a row whose `deduplicationKey` the user already has. */
+export function insertNotifications(
+  database: Database,
+  rows: NewNotification[],
+): Promise<{ notificationId: string }[]> {
+  return database
+    .insert(notifications)
+    .values(rows)
+    .onConflictDoNothing()
+    .returning({ notificationId: notifications.id });
+}
+
+export function selectPrincipalIds(
+  database: Database,
+  schoolIds: string[],
+): Promise<{ userId: string; schoolId: string }[]> {
+  return database
+    .select({ userId: users.id, schoolId: users.schoolId })
+    .from(users)
+    .where(and(isAnyOf(users.schoolId, schoolIds), eq(users.role, 'principal'), eq(users.status, 'active')));
+}
+
+/** Includes invited guardians, who find their notifications in the app once they accept. */
+export function selectGuardianIds(
+  database: Database,
+  childIds: string[],
+): Promise<{ userId: string; childId: string }[]> {
+  return database
+    .select({ userId: guardianLinks.userId, childId: guardianLinks.childId })
+    .from(guardianLinks)
+    .innerJoin(users, eq(users.id, guardianLinks.userId))
+    .where(and(isAnyOf(guardianLinks.childId, childIds), ne(users.status, 'deactivated')));
+}
+
+export async function deleteNotificationsAbout(database: Database, childId: string, refId: string): Promise<void> {
+  await database.delete(notifications).where(and(eq(notifications.childId, childId), eq(notifications.refId, refId)));
+}

@@ -1,0 +1,108 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
+import { type Language, LANGUAGES } from '../../lib/enums.ts';
+import { computeSha256 } from '../../lib/hash.ts';
+import { getSchoolDate } from '../../lib/school-time.ts';
+import { type RenderedPdf, renderPdf } from '../../pdf/page-frame.ts';
+import { readLogo } from '../schools/logo.ts';
+import { insertReportPdf, type Report, selectReportPdf } from './queries.ts';
+import type { PdfContent, ReportDefinition } from './report-definition.ts';
+
+export interface ReportPdf {
+  /** Differs whenever the PDF does, so it can key a cache. */
+  revision: string;
+  title: string;
+  pageCount: number;
+  readContent(): Promise<Buffer>;
+}
+
+interface PdfInput {
+  school: Pick<CurrentUser['school'], 'id' | 'name' | 'logoMediaId'>;
+  content: PdfContent;
+  language: Language;
+  approvalText: string;
+  version: number;
+}
+
+const previewCache = new LRUCache<string, RenderedPdf>({
+  maxSize: 8 * 1024 * 1024,
+  sizeCalculation: (pdf) => pdf.content.length,
+});
+
+async function renderReportPdf(
+  dependencies: Dependencies,
+  definition: ReportDefinition,
+  { school, content, language, approvalText, version }: PdfInput,
+): Promise<RenderedPdf> {
+  const frame = {
+    language,
+    schoolName: school.name,
+    logo: (await readLogo(dependencies, school))?.content,
+    title: content.title,
+    subtitle: content.subtitle,
+    footer: `${approvalText} · ${getTranslator(language)('pdf.version', { version })}`,
+  };
+  return renderPdf(frame, (document) => {
+    definition.drawPdf(document, content);
+  });
+}
+
+export async function freezePdfs(
+  transaction: Dependencies,
+  approver: CurrentUser,
+  definition: ReportDefinition,
+  report: Report,
+): Promise<void> {
+  const { database, mediaStore, clock } = transaction;
+  const { school, name } = approver;
+  for (const language of LANGUAGES) {
+    const date = formatLongDate(getSchoolDate(clock.getTime()), language);
+    const approvalText = getTranslator(language)('pdf.approvedBy', { name, date });
+    const content = await definition.loadPdfContent(transaction, approver, report, language);
+    const pdf = await renderReportPdf(transaction, definition, {
+      school,
+      content,
+      language,
+      approvalText,
+      version: report.version,
+    });
+    const storageKey = await mediaStore.saveFile(school.id, pdf.content);
+    await insertReportPdf(database, {
+      schoolId: school.id,
+      reportId: report.id,
+      language,
+      storageKey,
+      title: content.title,
+      pageCount: pdf.pageCount,
+    });
+  }
+}
+
+/** Returns the frozen PDF of an approved report, or a preview of any other. */
+export async function loadReportPdf(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  definition: ReportDefinition,
+  report: Report,
+  language: Language,
+): Promise<ReportPdf> {
+  if (report.status === 'approved') {
+    const { storageKey, title, pageCount } = await selectReportPdf(dependencies.database, report.id, language);
+    return {
+      revision: computeSha256(storageKey),
+      title,
+      pageCount,
+      readContent: () => dependencies.mediaStore.readFile(storageKey),
+    };
+  }
+  const content = await definition.loadPdfContent(dependencies, user, report, language);
+  const approvalText = getTranslator(language)('pdf.notApproved');
+  const input = { school: user.school, content, language, approvalText, version: report.version };
+  const revision = computeSha256(JSON.stringify(input));
+  const pdf = previewCache.get(revision) ?? (await renderReportPdf(dependencies, definition, input));
+  previewCache.set(revision, pdf);
+  return { revision, title: content.title, pageCount: pdf.pageCount, readContent: () => Promise.resolve(pdf.content) };
+}

@@ -1,0 +1,117 @@
+import { and, count, eq, getTableColumns, lt, not, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { hasRow } from '../../db/expressions.ts';
+import { getSingleRow } from '../../db/rows.ts';
+import { children } from '../../db/tables/children.ts';
+import { notifications } from '../../db/tables/notifications.ts';
+import { type ReportPdfRow, reportPdfs, type ReportRow, reports } from '../../db/tables/reports.ts';
+import { type UserRow, users } from '../../db/tables/users.ts';
+import type { Language, ReportType } from '../../lib/enums.ts';
+import { isStaff } from '../accounts/roles.ts';
+import { isChildVisibleTo } from '../children/visibility.ts';
+
+export interface Report extends ReportRow {
+  childName: string;
+  childLanguage: Language;
+  authorName: string;
+  isUnread: boolean;
+}
+
+const REPORT_COLUMNS = {
+  ...getTableColumns(reports),
+  childName: sql<string>`${children.firstName} || ' ' || ${children.lastName}`,
+  childLanguage: children.language,
+  authorName: users.name,
+};
+
+/** The columns of a `Report`, for a query that joins `reports` to `children` and to its author in `users`. */
+export function getReportColumns(user: UserRow): typeof REPORT_COLUMNS & { isUnread: SQL<boolean> } {
+  const isUnread = hasRow(
+    notifications,
+    and(eq(notifications.userId, user.id), not(notifications.isRead), eq(notifications.refId, reports.id)),
+  );
+  return { ...REPORT_COLUMNS, isUnread };
+}
+
+/** A condition on `reports` joined to `children`. Parents see approved reports only. */
+export function isReportVisibleTo(user: UserRow): SQL | undefined {
+  return and(
+    eq(reports.schoolId, user.schoolId),
+    isChildVisibleTo(user),
+    isStaff(user) ? undefined : eq(reports.status, 'approved'),
+  );
+}
+
+export async function findReport(
+  database: Database,
+  user: UserRow,
+  reportType: ReportType,
+  reportId: string,
+): Promise<Report | undefined> {
+  const [report] = await database
+    .select(getReportColumns(user))
+    .from(reports)
+    .innerJoin(children, eq(children.id, reports.childId))
+    .innerJoin(users, eq(users.id, reports.authorId))
+    .where(and(eq(reports.id, reportId), eq(reports.reportType, reportType), isReportVisibleTo(user)));
+  return report;
+}
+
+export async function lockReportRow(database: Database, schoolId: string, reportId: string): Promise<void> {
+  await database
+    .select({ id: reports.id })
+    .from(reports)
+    .where(and(eq(reports.schoolId, schoolId), eq(reports.id, reportId)))
+    .for('update');
+}
+
+export async function countSubmittedReports(database: Database, user: UserRow): Promise<number> {
+  const rows = await database
+    .select({ reportCount: count() })
+    .from(reports)
+    .innerJoin(children, eq(children.id, reports.childId))
+    .where(and(eq(reports.status, 'submitted'), isReportVisibleTo(user)));
+  return getSingleRow(rows).reportCount;
+}
+
+export async function insertReport(database: Database, values: typeof reports.$inferInsert): Promise<ReportRow> {
+  return getSingleRow(await database.insert(reports).values(values).returning());
+}
+
+export async function updateReportRow(
+  database: Database,
+  reportId: string,
+  changes: Partial<typeof reports.$inferInsert>,
+): Promise<ReportRow> {
+  return getSingleRow(await database.update(reports).set(changes).where(eq(reports.id, reportId)).returning());
+}
+
+export async function supersedeEarlierVersions(database: Database, { seriesId, version }: ReportRow): Promise<void> {
+  await database
+    .update(reports)
+    .set({ isSuperseded: true })
+    .where(and(eq(reports.seriesId, seriesId), lt(reports.version, version)));
+}
+
+/** The previous version, if there is one, becomes the latest again. */
+export async function deleteLatestVersion(database: Database, { id, seriesId, version }: ReportRow): Promise<void> {
+  await database.delete(reports).where(eq(reports.id, id));
+  await database
+    .update(reports)
+    .set({ isLatestVersion: true })
+    .where(and(eq(reports.seriesId, seriesId), eq(reports.version, version - 1)));
+}
+
+export async function insertReportPdf(database: Database, values: ReportPdfRow): Promise<void> {
+  await database.insert(reportPdfs).values(values);
+}
+
+export async function selectReportPdf(database: Database, reportId: string, language: Language): Promise<ReportPdfRow> {
+  return getSingleRow(
+    await database
+      .select()
+      .from(reportPdfs)
+      .where(and(eq(reportPdfs.reportId, reportId), eq(reportPdfs.language, language))),
+  );
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { createTextSchema, idSchema, instantSchema, languageSchema } from '../../http/schemas.ts';
+import { REPORT_STATUSES } from '../../lib/enums.ts';
+import { REPORT_ACTIONS } from './state-machine.ts';
+
+export const reportParamsSchema = z.object({ reportId: idSchema });
+export const pageParamsSchema = reportParamsSchema.extend({ pageNumber: z.coerce.number().int().min(1) });
+export const pdfQuerySchema = z.object({ language: languageSchema.optional() });
+
+export const reportStatusSchema = z.enum(REPORT_STATUSES).meta({ id: 'ReportStatus' });
+
+/** The fields that every report type shares. */
+export const reportSchema = z
+  .object({
+    id: idSchema,
+    childId: idSchema,
+    childName: z.string(),
+    authorName: z.string(),
+    status: reportStatusSchema,
+    version: z.int(),
+    isSuperseded: z.boolean(),
+    isUnread: z.boolean(),
+    returnReason: z.string().nullable(),
+    submittedAt: instantSchema.nullable(),
+    approvedAt: instantSchema.nullable(),
+    allowedActions: z.array(z.enum(REPORT_ACTIONS)),
+  })
+  .meta({ id: 'Report' });
+
+export const reportDocumentSchema = reportSchema
+  .extend({ title: z.string(), fileName: z.string(), language: languageSchema, pageUrls: z.array(z.string()) })
+  .meta({ id: 'ReportDocument' });
+export type ReportDocument = z.output<typeof reportDocumentSchema>;
+
+export const submissionSchema = z
+  .object({ isMissingTranslationConfirmed: z.boolean().optional() })
+  .meta({ id: 'Submission' });
+export type Submission = z.output<typeof submissionSchema>;
+
+export const returnSchema = z.object({ reason: createTextSchema(1000).min(1, 'required') });
+
+export const transitionResultSchema = z
+  .object({ id: idSchema, status: reportStatusSchema, version: z.int() })
+  .meta({ id: 'TransitionResult' });

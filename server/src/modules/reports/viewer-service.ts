@@ -1,0 +1,89 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import type { FileResponse } from '../../http/route-definition.ts';
+import type { Language } from '../../lib/enums.ts';
+import { buildFileName } from '../../lib/names.ts';
+import { renderPageImage } from '../../pdf/page-images.ts';
+import { isStaff } from '../accounts/roles.ts';
+import { getOutputLanguage } from '../schools/language-policy.ts';
+import { loadReportPdf, type ReportPdf } from './documents.ts';
+import type { Report } from './queries.ts';
+import type { ReportDefinition } from './report-definition.ts';
+import type { ReportDocument } from './schemas.ts';
+import { getReport } from './service.ts';
+import { getAllowedActions } from './state-machine.ts';
+
+interface PdfRequest {
+  reportId: string;
+  language?: Language;
+}
+
+const pageImageCache = new LRUCache<string, Buffer>({
+  maxSize: 16 * 1024 * 1024,
+  sizeCalculation: (image) => image.length,
+});
+
+async function openReport(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  definition: ReportDefinition,
+  request: PdfRequest,
+): Promise<{ report: Report; language: Language; pdf: ReportPdf }> {
+  const report = await getReport(dependencies, user, definition.reportType, request.reportId);
+  const language =
+    request.language ?? (isStaff(user) ? getOutputLanguage(user.school, report.childLanguage) : user.language);
+  return { report, language, pdf: await loadReportPdf(dependencies, user, definition, report, language) };
+}
+
+export async function getReportDocument(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  definition: ReportDefinition,
+  request: PdfRequest,
+): Promise<ReportDocument> {
+  const { report, language, pdf } = await openReport(dependencies, user, definition, request);
+  const pageUrls = Array.from(
+    { length: pdf.pageCount },
+    (_page, index) =>
+      `${definition.path}/${report.id}/pages/${index + 1}?language=${language}&revision=${pdf.revision}`,
+  );
+  return {
+    ...report,
+    allowedActions: getAllowedActions(report, user.role),
+    title: pdf.title,
+    fileName: buildFileName(pdf.title, 'pdf'),
+    language,
+    pageUrls,
+  };
+}
+
+export async function getReportPdf(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  definition: ReportDefinition,
+  request: PdfRequest,
+): Promise<FileResponse> {
+  const { pdf } = await openReport(dependencies, user, definition, request);
+  return {
+    content: await pdf.readContent(),
+    contentType: 'application/pdf',
+    fileName: buildFileName(pdf.title, 'pdf'),
+  };
+}
+
+export async function getReportPage(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  definition: ReportDefinition,
+  { pageNumber, ...request }: PdfRequest & { pageNumber: number },
+): Promise<FileResponse> {
+  const { pdf } = await openReport(dependencies, user, definition, request);
+  if (pageNumber > pdf.pageCount) throw new NotFoundError('pageNumber', pageNumber);
+  const cacheKey = `${pdf.revision}/${pageNumber}`;
+  const content = pageImageCache.get(cacheKey) ?? (await renderPageImage(await pdf.readContent(), pageNumber));
+  pageImageCache.set(cacheKey, content);
+  return { content, contentType: 'image/webp' };
+}

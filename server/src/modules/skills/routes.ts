@@ -1,0 +1,11 @@
+import type { Dependencies } from '../../dependencies.ts';
+import type { ApiRouter } from '../../http/api-router.ts';
+import { STAFF_ROLES } from '../../lib/enums.ts';
+import { skillListSchema } from './schemas.ts';
+import { listSkills } from './service.ts';
+
+export function registerSkillRoutes(router: ApiRouter, dependencies: Dependencies): void {
+  router.get('/skills', { operationId: 'listSkills', roles: STAFF_ROLES, response: skillListSchema }, () =>
+    listSkills(dependencies),
+  );
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import type { Database } from '../../db/connection.ts';
+import { AGE_BANDS } from '../../lib/enums.ts';
+import { buildBundledId, readDataFile } from '../skills/data-files.ts';
+import { readSkillLibrary } from '../skills/library.ts';
+import { upsertBuiltInTemplates } from './queries.ts';
+
+const templateRowSchema = z.object({
+  number: z.coerce.number().int(),
+  framework: z.string(),
+  bracketOrSubject: z.string(),
+  ageBand: z.enum(AGE_BANDS),
+  nameEn: z.string(),
+  nameAf: z.string(),
+});
+
+/** A built-in template holds all the skills of one bracket or subject. */
+export function loadBuiltInTemplates(database: Database): Promise<void> {
+  const library = readSkillLibrary();
+  const rows = readDataFile('templates.psv', templateRowSchema).map(
+    ({ number, framework, bracketOrSubject, ...template }) => ({
+      ...template,
+      id: buildBundledId(number),
+      schoolId: null,
+      skillIds: library
+        .filter((skill) => skill.framework === framework && skill.bracketOrSubject === bracketOrSubject)
+        .map((skill) => skill.id),
+    }),
+  );
+  return upsertBuiltInTemplates(database, rows);
+}

@@ -1,0 +1,46 @@
+import type { Dependencies } from './dependencies.ts';
+import { ApiRouter } from './http/api-router.ts';
+import { createAuthenticator } from './http/authentication.ts';
+import { registerAccountRoutes } from './modules/accounts/routes.ts';
+import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts';
+import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
+import { registerChildRoutes } from './modules/children/routes.ts';
+import { registerClassRoutes } from './modules/classes/routes.ts';
+import { registerGuardianRoutes } from './modules/guardians/routes.ts';
+import { registerHealthRoutes } from './modules/health/routes.ts';
+import { registerHomeRoutes } from './modules/home/routes.ts';
+import { registerInviteRoutes } from './modules/invites/routes.ts';
+import { registerLinkRoutes } from './modules/links/routes.ts';
+import { registerMediaRoutes } from './modules/media/routes.ts';
+import { registerNotificationRoutes } from './modules/notifications/routes.ts';
+import { registerReportRoutes } from './modules/reports/routes.ts';
+import { registerSchoolRoutes } from './modules/schools/routes.ts';
+import { registerSkillRoutes } from './modules/skills/routes.ts';
+import { registerStaffRoutes } from './modules/staff/routes.ts';
+import { registerTemplateRoutes } from './modules/templates/routes.ts';
+
+const ROUTE_REGISTRARS = [
+  registerAccountRoutes,
+  registerApprovalQueueRoutes,
+  registerAssessmentRoutes,
+  registerChildRoutes,
+  registerClassRoutes,
+  registerGuardianRoutes,
+  registerHealthRoutes,
+  registerHomeRoutes,
+  registerInviteRoutes,
+  registerLinkRoutes,
+  registerMediaRoutes,
+  registerNotificationRoutes,
+  registerReportRoutes,
+  registerSchoolRoutes,
+  registerSkillRoutes,
+  registerStaffRoutes,
+  registerTemplateRoutes,
+];
+
+export function createApiRouter(dependencies: Dependencies): ApiRouter {
+  const router = new ApiRouter(createAuthenticator(dependencies));
+  for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(router, dependencies);
+  return router;
+}
