@@ -1,0 +1,44 @@
+import { type Page, sendRequest } from '../request';
+import type {
+  Assessment,
+  AssessmentSummary,
+  ClassAssessments,
+  NewAssessment,
+  RatingChange,
+  ReportStatus,
+  TermProgress,
+} from '../types';
+
+export type CommentChanges = Partial<Pick<Assessment, 'commentEn' | 'commentAf'>>;
+
+export function listAssessments(query: {
+  childId: string;
+  status?: ReportStatus;
+  cursor?: string;
+}): Promise<Page<AssessmentSummary>> {
+  return sendRequest('get', '/assessments', { query });
+}
+
+export function getTermProgress(term?: number): Promise<TermProgress> {
+  return sendRequest('get', '/assessment-progress', { query: { term } });
+}
+
+export function getClassAssessments(classId: string, term?: number): Promise<ClassAssessments> {
+  return sendRequest('get', '/classes/{classId}/assessments', { path: { classId }, query: { term } });
+}
+
+export function startAssessment(body: NewAssessment): Promise<Assessment> {
+  return sendRequest('post', '/assessments', { body });
+}
+
+export function getAssessment(reportId: string): Promise<Assessment> {
+  return sendRequest('get', '/assessments/{reportId}', { path: { reportId } });
+}
+
+export function saveRatings(reportId: string, clientId: string, ratings: RatingChange[]): Promise<void> {
+  return sendRequest('post', '/assessments/{reportId}/ratings', { path: { reportId }, body: { clientId, ratings } });
+}
+
+export function saveComments(reportId: string, clientId: string, comments: CommentChanges): Promise<void> {
+  return sendRequest('patch', '/assessments/{reportId}', { path: { reportId }, body: { clientId, ...comments } });
+}

@@ -1,0 +1,18 @@
+import { sendRequest } from '../request';
+import type { ClassSummary, NewClass, SchoolClass } from '../types';
+
+export async function listClasses(): Promise<ClassSummary[]> {
+  return (await sendRequest('get', '/classes', {})).items;
+}
+
+export function createClass(body: NewClass): Promise<SchoolClass> {
+  return sendRequest('post', '/classes', { body });
+}
+
+export function updateClass(classId: string, body: NewClass): Promise<SchoolClass> {
+  return sendRequest('patch', '/classes/{classId}', { path: { classId }, body });
+}
+
+export function archiveClass(classId: string): Promise<void> {
+  return sendRequest('delete', '/classes/{classId}', { path: { classId } });
+}

@@ -1,0 +1,14 @@
+import { type Page, sendRequest } from '../request';
+import type { NotificationFilter, UserNotification } from '../types';
+
+export function listNotifications(cursor?: string): Promise<Page<UserNotification>> {
+  return sendRequest('get', '/notifications', { query: { cursor } });
+}
+
+export async function countUnreadNotifications(): Promise<number> {
+  return (await sendRequest('get', '/notifications/unread-count', {})).unreadCount;
+}
+
+export function markNotificationsRead(body: NotificationFilter): Promise<void> {
+  return sendRequest('post', '/notifications/read', { body });
+}

@@ -1,0 +1,1 @@
+export { FamilyTabsLayout as default } from '@/screens/tabs/family-tabs-layout';

@@ -1,0 +1,1 @@
+export { MyChildScreen as default } from '@/screens/family/my-child-screen';

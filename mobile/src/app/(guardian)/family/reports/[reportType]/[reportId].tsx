@@ -1,0 +1,1 @@
+export { FamilyReportScreen as default } from '@/screens/family/family-report-screen';

@@ -1,0 +1,1 @@
+export { InviteGuardianScreen as default } from '@/screens/invites/invite-guardian-screen';

@@ -1,0 +1,1 @@
+export { ChooseChildForInviteScreen as default } from '@/screens/invites/invite-guardian-screen';

@@ -1,0 +1,1 @@
+export { SchoolSettingsScreen as default } from '@/screens/settings/school-settings-screen';

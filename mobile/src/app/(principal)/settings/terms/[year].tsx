@@ -1,0 +1,1 @@
+export { TermDatesScreen as default } from '@/screens/settings/term-dates-screen';

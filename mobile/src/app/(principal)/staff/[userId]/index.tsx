@@ -1,0 +1,1 @@
+export { StaffMemberScreen as default } from '@/screens/staff/staff-member-screen';

@@ -1,0 +1,1 @@
+export { InviteStaffScreen as default } from '@/screens/invites/invite-staff-screen';

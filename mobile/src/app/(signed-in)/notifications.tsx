@@ -1,0 +1,1 @@
+export { NotificationListScreen as default } from '@/screens/notifications/notification-list-screen';

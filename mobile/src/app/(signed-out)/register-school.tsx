@@ -1,0 +1,1 @@
+export { RegisterSchoolScreen as default } from '@/screens/auth/register-school-screen';

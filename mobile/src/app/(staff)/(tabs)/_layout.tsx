@@ -1,0 +1,1 @@
+export { StaffTabsLayout as default } from '@/screens/tabs/staff-tabs-layout';

@@ -1,0 +1,1 @@
+export { ApprovalQueueScreen as default } from '@/screens/reports/approval-queue-screen';

@@ -1,0 +1,1 @@
+export { AssessTabScreen as default } from '@/screens/assessments/term-progress-screen';

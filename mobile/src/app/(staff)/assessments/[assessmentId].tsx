@@ -1,0 +1,1 @@
+export { AssessmentEditorScreen as default } from '@/screens/assessment-editor/assessment-editor-screen';

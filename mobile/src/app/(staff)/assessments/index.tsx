@@ -1,0 +1,1 @@
+export { TermProgressScreen as default } from '@/screens/assessments/term-progress-screen';

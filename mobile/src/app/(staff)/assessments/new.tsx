@@ -1,0 +1,1 @@
+export { NewAssessmentScreen as default } from '@/screens/assessments/new-assessment-screen';

@@ -1,0 +1,1 @@
+export { EditChildScreen as default } from '@/screens/children/edit-child-screen';

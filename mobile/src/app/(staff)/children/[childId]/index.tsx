@@ -1,0 +1,1 @@
+export { ChildProfileScreen as default } from '@/screens/children/child-profile-screen';

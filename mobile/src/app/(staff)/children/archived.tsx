@@ -1,0 +1,1 @@
+export { ArchivedChildrenScreen as default } from '@/screens/children/archived-children-screen';

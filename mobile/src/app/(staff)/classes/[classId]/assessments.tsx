@@ -1,0 +1,1 @@
+export { ClassAssessmentsScreen as default } from '@/screens/assessments/class-assessments-screen';

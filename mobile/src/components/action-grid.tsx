@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { type IconAppearance, IconTile } from './icon-tile';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface GridAction extends IconAppearance {
+  label: string;
+  onPress: () => void;
+}
+
+export function ActionGrid({ actions }: { actions: GridAction[] }): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {actions.map(({ label, icon, tone, onPress }) => (
+        <Touchable key={label} style={styles.action} onPress={onPress}>
+          <IconTile icon={icon} tone={tone} isLarge />
+          <Text variant="label" isCentered>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.card },
+  action: { width: '33.33%', alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+});

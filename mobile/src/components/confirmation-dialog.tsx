@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useConfirmationStore } from '@/store/confirmation';
+import { colors, radii, shadows, spacing } from '@/theme';
+
+import { Button } from './button';
+import { Overlay } from './overlay';
+import { Text } from './text';
+
+/** Shows the question passed to `requestConfirmation`. */
+export function ConfirmationDialog(): ReactNode {
+  const { t } = useTranslation();
+  const confirmation = useConfirmationStore((state) => state.confirmation);
+  if (!confirmation) return null;
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm, onCancel } = confirmation;
+
+  function closeDialog(callback?: () => void): void {
+    useConfirmationStore.setState({ confirmation: null });
+    callback?.();
+  }
+
+  return (
+    <Overlay role="alertdialog" label={title} justifyContent="center" onClose={() => closeDialog()}>
+      <View style={styles.dialog}>
+        <Text role="heading" variant="header">
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.message}>
+          {message}
+        </Text>
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => closeDialog(onConfirm)}
+        />
+        <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={() => closeDialog(onCancel)} />
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    gap: spacing.small,
+    padding: 24,
+    paddingBottom: spacing.gap,
+    borderRadius: radii.extraLarge,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  message: { marginBottom: spacing.gap },
+});

@@ -1,0 +1,69 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing, tones } from '@/theme';
+
+import type { SelectionProps } from './option';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value> extends SelectionProps<Value> {
+  label: string;
+  isDisabled?: boolean;
+}
+
+/** A choice among a few options, all visible. More than three form two columns. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled,
+}: SegmentedControlProps<Value>): ReactNode {
+  function selectValue(selectedValue: Value): void {
+    void selectionAsync();
+    onChange(selectedValue);
+  }
+  const flexBasis = options.length > 3 ? '40%' : '30%';
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(({ icon: Icon, tone = 'primary', ...option }) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? tones[tone].onSolid : colors.textSecondary;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            style={[styles.segment, { flexBasis }, isSelected && { backgroundColor: tones[tone].solid }]}
+            onPress={() => selectValue(option.value)}
+          >
+            {Icon && <Icon size={15} strokeWidth={2.3} color={color} />}
+            <Text variant={Icon ? 'tag' : 'label'} isCentered style={{ color }}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.tiny,
+    padding: spacing.tiny,
+    borderRadius: radii.small,
+    backgroundColor: tones.neutral.container,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ComponentType, ReactNode } from 'react';
+
+export interface LocalFile {
+  uri: string;
+  mimeType: string;
+}
+
+export interface DownloadedFile {
+  content: ArrayBuffer;
+  fileName: string;
+  mimeType: string;
+}
+
+export interface DateTimePickerProps {
+  /** Values are `YYYY-MM-DD` for a date and `HH:mm` for a time. */
+  mode: 'date' | 'time';
+  title: string;
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}
+
+/** The platform features that an entry point supplies. */
+export interface DeviceServices {
+  secureStorage: {
+    getItem: (key: string) => Promise<string | null>;
+    setItem: (key: string, value: string) => Promise<void>;
+    deleteItem: (key: string) => Promise<void>;
+  };
+  InsetsProvider: ComponentType<{ children: ReactNode }>;
+  /** Open for as long as it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Adds `file` to a multipart body as its `file` part. */
+  appendFile: (formData: FormData, file: LocalFile) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: DownloadedFile) => Promise<void>;
+  printPdf: (file: DownloadedFile) => Promise<void>;
+  /** Deletes cached images and the copies made for sharing and printing. */
+  deleteDownloads: () => Promise<void>;
+}

@@ -1,0 +1,24 @@
+import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { Share } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { DeviceServices } from './device-services';
+import { NativeDateTimePicker } from './native-date-time-picker';
+import { appendFile, deleteDownloads, printPdf, shareFile } from './native-files';
+
+export const nativeDeviceServices: DeviceServices = {
+  secureStorage: {
+    getItem: getItemAsync,
+    setItem: (key, value) => setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+    deleteItem: deleteItemAsync,
+  },
+  InsetsProvider: SafeAreaProvider,
+  DateTimePicker: NativeDateTimePicker,
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  appendFile,
+  shareFile,
+  printPdf,
+  deleteDownloads,
+};

@@ -1,0 +1,49 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { DownloadedFile, LocalFile } from './device-services';
+
+declare global {
+  interface FormData {
+    /** React Native streams a part of this shape from disk. */
+    append(name: string, file: { uri: string; name: string; type: string }): void;
+  }
+}
+
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
+}
+
+function writeDownload({ content, fileName }: DownloadedFile): string {
+  const file = new File(getDownloadDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(new Uint8Array(content));
+  return file.uri;
+}
+
+export function appendFile(formData: FormData, { uri, mimeType }: LocalFile): Promise<void> {
+  formData.append('file', { uri, name: 'upload', type: mimeType });
+  return Promise.resolve();
+}
+
+export async function shareFile(file: DownloadedFile): Promise<void> {
+  await shareAsync(writeDownload(file), { mimeType: file.mimeType });
+}
+
+export async function printPdf(file: DownloadedFile): Promise<void> {
+  try {
+    await printAsync({ uri: writeDownload(file) });
+  } catch (error) {
+    // iOS rejects when the user dismisses the print sheet.
+    const isDismissal = error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+    if (!isDismissal) throw error;
+  }
+}
+
+export async function deleteDownloads(): Promise<void> {
+  const directory = getDownloadDirectory();
+  if (directory.exists) directory.delete();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}

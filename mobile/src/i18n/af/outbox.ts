@@ -1,0 +1,21 @@
+export const outbox = {
+  title: 'Ongestuurde veranderinge',
+  offline: 'Jy is vanlyn. Jy sien wat op hierdie foon gestoor is.',
+  offlineWithPending_one: 'Jy is vanlyn. {{count}} verandering is op hierdie foon gestoor en sal vanself stuur.',
+  offlineWithPending_other: 'Jy is vanlyn. {{count}} veranderinge is op hierdie foon gestoor en sal vanself stuur.',
+  rejectedCount_one: '{{count}} verandering kon nie gestoor word nie.',
+  rejectedCount_other: '{{count}} veranderinge kon nie gestoor word nie.',
+  review: 'Sien hoekom',
+  saved: 'Gestoor',
+  savedOnPhone: 'Op foon gestoor',
+  pending: 'Wag om te stuur',
+  rejected: 'Kon nie gestoor word nie',
+  sendNow: 'Stuur nou',
+  discardTitle: 'Gooi hierdie verandering weg?',
+  discardMessage: 'Dit word van hierdie foon verwyder en kom nooit in die skool se rekords nie.',
+  emptyTitle: 'Alles is gestuur',
+  emptyMessage: 'Werk wat jy sonder sein doen, wag hier en stuur vanself.',
+  operations: {
+    editAssessment: 'Assessering',
+  },
+};

@@ -1,0 +1,15 @@
+export const account = {
+  title: 'My account',
+  details: 'Your details',
+  addPhone: 'Add your number',
+  phoneHint: 'Only the school’s staff can see it.',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  passwordIntroduction: 'You stay signed in here. Any other phone will need the new password.',
+  passwordChanged: 'Your password has been changed.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'The school’s information is removed from this phone.',
+  signOutUnsent_one: '{{count}} change has not been sent. It stays on this phone until you sign in here again.',
+  signOutUnsent_other: '{{count}} changes have not been sent. They stay on this phone until you sign in here again.',
+};

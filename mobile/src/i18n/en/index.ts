@@ -1,0 +1,17 @@
+export { account } from './account';
+export { assessments } from './assessments';
+export { auth } from './auth';
+export { children } from './children';
+export { classes } from './classes';
+export { common } from './common';
+export { errors } from './errors';
+export { family } from './family';
+export { guardians } from './guardians';
+export { home } from './home';
+export { invites } from './invites';
+export { notifications } from './notifications';
+export { outbox } from './outbox';
+export { reports } from './reports';
+export { settings } from './settings';
+export { staff } from './staff';
+export { tabs } from './tabs';

@@ -1,0 +1,21 @@
+export const outbox = {
+  title: 'Unsent changes',
+  offline: 'You’re offline. This is what is saved on this phone.',
+  offlineWithPending_one: 'You’re offline. {{count}} change is saved on this phone and will send by itself.',
+  offlineWithPending_other: 'You’re offline. {{count}} changes are saved on this phone and will send by themselves.',
+  rejectedCount_one: '{{count}} change could not be saved.',
+  rejectedCount_other: '{{count}} changes could not be saved.',
+  review: 'See why',
+  saved: 'Saved',
+  savedOnPhone: 'Saved on phone',
+  pending: 'Waiting to send',
+  rejected: 'Could not be saved',
+  sendNow: 'Send now',
+  discardTitle: 'Discard this change?',
+  discardMessage: 'It is removed from this phone and never reaches the school’s records.',
+  emptyTitle: 'Everything is sent',
+  emptyMessage: 'Work that you do without a signal waits here, and sends by itself.',
+  operations: {
+    editAssessment: 'Assessment',
+  },
+};

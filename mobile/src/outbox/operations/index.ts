@@ -1,0 +1,12 @@
+import { sendAssessmentChanges } from './assessments';
+
+/**
+ * The function that sends each kind of entry. It also applies the accepted write to the query cache, so that the
+ * screen does not flicker when the entry leaves the queue. Names and payloads are a stored format.
+ */
+export const OUTBOX_OPERATIONS = {
+  editAssessment: sendAssessmentChanges,
+};
+
+export type OperationName = keyof typeof OUTBOX_OPERATIONS;
+export type PayloadOf<Name extends OperationName> = Parameters<(typeof OUTBOX_OPERATIONS)[Name]>[0]['payload'];

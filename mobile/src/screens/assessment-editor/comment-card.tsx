@@ -1,0 +1,74 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Assessment, Language } from '@/api/types';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { Input } from '@/components/form/input';
+import { Text } from '@/components/text';
+
+import { COMMENT_FIELDS, type CommentAutosave } from './use-comment-autosave';
+
+const MAX_COMMENT_LENGTH = 4000;
+
+interface CommentCardProps {
+  assessment: Assessment;
+  autosave: CommentAutosave;
+}
+
+function CommentInput({ assessment, autosave, language }: CommentCardProps & { language: Language }): ReactNode {
+  const { t } = useTranslation();
+  // While the user types, this text takes precedence over the saved comment, which lags behind it.
+  const [typedText, setTypedText] = useState<string>();
+  const label = t('assessments.commentIn', { language: t(`common.languages.${language}`) });
+
+  function handleChangeText(text: string): void {
+    setTypedText(text);
+    autosave.scheduleSave(language, text);
+  }
+
+  function handleBlur(): void {
+    autosave.saveNow();
+    setTypedText(undefined);
+  }
+
+  return (
+    <>
+      <Text variant="rowTitle">{label}</Text>
+      <Input
+        aria-label={label}
+        multiline
+        maxLength={MAX_COMMENT_LENGTH}
+        placeholder={t('assessments.commentPlaceholder')}
+        readOnly={!assessment.allowedActions.includes('edit')}
+        value={typedText ?? assessment[COMMENT_FIELDS[language]]}
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
+      />
+    </>
+  );
+}
+
+export function CommentCard({ assessment, autosave }: CommentCardProps): ReactNode {
+  const { t } = useTranslation();
+  const otherLanguage = assessment.outputLanguage === 'en' ? 'af' : 'en';
+  const isReadByGuardian = assessment.guardianLanguages.includes(otherLanguage);
+  // Fixed at mount, so that the input does not vanish when its text is deleted.
+  const [hadOtherComment] = useState(assessment[COMMENT_FIELDS[otherLanguage]] !== '');
+  return (
+    <Card>
+      <CommentInput assessment={assessment} autosave={autosave} language={assessment.outputLanguage} />
+      {isReadByGuardian && (
+        <Banner
+          tone="accent"
+          icon={Languages}
+          message={t('assessments.guardianReads', { language: t(`common.languages.${otherLanguage}`) })}
+        />
+      )}
+      {(isReadByGuardian || hadOtherComment) && (
+        <CommentInput assessment={assessment} autosave={autosave} language={otherLanguage} />
+      )}
+    </Card>
+  );
+}

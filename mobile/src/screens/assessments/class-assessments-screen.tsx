@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChildSummary } from '@/api/types';
+import { Row } from '@/components/row';
+import { Header } from '@/components/screen/header';
+import { ListBody } from '@/components/screen/list-body';
+import { Screen } from '@/components/screen/screen';
+import { QueryContent } from '@/components/states/query-content';
+import { useClassAssessments } from '@/hooks/use-assessments';
+import { formatFullName } from '@/lib/names';
+
+import { ChildThumbnail } from '../children/child-thumbnail';
+import { NoChildrenState } from '../children/no-children-state';
+import { describeReportCounts } from './describe-report-counts';
+import { ReportCountsBar } from './report-counts-bar';
+import { TemplateSheet } from './template-sheet';
+import { TermChips } from './term-chips';
+
+export function ClassAssessmentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ classId: string; term?: string }>();
+  const [term, setTerm] = useState(params.term ? Number(params.term) : undefined);
+  const [selectedChild, setSelectedChild] = useState<ChildSummary>();
+  const query = useClassAssessments(params.classId, term);
+  const header = (
+    <>
+      <Header title={query.data?.schoolClass.name} subtitle={t('assessments.title')} />
+      <TermChips term={term ?? query.data?.term} onChange={setTerm} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <QueryContent query={query}>
+        {({ children }) => (
+          <ListBody
+            sections={[{ items: children }]}
+            getKey={(child) => child.id}
+            renderItem={(child) => (
+              <Row
+                leading={<ChildThumbnail child={child} />}
+                title={formatFullName(child)}
+                subtitle={describeReportCounts(t, child.reportCounts)}
+                onPress={() => setSelectedChild(child)}
+              >
+                {child.assessments.length > 0 && <ReportCountsBar counts={child.reportCounts} />}
+              </Row>
+            )}
+            empty={<NoChildrenState classId={params.classId} />}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+      {selectedChild && <TemplateSheet child={selectedChild} term={term} onClose={() => setSelectedChild(undefined)} />}
+    </Screen>
+  );
+}

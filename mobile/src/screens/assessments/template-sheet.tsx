@@ -1,0 +1,106 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AssessmentSummary, ChildSummary, ClassAssessments, TemplateSummary } from '@/api/types';
+import { DividedRows } from '@/components/card';
+import { ErrorBanner } from '@/components/form/error-banner';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { QuerySection } from '@/components/states/query-content';
+import { useClassAssessments, useStartAssessment } from '@/hooks/use-assessments';
+import { combineQueries } from '@/hooks/use-screen-query';
+import { useTemplates } from '@/hooks/use-templates';
+import { formatFullName } from '@/lib/names';
+import { joinDetails } from '@/lib/text';
+
+import { AssessmentRow, openAssessment } from './assessment-row';
+
+interface TemplateRowsProps {
+  child: ChildSummary;
+  templates: TemplateSummary[];
+  classAssessments: ClassAssessments;
+  onSelect: (assessment: AssessmentSummary) => void;
+}
+
+function TemplateRows({
+  child,
+  templates,
+  classAssessments: { children, year, term },
+  onSelect,
+}: TemplateRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const startAssessment = useStartAssessment();
+  const assessments = children.find((candidate) => candidate.id === child.id)?.assessments ?? [];
+  const isSuggested = (template: TemplateSummary): boolean => template.ageBand === child.ageBand;
+  const unusedTemplates = templates
+    .filter((template) => !assessments.some((assessment) => assessment.templateId === template.id))
+    .sort((first, second) => Number(isSuggested(second)) - Number(isSuggested(first)));
+  return (
+    <>
+      <ErrorBanner error={startAssessment.error} />
+      <DividedRows>
+        {assessments.map((assessment) => (
+          <AssessmentRow key={assessment.id} assessment={assessment} onSelect={onSelect} />
+        ))}
+        {unusedTemplates.map((template) => (
+          <Row
+            key={template.id}
+            icon={ClipboardList}
+            tone={isSuggested(template) ? 'accent' : 'neutral'}
+            title={template.name}
+            subtitle={joinDetails(
+              t('assessments.skillCount', { count: template.skillCount }),
+              isSuggested(template) && t('assessments.suggested'),
+            )}
+            isLoading={startAssessment.isPending && startAssessment.variables.templateId === template.id}
+            onPress={() =>
+              startAssessment.mutate(
+                { childId: child.id, templateId: template.id, year, term },
+                { onSuccess: onSelect },
+              )
+            }
+          />
+        ))}
+      </DividedRows>
+    </>
+  );
+}
+
+/** Lists a child's assessments of a term, then the templates from which another can be started. */
+export function TemplateSheet({
+  child,
+  term,
+  onClose,
+}: {
+  child: ChildSummary;
+  term?: number;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const query = combineQueries(useTemplates(), useClassAssessments(child.classId, term));
+
+  function selectAssessment(assessment: AssessmentSummary): void {
+    onClose();
+    openAssessment(assessment);
+  }
+
+  return (
+    <Sheet
+      title={formatFullName(child)}
+      subtitle={query.data && t('assessments.chooseTemplate', { term: query.data[1].term })}
+      onClose={onClose}
+    >
+      <QuerySection query={query}>
+        {([templates, classAssessments]) => (
+          <TemplateRows
+            child={child}
+            templates={templates}
+            classAssessments={classAssessments}
+            onSelect={selectAssessment}
+          />
+        )}
+      </QuerySection>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClassSummary } from '@/api/types';
+import { RowCard } from '@/components/card';
+import { Row } from '@/components/row';
+import { TabHeader } from '@/components/screen/header';
+import { ListBody } from '@/components/screen/list-body';
+import { Screen } from '@/components/screen/screen';
+import { QueryContent } from '@/components/states/query-content';
+import { useIsPrincipal } from '@/hooks/use-account';
+import { useChildren } from '@/hooks/use-children';
+import { useClasses } from '@/hooks/use-classes';
+import { combineQueries } from '@/hooks/use-screen-query';
+
+import { ClassRow } from '../classes/class-row';
+import { NoClassesState } from '../classes/no-classes-state';
+import { ChildList } from './child-list';
+
+function ClassList({ classes, onRefresh }: { classes: ClassSummary[]; onRefresh: () => Promise<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const addClassAction = useIsPrincipal()
+    ? { label: t('classes.add'), onPress: () => router.push('/classes/new') }
+    : undefined;
+  const shortcuts = (
+    <RowCard>
+      <Row icon={Plus} title={t('children.add')} onPress={() => router.push('/children/new')} />
+      <Row
+        icon={Archive}
+        tone="neutral"
+        title={t('children.archivedTitle')}
+        onPress={() => router.push('/children/archived')}
+      />
+    </RowCard>
+  );
+  return (
+    <ListBody
+      sections={[{ title: t('classes.title'), action: addClassAction, items: classes }]}
+      getKey={(schoolClass) => schoolClass.id}
+      renderItem={(schoolClass) => <ClassRow schoolClass={schoolClass} />}
+      footer={classes.length > 0 && shortcuts}
+      empty={<NoClassesState />}
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+export function ChildrenScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = combineQueries(useClasses(), useChildren());
+  return (
+    <Screen header={<TabHeader title={t('children.title')} />}>
+      <QueryContent query={query}>
+        {([classes, allChildren]) => (
+          <ChildList
+            items={allChildren}
+            unfilteredBody={<ClassList classes={classes} onRefresh={query.refetch} />}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FamilyChild } from '@/api/types';
+import { RowCard } from '@/components/card';
+import { IllustratedCard } from '@/components/illustrated-card';
+import { Row } from '@/components/row';
+import { ScrollBody } from '@/components/screen/scroll-body';
+import { SectionHeading } from '@/components/section-heading';
+import { Tag } from '@/components/tag';
+import { useFormatters } from '@/hooks/use-language';
+import { refetchActiveQueries } from '@/hooks/use-screen-query';
+import { formatFullName } from '@/lib/names';
+import { joinDetails } from '@/lib/text';
+
+import { GreetingHeader } from '../home/greeting-header';
+import { FamilyAssessmentRow } from './family-assessment-row';
+import { FamilyScreen } from './family-screen';
+
+function LatestAssessments({ child: { latestAssessments } }: { child: FamilyChild }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading
+        title={t('assessments.progressReports')}
+        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/my-child') }}
+      />
+      <RowCard>
+        {latestAssessments.length === 0 && (
+          <Row
+            icon={FileText}
+            tone="neutral"
+            title={t('assessments.emptyTitle')}
+            subtitle={t('family.noReportsMessage')}
+          />
+        )}
+        {latestAssessments.map((assessment) => (
+          <FamilyAssessmentRow key={assessment.id} assessment={assessment} />
+        ))}
+      </RowCard>
+    </>
+  );
+}
+
+export function TodayScreen(): ReactNode {
+  const { formatAge } = useFormatters();
+  return (
+    <FamilyScreen header={<GreetingHeader />} skeleton="dashboard">
+      {(child) => (
+        <ScrollBody onRefresh={refetchActiveQueries}>
+          <IllustratedCard label={joinDetails(child.className, child.staffNames[0])} title={formatFullName(child)}>
+            <Tag tone="primary" label={formatAge(child.dateOfBirth)} />
+          </IllustratedCard>
+          <LatestAssessments child={child} />
+        </ScrollBody>
+      )}
+    </FamilyScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StaffHome } from '@/api/types';
+import { Columns } from '@/components/layout';
+import { StatTile } from '@/components/stat-tile';
+
+import { ClassesSection } from './classes-section';
+import { ReportProgressCard } from './report-progress-card';
+import { ReturnedSection } from './returned-section';
+
+export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
+  const { t } = useTranslation();
+  const ownClass = home.classes.find((schoolClass) => schoolClass.isOwnClass);
+  const openReports = (): void => router.navigate(ownClass ? `/classes/${ownClass.id}/assessments` : '/assess');
+  const openChildren = (): void => router.navigate(ownClass ? `/classes/${ownClass.id}` : '/children');
+  return (
+    <>
+      <ReportProgressCard home={home} className={ownClass?.name} onOpen={openReports} />
+      <Columns>
+        <StatTile
+          icon={PencilLine}
+          tone="warning"
+          value={home.reportCounts.draftCount}
+          label={t('home.drafts')}
+          onPress={openReports}
+        />
+        <StatTile
+          icon={UsersRound}
+          tone="success"
+          value={ownClass?.childCount ?? home.childCount}
+          label={t('children.title')}
+          onPress={openChildren}
+        />
+      </Columns>
+      <ReturnedSection home={home} />
+      <ClassesSection classes={home.classes} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ReportDocument } from '@/api/types';
+import { Button } from '@/components/button';
+import { ErrorBanner } from '@/components/form/error-banner';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-field';
+import { Columns } from '@/components/layout';
+import { type ReportReference, useApproveReport, useReturnReport } from '@/hooks/use-reports';
+import { getFirstName } from '@/lib/names';
+import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/store/toast';
+
+interface ApprovalActionsProps {
+  report: ReportReference;
+  document: ReportDocument;
+}
+
+function ReturnSheet({ report, document, onClose }: ApprovalActionsProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const returnReport = useReturnReport(report);
+  const form = useForm({ defaultValues: { reason: '' } });
+  const name = getFirstName(document.authorName);
+
+  async function sendReason({ reason }: { reason: string }): Promise<void> {
+    await returnReport.mutateAsync(reason);
+    showToast(t('reports.returnedToast', { name }));
+    navigateBack();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('reports.returnTitle', { name })}
+      submitLabel={t('reports.return')}
+      onSubmit={sendReason}
+      onClose={onClose}
+    >
+      <TextField form={form} name="reason" label={t('reports.returnReason')} hint={t('reports.returnHint')} multiline />
+    </FormSheet>
+  );
+}
+
+export function ApprovalActions({ report, document }: ApprovalActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const approveReport = useApproveReport(report);
+  const [isReturning, setIsReturning] = useState(false);
+
+  function handleApproved(): void {
+    showToast(t('reports.approvedToast'));
+    navigateBack();
+  }
+
+  return (
+    <>
+      <ErrorBanner error={approveReport.error} />
+      <Columns>
+        <Button
+          variant="secondary"
+          icon={Undo}
+          label={t('reports.return')}
+          isDisabled={approveReport.isPending}
+          onPress={() => setIsReturning(true)}
+        />
+        <Button
+          icon={Check}
+          label={t('reports.approve')}
+          isLoading={approveReport.isPending}
+          onPress={() => approveReport.mutate(undefined, { onSuccess: handleApproved })}
+        />
+      </Columns>
+      {isReturning && <ReturnSheet report={report} document={document} onClose={() => setIsReturning(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { type Href, router } from 'expo-router';
+import Baby from 'lucide-react-native/icons/baby';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionGrid } from '@/components/action-grid';
+import type { IconAppearance } from '@/components/icon-tile';
+import { Sheet } from '@/components/sheet';
+import { useIsPrincipal } from '@/hooks/use-account';
+
+interface NewAction extends IconAppearance {
+  label: string;
+  href: Href;
+  isHidden?: boolean;
+}
+
+export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const isPrincipal = useIsPrincipal();
+  const actions: NewAction[] = [
+    { label: t('assessments.assessment'), icon: ClipboardList, tone: 'primary', href: '/assessments/new' },
+    { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
+    { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },
+  ];
+
+  function openAction(href: Href): void {
+    onClose();
+    router.push(href);
+  }
+
+  return (
+    <Sheet title={t('tabs.newTitle')} onClose={onClose}>
+      <ActionGrid
+        actions={actions
+          .filter((action) => !action.isHidden)
+          .map((action) => ({ ...action, onPress: () => openAction(action.href) }))}
+      />
+    </Sheet>
+  );
+}
