@@ -1,4 +1,4 @@
-import { disconnectApi, findText } from '../support/actions';
+import { disconnectApi, findText, restartApp } from '../support/actions';
 import { API_URL } from '../support/addresses';
 import { registerPrincipal } from '../support/api';
 import { defineScene } from '../support/scenes';
@@ -31,9 +31,8 @@ defineScene('error-staff', async ({ openAs, strings }) => {
 defineScene('offline-children', async ({ openAs, strings }) => {
   const page = await openAs('teacher', '/children');
   await findText(page, 'Meerkats').waitFor();
-  await page.waitForLoadState('networkidle');
   await disconnectApi(page);
-  await page.reload();
+  await restartApp(page);
   await findText(page, strings.outbox.offline).waitFor();
   return page;
 });

@@ -46,3 +46,9 @@ export function disconnectApi(page) {
 export function reconnectApi(page) {
   return page.unroute(`${API_URL}/**`);
 }
+
+/** Reloads the page once the app's writes to its local database have finished. */
+export async function restartApp(page) {
+  await page.waitForFunction(() => window.pendingWorkerMessageCount === 0);
+  await page.reload();
+}

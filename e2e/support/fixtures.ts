@@ -3,6 +3,22 @@ import { expect, test as baseTest } from '@playwright/test';
 import { API_URL, APP_URL } from './addresses';
 import { anonymous } from './api';
 
+/** The browser's SQLite runs in a worker that answers each message once, so a count of 0 means that it is idle. */
+function countPendingWorkerMessages() {
+  window.pendingWorkerMessageCount = 0;
+  window.Worker = class extends Worker {
+    constructor(...parameters) {
+      super(...parameters);
+      this.addEventListener('message', () => window.pendingWorkerMessageCount--);
+    }
+
+    postMessage(...parameters) {
+      window.pendingWorkerMessageCount++;
+      super.postMessage(...parameters);
+    }
+  };
+}
+
 export const test = baseTest.extend({
   /** Opens the app in a browser context of its own, signed in as `user` if one is given. */
   openApp: async ({ browser }, provideFixture) => {
@@ -18,6 +34,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
+      await context.addInitScript(countPendingWorkerMessages);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.message));
       page.on('console', (message) => {

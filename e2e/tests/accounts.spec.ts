@@ -7,6 +7,7 @@ import {
   fillFields,
   findButton,
   findText,
+  restartApp,
   tapButton,
 } from '../support/actions';
 import {
@@ -107,10 +108,9 @@ test('a deactivated teacher returns to sign-in', async ({ openApp }) => {
 test('a class list opens after a restart without a connection', async ({ openApp }) => {
   const page = await openApp((await createTestSchool()).teacher, '/children');
   await findButton(page, 'Sunbirds').waitFor();
-  await page.waitForLoadState('networkidle');
 
   await disconnectApi(page);
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Sunbirds');
 
   await expect(findButton(page, 'Carli Botha')).toBeVisible();

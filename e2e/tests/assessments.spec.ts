@@ -7,6 +7,7 @@ import {
   fillFields,
   findText,
   reconnectApi,
+  restartApp,
   tapButton,
 } from '../support/actions';
 import { createRatedAssessment, createTestSchool } from '../support/api';
@@ -40,7 +41,7 @@ test('a rating made offline survives a restart and is sent on reconnection', asy
   await chooseOption(page, 'Emerging');
   await findText(page, '1 change is saved on this phone').waitFor();
 
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByRole('radio', { name: 'Emerging' }).first()).toBeChecked();
   await reconnectApi(page);
 

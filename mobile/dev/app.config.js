@@ -6,6 +6,6 @@ module.exports = {
   userInterfaceStyle,
   slug: 'dassie-dev',
   platforms: ['android', 'ios', 'web'],
-  web: { output: 'single', favicon: '../assets/images/splash.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/splash.png') },
   experiments: { reactCompiler: true },
 };
