@@ -40,7 +40,7 @@ const ROUTE_REGISTRARS = [
 ];
 
 export function createApiRouter(dependencies: Dependencies): ApiRouter {
-  const router = new ApiRouter(createAuthenticator(dependencies));
+  const router = new ApiRouter(createAuthenticator(dependencies), dependencies.clock);
   for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(router, dependencies);
   return router;
 }

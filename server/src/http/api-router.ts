@@ -1,5 +1,7 @@
 import { type Request, type Response, Router } from 'express';
 
+import type { Clock } from '../adapters/clock.ts';
+import { assertProfessionalFeatures } from '../modules/plans/plan.ts';
 import type { Authenticator, CurrentUser } from './authentication.ts';
 import { ApiError } from './errors.ts';
 import type {
@@ -30,7 +32,10 @@ export class ApiRouter {
   readonly patch = this.createRegistrar('patch');
   readonly delete = this.createRegistrar('delete');
 
-  constructor(private readonly authenticateUser: Authenticator) {}
+  constructor(
+    private readonly authenticateUser: Authenticator,
+    private readonly clock: Clock,
+  ) {}
 
   private createRegistrar(method: HttpMethod): RouteRegistrar {
     return (path, definition, handler) => {
@@ -54,13 +59,14 @@ export class ApiRouter {
 
   private async authorizeRequest(
     request: Request,
-    { roles, operationId }: RouteDefinition,
+    { roles, operationId, isProfessional }: RouteDefinition,
   ): Promise<CurrentUser | undefined> {
     if (roles === 'public') return undefined;
     const user = await this.authenticateUser(request.headers.authorization);
     if (!roles.includes(user.role)) {
       throw new ApiError('FORBIDDEN', `role=${user.role} may not call operationId=${operationId}`);
     }
+    if (isProfessional) assertProfessionalFeatures(user.school, this.clock.getTime());
     return user;
   }
 }

@@ -47,6 +47,7 @@ function describeOperation(operation: Operation): ZodOpenApiOperationObject {
   return {
     operationId: operation.operationId,
     ...(operation.roles === 'public' ? { security: [] } : { 'x-roles': operation.roles }),
+    'x-professional': operation.isProfessional,
     requestParams: { path: operation.params ?? z.object(), query: operation.query ?? z.object() },
     requestBody: describeRequestBody(operation),
     responses: {

@@ -8,6 +8,8 @@ export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export interface RouteDefinition {
   operationId: string;
   roles: readonly Role[] | 'public';
+  /** For a write to a Professional feature: a school on Standard gets 403 `PLAN_UPGRADE_REQUIRED`. */
+  isProfessional?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodObject;

@@ -14,6 +14,9 @@ export const yearSchema = z.int().min(2000).max(2100);
 export const termSchema = z.int().min(1).max(4);
 export const dateSchema = z.iso.date().refine((date) => date >= '1900' && date < '2101', 'invalid');
 
+export const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
+export const timeSchema = z.iso.time({ precision: -1 });
+
 /** For responses: JSON serialises the `Date` as ISO 8601. */
 export const instantSchema = z.date().meta({ format: 'date-time' });
 

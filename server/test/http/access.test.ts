@@ -1,6 +1,6 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { anonymous, formatError } from '../support/api-client.ts';
+import { anonymous, formatError, readBody } from '../support/api-client.ts';
 import { createApprovedAssessment, createSubmittedAssessment } from '../support/assessments.ts';
 import { OPERATIONS, REQUEST_EXAMPLES, sendRequest } from '../support/operations.ts';
 import { createChild, createParent, createTestSchool, registerPrincipal } from '../support/school.ts';
@@ -75,6 +75,17 @@ describe.each(OPERATIONS.filter((operation) => operation.roles))('$operationId',
       } else {
         await expectIsolation(otherParent, [school.childId, school.parent.id]);
       }
+    });
+  }
+
+  if (operation['x-professional']) {
+    it('refuses a school on Standard', async () => {
+      await school.principal.patch('/school', { plan: 'standard' });
+      onTestFinished(() => readBody(school.principal.patch('/school', { plan: 'professional' })));
+
+      const response = await sendRequest(request.caller ?? school.principal, operation, request);
+
+      expect(formatError(response)).toBe('403 PLAN_UPGRADE_REQUIRED');
     });
   }
 

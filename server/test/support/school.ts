@@ -88,3 +88,9 @@ export async function requestResetToken(email) {
 export async function listNotificationTypes(user) {
   return (await listItems(user, '/notifications')).map((notification) => notification.notificationType);
 }
+
+/** Returns a client with a token issued at the clock's time, for a test that moves the clock past a token's expiry. */
+export async function renewClient(user) {
+  const { token } = await readBody(anonymous.post('/auth/login', { email: user.email, password: PASSWORD }));
+  return { ...user, ...createApiClient(token) };
+}

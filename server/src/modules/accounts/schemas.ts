@@ -56,6 +56,8 @@ export const accountSchema = z
     classId: idSchema.nullable(),
     schoolName: z.string(),
     isGuardian: z.boolean(),
+    hasProfessionalFeatures: z.boolean(),
+    babyAddon: z.boolean(),
   })
   .meta({ id: 'Account' });
 export type Account = z.output<typeof accountSchema>;

@@ -1,11 +1,18 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { hasGuardianLinks } from '../guardians/queries.ts';
+import { hasProfessionalFeatures } from '../plans/plan.ts';
 import { updateUserRow } from './queries.ts';
 import type { Account, AccountChanges } from './schemas.ts';
 
-export async function getAccount({ database }: Dependencies, user: CurrentUser): Promise<Account> {
-  return { ...user, schoolName: user.school.name, isGuardian: await hasGuardianLinks(database, user.id) };
+export async function getAccount({ database, clock }: Dependencies, user: CurrentUser): Promise<Account> {
+  return {
+    ...user,
+    hasProfessionalFeatures: hasProfessionalFeatures(user.school, clock.getTime()),
+    babyAddon: user.school.babyAddon,
+    schoolName: user.school.name,
+    isGuardian: await hasGuardianLinks(database, user.id),
+  };
 }
 
 export async function updateAccount(

@@ -5,7 +5,11 @@ import { idSchema } from '../../http/schemas.ts';
 
 export const mediaParamsSchema = z.object({ mediaId: idSchema });
 
-export const uploadFieldsSchema = z.object({ purpose: z.enum(MEDIA_PURPOSES), clientId: idSchema.optional() });
+export const uploadFieldsSchema = z.object({
+  purpose: z.enum(MEDIA_PURPOSES),
+  clientId: idSchema.optional(),
+  childId: idSchema.optional(),
+});
 export type UploadFields = z.output<typeof uploadFieldsSchema>;
 
 export const mediaSchema = z.object({ id: idSchema, url: z.string() }).meta({ id: 'Media' });

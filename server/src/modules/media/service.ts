@@ -5,6 +5,7 @@ import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { ApiError, FieldError, NotFoundError } from '../../http/errors.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
+import { getChild } from '../children/service.ts';
 import { MEDIA_PURPOSE_RULES } from './purposes.ts';
 import { findMedia, insertMedia } from './queries.ts';
 import type { Media, UploadFields } from './schemas.ts';
@@ -13,13 +14,14 @@ import { buildMediaUrl, readMediaFile } from './storage.ts';
 export async function uploadMedia(
   dependencies: Dependencies,
   user: CurrentUser,
-  { purpose, clientId }: UploadFields,
+  { purpose, clientId, childId }: UploadFields,
   file: Buffer,
 ): Promise<Media> {
   const rules = MEDIA_PURPOSE_RULES[purpose];
   if (!rules.uploadRoles.includes(user.role)) {
     throw new ApiError('FORBIDDEN', `role=${user.role} may not upload purpose=${purpose}`);
   }
+  if (childId) await getChild(dependencies, user, childId);
   const { schoolId } = user;
   const id = clientId ?? randomUUID();
   const { content, contentType } = await rules.processFile(file);
@@ -32,6 +34,8 @@ export async function uploadMedia(
       id,
       schoolId,
       purpose,
+      childId,
+      uploaderId: user.id,
       contentType,
       storageKey,
       createdAt: clock.getTime(),

@@ -1,4 +1,5 @@
 import type { SchoolRow } from '../../db/tables/schools.ts';
+import { ApiError } from '../../http/errors.ts';
 import type { Plan } from '../../lib/enums.ts';
 import { countDaysBetween, getSchoolDate } from '../../lib/school-time.ts';
 
@@ -22,4 +23,17 @@ export function getPlanStatus(school: SchoolRow, now: Date): { plan: Plan; trial
   if (school.plan !== 'trial') return { plan: school.plan, trialDaysLeft: 0 };
   const trialDaysLeft = Math.max(0, countDaysBetween(getSchoolDate(now), school.trialEnds));
   return { plan: trialDaysLeft > 0 ? 'trial' : 'standard', trialDaysLeft };
+}
+
+export function hasProfessionalFeatures(school: SchoolRow, now: Date): boolean {
+  return getPlanStatus(school, now).plan !== 'standard';
+}
+
+export function assertProfessionalFeatures(school: SchoolRow, now: Date): void {
+  if (!hasProfessionalFeatures(school, now)) {
+    throw new ApiError(
+      'PLAN_UPGRADE_REQUIRED',
+      `This write needs plan=professional; schoolId=${school.id} has plan=standard`,
+    );
+  }
 }
