@@ -16,6 +16,13 @@ function createObjectUrl({ content, mimeType }: DownloadedFile): string {
   return URL.createObjectURL(new Blob([content], { type: mimeType }));
 }
 
+async function readAsDataUrl(uri: string): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(await (await fetch(uri)).blob());
+  await new Promise((resolve) => reader.addEventListener('load', resolve));
+  return reader.result as string;
+}
+
 export const browserDeviceServices: DeviceServices = {
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),
@@ -26,6 +33,11 @@ export const browserDeviceServices: DeviceServices = {
   DateTimePicker: BrowserDateTimePicker,
   async appendFile(formData, { uri }) {
     formData.append('file', await (await fetch(uri)).blob());
+  },
+  retainedFiles: {
+    addFile: async (key, uri) => localStorage.setItem(key, await readAsDataUrl(uri)),
+    getUri: (key) => localStorage.getItem(key) ?? 'data:,',
+    deleteFile: (key) => localStorage.removeItem(key),
   },
   async shareText(text) {
     await navigator.clipboard.writeText(text);

@@ -34,6 +34,13 @@ export interface DeviceServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Adds `file` to a multipart body as its `file` part. */
   appendFile: (formData: FormData, file: LocalFile) => Promise<void>;
+  /** Files that wait in the outbox. Unlike files in the cache directory, the system never deletes them. */
+  retainedFiles: {
+    /** Moves the file at `uri` into storage. */
+    addFile: (key: string, uri: string) => Promise<void>;
+    getUri: (key: string) => string;
+    deleteFile: (key: string) => void;
+  };
   shareText: (text: string) => Promise<void>;
   shareFile: (file: DownloadedFile) => Promise<void>;
   printPdf: (file: DownloadedFile) => Promise<void>;

@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DeviceServices } from './device-services';
 import { NativeDateTimePicker } from './native-date-time-picker';
-import { appendFile, deleteDownloads, printPdf, shareFile } from './native-files';
+import { appendFile, deleteDownloads, printPdf, retainedFiles, shareFile } from './native-files';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {
@@ -18,6 +18,7 @@ export const nativeDeviceServices: DeviceServices = {
     await Share.share({ message });
   },
   appendFile,
+  retainedFiles,
   shareFile,
   printPdf,
   deleteDownloads,

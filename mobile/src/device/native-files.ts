@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { DownloadedFile, LocalFile } from './device-services';
+import type { DeviceServices, DownloadedFile, LocalFile } from './device-services';
 
 declare global {
   interface FormData {
@@ -47,3 +47,21 @@ export async function deleteDownloads(): Promise<void> {
   if (directory.exists) directory.delete();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
+
+/** iOS moves the app's directories on an update, so a retained file is identified by its key and not its URI. */
+function getRetainedFile(key: string): File {
+  return new File(Paths.document, 'outbox', key);
+}
+
+export const retainedFiles: DeviceServices['retainedFiles'] = {
+  async addFile(key, uri) {
+    const file = getRetainedFile(key);
+    file.parentDirectory.create({ idempotent: true });
+    await new File(uri).move(file);
+  },
+  getUri: (key) => getRetainedFile(key).uri,
+  deleteFile(key) {
+    const file = getRetainedFile(key);
+    if (file.exists) file.delete();
+  },
+};

@@ -27,6 +27,11 @@ export function useIsPrincipal(): boolean {
   return useAccount().data?.role === 'principal';
 }
 
+/** Whether the Professional features are read-only, as they are on Standard. */
+export function useIsReadOnlyPlan(): boolean {
+  return useAccount().data?.hasProfessionalFeatures === false;
+}
+
 /** Call after a write that can change the signed-in user's own role, class, school name or guardian links. */
 export function invalidateAccount(): void {
   void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });

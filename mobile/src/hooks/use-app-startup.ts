@@ -4,12 +4,14 @@ import { useEffect, useState } from 'react';
 
 import { setApiUrl } from '@/api/http-client';
 import { type Environment, useEnvironment } from '@/device/environment';
+import { setUploadFileServices } from '@/outbox/operations/uploads';
 import { restorePreferences } from '@/session/preferences';
 import { restoreSession } from '@/session/session';
 import { fontAssets } from '@/theme/typography';
 
 async function startApp({ apiUrl, deviceServices }: Environment): Promise<void> {
   setApiUrl(apiUrl);
+  setUploadFileServices(deviceServices);
   // If the fonts fail to load, the app runs with the system font.
   await Promise.all([
     loadAsync(fontAssets).catch(console.warn),

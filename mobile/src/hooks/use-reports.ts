@@ -12,10 +12,10 @@ import {
   submitReport,
 } from '@/api/endpoints/reports';
 import type { ApprovalQueue, Language, ReportDocument, Submission, TransitionResult } from '@/api/types';
-import { useDeviceServices } from '@/device/environment';
 import { discardRecordWrites, flushRecordWrites } from '@/outbox/outbox';
 
 import type { Mutation, ScreenQuery } from './types';
+import { type ExportDestination, useExportFile } from './use-export-file';
 import { useScreenQuery } from './use-screen-query';
 
 export type { ReportReference };
@@ -61,17 +61,10 @@ export function useDiscardReport(report: ReportReference): Mutation {
   });
 }
 
-/** Downloads the PDF and hands it to the share sheet or the print dialog. */
-export function useExportReportPdf(
-  report: ReportReference,
-  destination: 'shareFile' | 'printPdf',
-): Mutation<ReportDocument> {
-  const deviceServices = useDeviceServices();
-  return useMutation({
-    mutationFn: async ({ language, fileName }) => {
-      const content = await downloadReportPdf(report, language);
-      await deviceServices[destination]({ content, fileName, mimeType: 'application/pdf' });
-    },
-    meta: { skipsInvalidation: true },
-  });
+export function useExportReportPdf(report: ReportReference, destination: ExportDestination): Mutation<ReportDocument> {
+  return useExportFile(destination, async ({ language, fileName }) => ({
+    content: await downloadReportPdf(report, language),
+    fileName,
+    mimeType: 'application/pdf',
+  }));
 }

@@ -34,11 +34,7 @@ export function useChooseLogo(): Mutation {
   return useMutation({
     mutationFn: async () => {
       const image = await pickImage(LOGO_MAX_DIMENSION);
-      if (!image) return;
-      const formData = new FormData();
-      formData.append('purpose', 'logo');
-      await appendFile(formData, image);
-      await uploadMedia(formData);
+      if (image) await uploadMedia({ purpose: 'logo' }, (formData) => appendFile(formData, image));
     },
   });
 }

@@ -11,7 +11,15 @@ import { getCurrentTime, getSchoolDate } from '@/lib/clock';
 
 import { i18n } from './i18n';
 
-const DATE_PATTERNS = { long: 'd MMMM yyyy', short: 'd MMM yyyy', weekday: 'EEEE d MMMM' };
+const DATE_PATTERNS = {
+  long: 'd MMMM yyyy',
+  short: 'd MMM yyyy',
+  weekday: 'EEEE d MMMM',
+  dayMonth: 'd MMMM',
+  shortWeekday: 'EEE',
+  month: 'MMMM yyyy',
+  shortMonth: 'MMM',
+};
 
 export interface Formatters {
   formatDate: (date: string, pattern?: keyof typeof DATE_PATTERNS) => string;

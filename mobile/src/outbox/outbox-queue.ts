@@ -10,6 +10,8 @@ const MAX_RETRY_DELAY_MS = 60_000;
 interface OutboxDependencies {
   storage: OutboxStorage;
   sendEntry: (entry: OutboxEntry) => Promise<void>;
+  /** Called for an entry that was sent or discarded. */
+  onEntryDeleted?: (clientId: string) => void;
   onDrained: () => void;
 }
 
@@ -57,6 +59,7 @@ export class OutboxQueue {
   async deleteEntry(clientId: string): Promise<void> {
     await this.dependencies.storage.deleteEntry(clientId);
     this.removeFromStore(clientId);
+    this.dependencies.onEntryDeleted?.(clientId);
   }
 
   /** Resolves when no entry is pending, or when a send failed and its retry is scheduled. */

@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
 import { RequestError } from '@/api/request-error';
+import type { LocalFile } from '@/device/device-services';
 import { getCurrentTime } from '@/lib/clock';
 import { refetchInvalidatedQueries } from '@/lib/query-client';
 
 import { type OperationName, OUTBOX_OPERATIONS, type PayloadOf } from './operations';
+import { deleteRetainedFile, retainFile, type UploadPayload } from './operations/uploads';
 import { OutboxQueue } from './outbox-queue';
 import { sqliteOutboxStorage } from './sqlite-storage';
 import type { OutboxEntry } from './types';
@@ -13,6 +15,7 @@ export const outbox = new OutboxQueue({
   storage: sqliteOutboxStorage,
   // `enqueueWrite` guarantees that an entry's payload has the type of its operation.
   sendEntry: (entry) => OUTBOX_OPERATIONS[entry.operation as OperationName](entry as OutboxEntry<never>),
+  onEntryDeleted: deleteRetainedFile,
   onDrained: refetchInvalidatedQueries,
 });
 
@@ -28,6 +31,17 @@ export function enqueueWrite<Name extends OperationName>(
     createdAt: getCurrentTime().toISOString(),
     errorCode: null,
   });
+}
+
+/** Queues `file` for `POST /media`. Returns its media id, to which a later write can refer. */
+export async function enqueueUpload(
+  file: LocalFile,
+  { fields, ...write }: { recordId: string; label: string; fields: UploadPayload['fields'] },
+): Promise<string> {
+  const clientId = randomUUID();
+  await retainFile(clientId, file);
+  await enqueueWrite('uploadFile', { ...write, clientId, payload: { fields, mimeType: file.mimeType } });
+  return clientId;
 }
 
 function getRecordEntries(recordId: string): OutboxEntry[] {

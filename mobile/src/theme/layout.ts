@@ -1,4 +1,4 @@
-export const radii = { small: 14, medium: 18, large: 24, extraLarge: 28, round: 999 } as const;
+export const radii = { tiny: 8, small: 14, medium: 18, large: 24, extraLarge: 28, round: 999 } as const;
 
 export const spacing = { tiny: 4, small: 8, gap: 12, card: 16, page: 20 } as const;
 

@@ -30,6 +30,7 @@ export const errors = {
     NO_RATINGS: 'Beoordeel minstens een vaardigheid voordat jy dit indien.',
     PAYLOAD_TOO_LARGE: 'Daardie lêer is te groot. Kies ’n kleiner een.',
     PLAN_LIMIT: 'Jou skool het die plan se limiet bereik.',
+    PLAN_UPGRADE_REQUIRED: 'Dit is deel van Professioneel. Op Standaard kan jy steeds lees en uitvoer wat hier is.',
     RATE_LIMITED: 'Te veel pogings. Wag 15 minute en probeer weer.',
     REPORT_READ_ONLY: 'Hierdie verslag is reeds ingedien en kan nie verander word nie.',
     SCHOOL_CHOICE_REQUIRED: 'Kies by watter skool jy wil aanmeld.',

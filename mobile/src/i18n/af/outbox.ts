@@ -17,5 +17,6 @@ export const outbox = {
   emptyMessage: 'Werk wat jy sonder sein doen, wag hier en stuur vanself.',
   operations: {
     editAssessment: 'Assessering',
+    uploadFile: 'Foto of opname',
   },
 };

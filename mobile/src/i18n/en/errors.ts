@@ -30,6 +30,7 @@ export const errors = {
     NO_RATINGS: 'Rate at least one skill before you send this.',
     PAYLOAD_TOO_LARGE: 'That file is too large. Choose a smaller one.',
     PLAN_LIMIT: 'Your school has reached its plan’s limit.',
+    PLAN_UPGRADE_REQUIRED: 'This is part of Professional. On Standard you can still read and export what is here.',
     RATE_LIMITED: 'Too many attempts. Wait 15 minutes and try again.',
     REPORT_READ_ONLY: 'This report was already sent for approval, so it can’t be changed.',
     SCHOOL_CHOICE_REQUIRED: 'Choose which school to sign in to.',

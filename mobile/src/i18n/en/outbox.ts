@@ -17,5 +17,6 @@ export const outbox = {
   emptyMessage: 'Work that you do without a signal waits here, and sends by itself.',
   operations: {
     editAssessment: 'Assessment',
+    uploadFile: 'Photo or recording',
   },
 };

@@ -1,4 +1,5 @@
 import { sendAssessmentChanges } from './assessments';
+import { sendUpload } from './uploads';
 
 /**
  * The function that sends each kind of entry. It also applies the accepted write to the query cache, so that the
@@ -6,6 +7,7 @@ import { sendAssessmentChanges } from './assessments';
  */
 export const OUTBOX_OPERATIONS = {
   editAssessment: sendAssessmentChanges,
+  uploadFile: sendUpload,
 };
 
 export type OperationName = keyof typeof OUTBOX_OPERATIONS;

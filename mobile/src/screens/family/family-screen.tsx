@@ -16,12 +16,14 @@ import { selectChild, useSelectedChildStore } from '@/store/selected-child';
 
 interface FamilyScreenProps {
   header: ReactNode;
+  /** Rendered below the choice of child. */
+  tabs?: ReactNode;
   skeleton: SkeletonShape;
   children: (child: FamilyChild) => ReactNode;
 }
 
 /** A tab of the parent portal, about the selected child. A staff member's header leads back to the staff tabs. */
-export function FamilyScreen({ header, skeleton, children: renderChild }: FamilyScreenProps): ReactNode {
+export function FamilyScreen({ header, tabs, skeleton, children: renderChild }: FamilyScreenProps): ReactNode {
   const { t } = useTranslation();
   const query = useFamilyHome();
   const isParent = useAccount().data?.role === 'parent';
@@ -45,6 +47,7 @@ export function FamilyScreen({ header, skeleton, children: renderChild }: Family
               onChange={selectChild}
             />
           )}
+          {child && tabs}
         </>
       }
     >

@@ -25,7 +25,7 @@ function LatestAssessments({ child: { latestAssessments } }: { child: FamilyChil
     <>
       <SectionHeading
         title={t('assessments.progressReports')}
-        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/my-child') }}
+        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/my-child?tab=reports') }}
       />
       <RowCard>
         {latestAssessments.length === 0 && (

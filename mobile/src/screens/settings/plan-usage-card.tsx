@@ -1,10 +1,10 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { School } from '@/api/types';
 import { Card } from '@/components/card';
+import { LabelledBar } from '@/components/labelled-bar';
 import { SpaceBetween } from '@/components/layout';
-import { ProgressBar } from '@/components/progress-bar';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 
@@ -22,18 +22,13 @@ export function PlanUsageCard({ school: { plan, planLimits, usage, trialDaysLeft
         const usedCount = usage[resource];
         const limit = planLimits[plan][resource];
         return (
-          <Fragment key={resource}>
-            <SpaceBetween>
-              <Text>{t(`settings.resources.${resource}`)}</Text>
-              <Text variant="caption" color="textSecondary">
-                {t('settings.usage', { usedCount, limit })}
-              </Text>
-            </SpaceBetween>
-            <ProgressBar
-              segments={[{ tone: usedCount >= limit ? 'error' : 'primary', count: usedCount }]}
-              total={limit}
-            />
-          </Fragment>
+          <LabelledBar
+            key={resource}
+            label={t(`settings.resources.${resource}`)}
+            valueText={t('settings.usage', { usedCount, limit })}
+            segments={[{ tone: usedCount >= limit ? 'error' : 'primary', count: usedCount }]}
+            total={limit}
+          />
         );
       })}
     </Card>
