@@ -4,6 +4,8 @@ import { createAuthenticator } from './http/authentication.ts';
 import { registerAccountRoutes } from './modules/accounts/routes.ts';
 import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts';
 import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
+import { registerAttendanceRoutes } from './modules/attendance/routes.ts';
+import { registerCalendarRoutes } from './modules/calendar/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';
 import { registerGuardianRoutes } from './modules/guardians/routes.ts';
@@ -23,6 +25,8 @@ const ROUTE_REGISTRARS = [
   registerAccountRoutes,
   registerApprovalQueueRoutes,
   registerAssessmentRoutes,
+  registerAttendanceRoutes,
+  registerCalendarRoutes,
   registerChildRoutes,
   registerClassRoutes,
   registerGuardianRoutes,

@@ -6,6 +6,16 @@ import { clientWrites } from './tables/client-writes.ts';
  * a concurrent replay then blocks on the primary key until the first write commits or rolls back.
  */
 export async function claimClientId(database: Database, schoolId: string, clientId: string): Promise<boolean> {
-  const result = await database.insert(clientWrites).values({ schoolId, clientId }).onConflictDoNothing();
-  return result.rowCount === 1;
+  return (await claimClientIds(database, schoolId, [clientId])).size === 1;
+}
+
+/** Like `claimClientId`, and returns the ids that were not recorded before. Sorting them prevents deadlocks. */
+export async function claimClientIds(database: Database, schoolId: string, clientIds: string[]): Promise<Set<string>> {
+  if (clientIds.length === 0) return new Set();
+  const rows = await database
+    .insert(clientWrites)
+    .values(clientIds.toSorted().map((clientId) => ({ schoolId, clientId })))
+    .onConflictDoNothing()
+    .returning({ clientId: clientWrites.clientId });
+  return new Set(rows.map((row) => row.clientId));
 }

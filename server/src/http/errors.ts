@@ -14,14 +14,17 @@ export const ERROR_STATUSES = {
   NOT_FOUND: 404,
 
   CHILD_ARCHIVED: 409,
+  CHILD_NOT_ENROLLED: 409,
   CLASS_NAME_IN_USE: 409,
   CLASS_NOT_EMPTY: 409,
   COMMENT_LANGUAGE_MISSING: 409,
+  DATE_IN_FUTURE: 409,
   EMAIL_IN_USE: 409,
   INVALID_TRANSITION: 409,
   INVITE_NOT_OPEN: 409,
   LAST_PRINCIPAL: 409,
   NO_RATINGS: 409,
+  NO_SCHOOL_DAYS: 409,
   REPORT_READ_ONLY: 409,
   SCHOOL_CHOICE_REQUIRED: 409,
 
@@ -38,6 +41,7 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export const FIELD_ERROR_CODES = [
   'date_before_birth',
   'date_in_future',
+  'date_in_past',
   'date_order',
   'date_outside_year',
   'date_overlap',

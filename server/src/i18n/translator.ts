@@ -28,8 +28,13 @@ export function getTranslator(language: Language): TFunction {
   return i18n.getFixedT(language);
 }
 
+/** `pattern` is a date-fns format string. */
+export function formatDate(date: string, pattern: string, language: Language): string {
+  return format(parseISO(date), pattern, { locale: DATE_LOCALES[language] });
+}
+
 export function formatLongDate(date: string, language: Language): string {
-  return format(parseISO(date), 'd MMMM yyyy', { locale: DATE_LOCALES[language] });
+  return formatDate(date, 'd MMMM yyyy', language);
 }
 
 /** Reads the `En` or `Af` variant of a bilingual field, such as `textEn` or `textAf`. */

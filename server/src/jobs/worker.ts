@@ -16,6 +16,9 @@ import { QUEUED_JOBS, SCHEDULED_JOBS } from './registry.ts';
 const WORKER_CONCURRENCY = 3;
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 
+/** Lower runs first, so a backlog of e-mail at the default of 0 does not delay a school's cut-off. */
+const SCHEDULED_JOB_PRIORITY = -1;
+
 function createTask(dependencies: Dependencies, job: QueuedJob<unknown>): Task {
   return (payload) =>
     job.run(dependencies, payload).catch((error: unknown) => {
@@ -46,7 +49,7 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
   const cronItems = SCHEDULED_JOBS.map(({ name, schedule }) => ({
     task: name,
     match: schedule,
-    options: { backfillPeriod: BACKFILL_PERIOD_MS, jobKey: name },
+    options: { backfillPeriod: BACKFILL_PERIOD_MS, jobKey: name, priority: SCHEDULED_JOB_PRIORITY },
   }));
   return run({
     ...createRunnerOptions(dependencies),

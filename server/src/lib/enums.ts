@@ -30,3 +30,7 @@ export type ReportType = (typeof REPORT_TYPES)[number];
 
 export const REPORT_STATUSES = ['draft', 'submitted', 'returned', 'approved'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+export const ATTENDANCE_STATUSES = ['present', 'late', 'absent'] as const;
+export const ABSENCE_REASONS = ['sick', 'appointment', 'family', 'holiday', 'transport', 'other'] as const;
+export const CLOSURE_TYPES = ['closure', 'public_holiday'] as const;

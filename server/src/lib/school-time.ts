@@ -1,7 +1,24 @@
 import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, endOfMonth, format, formatISO, parseISO } from 'date-fns';
+import {
+  addDays,
+  addMonths,
+  differenceInCalendarDays,
+  differenceInCalendarMonths,
+  endOfMonth,
+  format,
+  formatISO,
+  getISODay,
+  parseISO,
+} from 'date-fns';
 
-const SCHOOL_TIME_ZONE = tz('Africa/Johannesburg');
+export const SCHOOL_TIME_ZONE_NAME = 'Africa/Johannesburg';
+const SCHOOL_TIME_ZONE = tz(SCHOOL_TIME_ZONE_NAME);
+
+/** Includes both dates. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
 
 /** Returns the `YYYY-MM-DD` date in South Africa at `instant`, independent of the process time zone. */
 export function getSchoolDate(instant: Date): string {
@@ -31,6 +48,33 @@ export function parseSchoolDateTime(date: string, time: string): Date {
 }
 
 /** Returns the first and last date of a `YYYY-MM` month. */
-export function getMonthRange(month: string): { startDate: string; endDate: string } {
+export function getMonthRange(month: string): DateRange {
   return { startDate: `${month}-01`, endDate: formatISO(endOfMonth(parseISO(month)), { representation: 'date' }) };
+}
+
+export function getMonthOfDate(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonthsToMonth(month: string, monthCount: number): string {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function countMonthsBetween(startMonth: string, endMonth: string): number {
+  return differenceInCalendarMonths(parseISO(endMonth), parseISO(startMonth));
+}
+
+/** Returns the ISO weekday: 1 for Monday to 7 for Sunday. */
+export function getWeekday(date: string): number {
+  return getISODay(parseISO(date));
+}
+
+export function isDateInRange(date: string, { startDate, endDate }: DateRange): boolean {
+  return startDate <= date && date <= endDate;
+}
+
+export function listDates({ startDate, endDate }: DateRange): string[] {
+  return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_date, index) =>
+    addDaysToDate(startDate, index),
+  );
 }

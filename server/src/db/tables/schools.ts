@@ -1,4 +1,4 @@
-import { boolean, date, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { LANGUAGE_POLICIES, PLANS } from '../../lib/enums.ts';
 
@@ -17,6 +17,11 @@ export const schools = pgTable('schools', {
   babyAddon: boolean().notNull().default(false),
   /** Edited term dates by year. A year without an entry uses the calendar quarters. */
   termDates: jsonb().$type<Record<number, TermDates[]>>().notNull().default({}),
+  /** ISO weekdays: Monday is 1. */
+  openWeekdays: integer().array().notNull().default([1, 2, 3, 4, 5]),
+  absenceCutoff: text().notNull().default('09:00'),
+  /** The latest date whose cut-off the auto-absent job has processed. */
+  autoAbsentDate: date(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 

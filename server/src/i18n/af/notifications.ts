@@ -1,4 +1,20 @@
 export const notifications = {
+  absence_reported: {
+    title: '{{childName}} sal afwesig wees',
+    body: '’n Ouer het ’n afwesigheid vanaf {{dateAf}} aangemeld.',
+  },
+  attendance_absent: {
+    title: '{{childName}} is nie teenwoordig gemerk nie',
+    body: '{{childName}} is op {{dateAf}} nie teen {{absenceCutoff}} teenwoordig gemerk nie en is as afwesig aangeteken. Kontak asseblief die skool as u kind daar moet wees.',
+  },
+  attendance_corrected: {
+    title: 'Regstelling: {{childName}} het skool toe gekom',
+    body: 'Die register wys nou dat {{childName}} op {{dateAf}} by die skool was. Ignoreer asseblief die vorige kennisgewing.',
+  },
+  register_reminder: {
+    title: 'Voltooi {{className}} se register voor {{absenceCutoff}}',
+    body: 'Nog nie gemerk nie: {{unmarkedCount}}. Om {{absenceCutoff}} word hulle afwesig gemerk en hul ouers in kennis gestel.',
+  },
   assessment_approved: {
     title: '{{childName}} se vorderingsverslag is gereed',
     body: 'Die verslag vir kwartaal {{term}} kan nou in Dassie gelees word.',

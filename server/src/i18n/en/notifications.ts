@@ -1,5 +1,21 @@
 /** Each key is a notification type. */
 export const notifications = {
+  absence_reported: {
+    title: '{{childName}} will be absent',
+    body: 'A parent reported an absence from {{dateEn}}.',
+  },
+  attendance_absent: {
+    title: '{{childName}} has not been marked present',
+    body: '{{childName}} was not marked present by {{absenceCutoff}} on {{dateEn}}, and is recorded as absent. If your child should be at school, please contact the school.',
+  },
+  attendance_corrected: {
+    title: 'Correction: {{childName}} came to school',
+    body: 'The register now shows that {{childName}} was at school on {{dateEn}}. Please ignore the earlier notice.',
+  },
+  register_reminder: {
+    title: 'Finish the {{className}} register before {{absenceCutoff}}',
+    body: 'Not marked yet: {{unmarkedCount}}. At {{absenceCutoff}} they are marked absent and their parents are told.',
+  },
   assessment_approved: {
     title: '{{childName}}’s progress report is ready',
     body: 'You can now read the term {{term}} report in Dassie.',

@@ -6,6 +6,7 @@ import { getLocalizedField, getTranslator } from '../../i18n/translator.ts';
 import type { Language } from '../../lib/enums.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
 import { formatAge } from '../../pdf/age.ts';
+import { describeTermAttendance } from '../attendance/child-service.ts';
 import { getChild } from '../children/service.ts';
 import { findClass } from '../classes/queries.ts';
 import type { Report } from '../reports/queries.ts';
@@ -68,6 +69,7 @@ async function loadPdfContent(
       schoolClass?.name ?? child.className,
       formatAge(child.dateOfBirth, reportDate, language),
       t('assessments.teacher', { name: report.authorName }),
+      ...(await describeTermAttendance(dependencies, user, child.id, assessment, language)),
     ],
     comment: selectComment(assessment, language),
     areas: await getAssessedAreas(dependencies, report.id, language),

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { listFamilyAssessments } from '../assessments/list-service.ts';
+import { addTodaysAttendance } from '../attendance/child-service.ts';
 import { selectOwnChildren } from '../children/queries.ts';
 import { listClasses } from '../classes/service.ts';
 import type { FamilyHome } from './schemas.ts';
@@ -15,7 +16,7 @@ export async function getFamilyHome(dependencies: Dependencies, user: CurrentUse
     listFamilyAssessments(dependencies, user),
   ]);
   return {
-    children: children.map((child) => ({
+    children: (await addTodaysAttendance(dependencies, user, children)).map((child) => ({
       ...child,
       staffNames: classes.items.find((schoolClass) => schoolClass.id === child.classId)?.staffNames ?? [],
       latestAssessments: assessments

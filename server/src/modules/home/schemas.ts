@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { assessmentSummarySchema, classProgressSchema, reportCountsSchema } from '../assessments/schemas.ts';
+import { attendanceDaySchema, registerOverviewSchema } from '../attendance/schemas.ts';
 import { childSummarySchema } from '../children/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
 
@@ -24,6 +25,7 @@ export const staffHomeSchema = z
     classes: z.array(classProgressSchema),
     /** Of a teacher's own class; of the whole school for a principal or a teacher without a class. */
     reportCounts: reportCountsSchema,
+    attendance: registerOverviewSchema,
     approvalCount: z.int(),
     returnedAssessments: z.array(assessmentSummarySchema),
     /** Null for a teacher, and once the school is set up. */
@@ -33,7 +35,11 @@ export const staffHomeSchema = z
 export type StaffHome = z.output<typeof staffHomeSchema>;
 
 const familyChildSchema = childSummarySchema
-  .extend({ staffNames: z.array(z.string()), latestAssessments: z.array(assessmentSummarySchema) })
+  .extend({
+    attendance: attendanceDaySchema,
+    staffNames: z.array(z.string()),
+    latestAssessments: z.array(assessmentSummarySchema),
+  })
   .meta({ id: 'FamilyChild' });
 
 export const familyHomeSchema = z.object({ children: z.array(familyChildSchema) }).meta({ id: 'FamilyHome' });

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { listAssessments } from '../assessments/list-service.ts';
 import { getTermProgress, sumReportCounts } from '../assessments/progress-service.ts';
+import { getRegisterOverview } from '../attendance/register-service.ts';
 import { selectOpenClasses } from '../classes/queries.ts';
 import { countGuardianLinks } from '../guardians/queries.ts';
 import { getPlanStatus } from '../plans/plan.ts';
@@ -37,12 +38,14 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist] = await Promise.all([
-    getTermProgress(dependencies, user),
-    listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
-    isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
-    getSetupChecklist(dependencies, user),
-  ]);
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance] =
+    await Promise.all([
+      getTermProgress(dependencies, user),
+      listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
+      isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
+      getSetupChecklist(dependencies, user),
+      getRegisterOverview(dependencies, user),
+    ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
     ...getPlanStatus(user.school, dependencies.clock.getTime()),
@@ -53,5 +56,6 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     approvalCount,
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
+    attendance,
   };
 }

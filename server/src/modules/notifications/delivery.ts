@@ -3,7 +3,14 @@ import type { Dependencies } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import { groupBy } from '../../lib/group-by.ts';
 import { notificationEmailJob, notificationPushJob } from './jobs.ts';
-import { insertNotifications, type NewNotification, selectGuardianIds, selectPrincipalIds } from './queries.ts';
+import {
+  insertNotifications,
+  type NewNotification,
+  selectClassStaffIds,
+  selectGuardianIds,
+  selectPrincipalIds,
+  selectRecipientIds,
+} from './queries.ts';
 
 export interface NotificationEvent extends Pick<
   NewNotification,
@@ -14,6 +21,10 @@ export interface NotificationEvent extends Pick<
 }
 
 type AddressedEvent = NotificationEvent & { userId: string };
+
+function addressEvent(event: NotificationEvent, recipients: { userId: string }[] = []): AddressedEvent[] {
+  return recipients.map(({ userId }) => ({ ...event, userId }));
+}
 
 /** Inserts the bell rows and enqueues their e-mail and push. Call it inside the business transaction. */
 async function deliverNotifications(
@@ -39,9 +50,7 @@ export function notifyStaff(transaction: Dependencies, events: AddressedEvent[])
 export async function notifyPrincipals(transaction: Dependencies, events: NotificationEvent[]): Promise<void> {
   const schoolIds = events.map((event) => event.schoolId);
   const principalsBySchool = groupBy(await selectPrincipalIds(transaction.database, schoolIds), (row) => row.schoolId);
-  const addressedEvents = events.flatMap((event) =>
-    (principalsBySchool.get(event.schoolId) ?? []).map(({ userId }) => ({ ...event, userId })),
-  );
+  const addressedEvents = events.flatMap((event) => addressEvent(event, principalsBySchool.get(event.schoolId)));
   await deliverNotifications(transaction, 'principal', addressedEvents);
 }
 
@@ -51,8 +60,34 @@ export async function notifyGuardians(
 ): Promise<void> {
   const childIds = events.map((event) => event.childId);
   const guardiansByChild = groupBy(await selectGuardianIds(transaction.database, childIds), (row) => row.childId);
-  const addressedEvents = events.flatMap((event) =>
-    (guardiansByChild.get(event.childId) ?? []).map(({ userId }) => ({ ...event, userId })),
+  const addressedEvents = events.flatMap((event) => addressEvent(event, guardiansByChild.get(event.childId)));
+  await deliverNotifications(transaction, 'guardian', addressedEvents);
+}
+
+/** Notifies the active staff members who are assigned to each event's class. */
+export async function notifyClassStaff(
+  transaction: Dependencies,
+  events: (NotificationEvent & { classId: string })[],
+): Promise<void> {
+  const schoolIds = events.map((event) => event.schoolId);
+  const staffByClass = groupBy(await selectClassStaffIds(transaction.database, schoolIds), (row) => row.classId);
+  await notifyStaff(
+    transaction,
+    events.flatMap((event) => addressEvent(event, staffByClass.get(event.classId))),
   );
+}
+
+/** Notifies only the guardians who have the notification whose `deduplicationKey` is `correctedKey`. */
+export async function notifyGuardiansOfCorrection(
+  transaction: Dependencies,
+  events: (NotificationEvent & { childId: string; correctedKey: string })[],
+): Promise<void> {
+  const childIds = [...new Set(events.map((event) => event.childId))];
+  const keys = events.map((event) => event.correctedKey);
+  const recipientsByKey = groupBy(
+    await selectRecipientIds(transaction.database, childIds, keys),
+    (row) => row.deduplicationKey,
+  );
+  const addressedEvents = events.flatMap((event) => addressEvent(event, recipientsByKey.get(event.correctedKey)));
   await deliverNotifications(transaction, 'guardian', addressedEvents);
 }

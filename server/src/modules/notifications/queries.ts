@@ -123,3 +123,24 @@ export function selectGuardianIds(
 export async function deleteNotificationsAbout(database: Database, childId: string, refId: string): Promise<void> {
   await database.delete(notifications).where(and(eq(notifications.childId, childId), eq(notifications.refId, refId)));
 }
+
+export function selectClassStaffIds(
+  database: Database,
+  schoolIds: string[],
+): Promise<{ userId: string; classId: string | null }[]> {
+  return database
+    .select({ userId: users.id, classId: users.classId })
+    .from(users)
+    .where(and(isAnyOf(users.schoolId, schoolIds), inArray(users.role, STAFF_ROLES), eq(users.status, 'active')));
+}
+
+export function selectRecipientIds(
+  database: Database,
+  childIds: string[],
+  deduplicationKeys: string[],
+): Promise<Pick<NotificationRow, 'userId' | 'deduplicationKey'>[]> {
+  return database
+    .select({ userId: notifications.userId, deduplicationKey: notifications.deduplicationKey })
+    .from(notifications)
+    .where(and(isAnyOf(notifications.childId, childIds), isAnyOf(notifications.deduplicationKey, deduplicationKeys)));
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPatchSchema, dateSchema, idSchema, nameSchema, yearSchema } from '../../http/schemas.ts';
+import { createPatchSchema, dateSchema, idSchema, nameSchema, timeSchema, yearSchema } from '../../http/schemas.ts';
 import { LANGUAGE_POLICIES, PLANS } from '../../lib/enums.ts';
 
 export const planSchema = z.enum(PLANS).meta({ id: 'Plan' });
@@ -18,6 +18,8 @@ export const schoolSchema = z
     plan: planSchema,
     trialDaysLeft: z.int(),
     babyAddon: z.boolean(),
+    openWeekdays: z.array(z.int()),
+    absenceCutoff: z.string(),
     usage: planUsageSchema,
     planLimits: z.object({ trial: planUsageSchema, standard: planUsageSchema, professional: planUsageSchema }),
     currentTerm: schoolTermSchema,
@@ -30,6 +32,11 @@ export const schoolChangesSchema = createPatchSchema({
   languagePolicy: languagePolicySchema,
   plan: z.enum(PLANS).exclude(['trial']),
   babyAddon: z.boolean(),
+  openWeekdays: z
+    .array(z.int().min(1).max(7))
+    .min(1, 'required')
+    .overwrite((weekdays) => [...new Set(weekdays)].sort()),
+  absenceCutoff: timeSchema,
 }).meta({ id: 'SchoolChanges' });
 export type SchoolChanges = z.output<typeof schoolChangesSchema>;
 

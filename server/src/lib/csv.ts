@@ -1,0 +1,22 @@
+import Papa from 'papaparse';
+
+import type { FileResponse } from '../http/route-definition.ts';
+import { buildFileName } from './names.ts';
+
+export type CsvCell = string | number | null;
+
+/** Without it, Excel reads UTF-8 as the system's legacy code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Papa Parse's own pattern misses a formula that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+/** A string that a spreadsheet would evaluate gets a leading apostrophe. Pass a negative amount as a number. */
+export function createCsvFile(title: string, rows: CsvCell[][]): FileResponse {
+  const text = Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+  return {
+    content: Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`),
+    contentType: 'text/csv; charset=utf-8',
+    fileName: buildFileName(title, 'csv'),
+  };
+}

@@ -1,0 +1,90 @@
+import type { ChildRow } from '../../db/tables/children.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { formatDate, getTranslator } from '../../i18n/translator.ts';
+import type { Language } from '../../lib/enums.ts';
+import { getMonthOfDate, getMonthRange, getSchoolDate, listDates } from '../../lib/school-time.ts';
+import type { ClosedDay } from '../calendar/schemas.ts';
+import { getOutputLanguage } from '../schools/language-policy.ts';
+import type { ChildDay } from './period.ts';
+import { selectAllClasses } from './queries.ts';
+import { countStatuses } from './rates.ts';
+import { loadSchoolAttendance } from './register-service.ts';
+import type { AttendanceFilter, StatusCounts } from './schemas.ts';
+
+export const CELL_TYPES = ['present', 'late', 'absent', 'automatic', 'closed', 'notEnrolled'] as const;
+export type CellType = (typeof CELL_TYPES)[number];
+
+export interface MonthlyRow {
+  child: ChildRow;
+  classId: string;
+  /** One per date. Null is an unmarked school day. */
+  cells: (CellType | null)[];
+  counts: StatusCounts;
+}
+
+export interface MonthlyRegister {
+  language: Language;
+  title: string;
+  dates: string[];
+  closedDays: ClosedDay[];
+  classes: { name: string; rows: MonthlyRow[] }[];
+}
+
+function isMarked(day: ChildDay, today: string): boolean {
+  return day.status !== null && day.date <= today;
+}
+
+function getCellType(day: ChildDay, classId: string, today: string): CellType | null {
+  if (isMarked(day, today)) {
+    if (day.classId !== classId) return 'notEnrolled';
+    return day.isAutomatic ? 'automatic' : day.status;
+  }
+  if (day.closedDay) return 'closed';
+  return day.isEnrolled ? null : 'notEnrolled';
+}
+
+/** A child has a row in each class that marked the child, or without marks in the current class. */
+function buildChildRows(child: ChildRow, days: ChildDay[], today: string): MonthlyRow[] {
+  const markedDays = days.filter((day) => isMarked(day, today));
+  const classIds = markedDays.length > 0 ? new Set(markedDays.map((day) => day.classId)) : [child.classId];
+  return Array.from(classIds, (classId) => ({
+    child,
+    classId,
+    cells: days.map((day) => getCellType(day, classId, today)),
+    counts: countStatuses(markedDays.filter((day) => day.classId === classId)),
+  }));
+}
+
+/** Without `classId`, covers every class that had children in the month. */
+export async function loadMonthlyRegister(
+  dependencies: Dependencies,
+  { school, language: userLanguage }: CurrentUser,
+  { month, classId }: AttendanceFilter,
+): Promise<MonthlyRegister> {
+  const today = getSchoolDate(dependencies.clock.getTime());
+  const range = getMonthRange(month ?? getMonthOfDate(today));
+  const language = getOutputLanguage(school, userLanguage);
+  const [classes, attendance] = await Promise.all([
+    selectAllClasses(dependencies.database, school.id),
+    loadSchoolAttendance(dependencies, { school, language }, range),
+  ]);
+  const selectedClass = classes.find(({ id }) => id === classId);
+  if (classId && !selectedClass) throw new NotFoundError('classId', classId);
+
+  const dates = listDates(range);
+  const rows = attendance.children.flatMap((child) => {
+    const days = dates.map((date) => attendance.getDay(child, date));
+    return buildChildRows(child, days, today);
+  });
+  return {
+    language,
+    title: getTranslator(language)('attendance.title', { month: formatDate(range.startDate, 'MMMM yyyy', language) }),
+    dates,
+    closedDays: attendance.closedDays,
+    classes: (selectedClass ? [selectedClass] : classes)
+      .map(({ id, name }) => ({ name, rows: rows.filter((row) => row.classId === id) }))
+      .filter((schoolClass) => schoolClass.rows.length > 0),
+  };
+}

@@ -1,0 +1,80 @@
+import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { NotificationParams } from '../../i18n/notification-text.ts';
+import { formatLongDate } from '../../i18n/translator.ts';
+import { notifyClassStaff, notifyGuardians, notifyGuardiansOfCorrection } from '../notifications/delivery.ts';
+import type { UnfinishedClass, UnreportedAbsence } from './auto-absent-queries.ts';
+
+function createDateParams(date: string): NotificationParams {
+  return { dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
+}
+
+function buildAbsenceKey(childId: string, date: string): string {
+  return `attendance_absent:${childId}:${date}`;
+}
+
+export function notifyOfUnfinishedRegisters(
+  transaction: Dependencies,
+  classes: UnfinishedClass[],
+  date: string,
+): Promise<void> {
+  return notifyClassStaff(
+    transaction,
+    classes.map(({ schoolId, classId, ...params }) => ({
+      schoolId,
+      classId,
+      notificationType: 'register_reminder',
+      refId: classId,
+      params,
+      deduplicationKey: `register_reminder:${classId}:${date}`,
+    })),
+  );
+}
+
+export function notifyOfAutomaticMarks(
+  transaction: Dependencies,
+  absences: UnreportedAbsence[],
+  date: string,
+): Promise<void> {
+  const dateParams = createDateParams(date);
+  return notifyGuardians(
+    transaction,
+    absences.map(({ schoolId, childId, absenceCutoff }) => ({
+      schoolId,
+      childId,
+      notificationType: 'attendance_absent',
+      refId: childId,
+      params: { ...dateParams, absenceCutoff },
+      deduplicationKey: buildAbsenceKey(childId, date),
+    })),
+  );
+}
+
+/** Tells each guardian who got an absence notice, once, that the child was at school after all. */
+export function notifyOfCorrections(transaction: Dependencies, marks: MarkRow[]): Promise<void> {
+  const attendedMarks = marks.filter((mark) => mark.status !== 'absent');
+  return notifyGuardiansOfCorrection(
+    transaction,
+    attendedMarks.map(({ schoolId, childId, date }) => ({
+      schoolId,
+      childId,
+      notificationType: 'attendance_corrected',
+      refId: childId,
+      params: createDateParams(date),
+      correctedKey: buildAbsenceKey(childId, date),
+      deduplicationKey: `attendance_corrected:${childId}:${date}`,
+    })),
+  );
+}
+
+/** Omits the reason, which can be a medical detail. */
+export function notifyOfAbsenceReport(
+  transaction: Dependencies,
+  { schoolId, childId, startDate, reporterId }: AbsenceReportRow,
+  classId: string,
+): Promise<void> {
+  const params = createDateParams(startDate);
+  return notifyClassStaff(transaction, [
+    { schoolId, classId, childId, notificationType: 'absence_reported', refId: childId, params, actorId: reporterId },
+  ]);
+}

@@ -1,0 +1,76 @@
+import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
+import type { ChildRow } from '../../db/tables/children.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { groupBy } from '../../lib/group-by.ts';
+import { isDateInRange } from '../../lib/school-time.ts';
+import type { ClosedDay } from '../calendar/schemas.ts';
+import { listClosedDays } from '../calendar/school-days.ts';
+import { loadSchoolCalendar } from '../calendar/service.ts';
+import { selectAbsenceReports } from './absence-report-queries.ts';
+import { isEnrolledOn } from './enrolment.ts';
+import { type AttendanceScope, selectMarks } from './queries.ts';
+import type { Attendance, AttendanceDay } from './schemas.ts';
+
+export interface ChildDay extends AttendanceDay {
+  childId: string;
+  /** The class of the mark. Without a mark, the child's current class. */
+  classId: string;
+}
+
+/** The marks, absence reports and closed days of a date range. */
+export interface AttendancePeriod {
+  closedDays: ClosedDay[];
+  getDay(child: ChildRow, date: string): ChildDay;
+}
+
+const UNMARKED: Attendance = {
+  status: null,
+  source: null,
+  isAutomatic: false,
+  time: null,
+  reason: null,
+  note: null,
+  markedAt: null,
+};
+
+/** A staff member's mark takes precedence over a guardian's report, and a report over an automatic mark. */
+function resolveAttendance(mark: MarkRow | undefined, report: AbsenceReportRow | undefined): Attendance {
+  if (mark?.markedBy) {
+    const { status, time, markedAt } = mark;
+    const absence = status === 'absent' && {
+      reason: mark.reason ?? report?.reason ?? null,
+      note: report?.note ?? null,
+    };
+    return { ...UNMARKED, ...absence, source: 'staff', status, time, markedAt };
+  }
+  if (report) return { ...UNMARKED, source: 'guardian', status: 'absent', reason: report.reason, note: report.note };
+  return mark ? { ...UNMARKED, source: 'automatic', status: mark.status, isAutomatic: true } : UNMARKED;
+}
+
+export async function loadAttendancePeriod(
+  dependencies: Dependencies,
+  { school, language }: Pick<CurrentUser, 'school' | 'language'>,
+  range: Omit<AttendanceScope, 'schoolId'>,
+): Promise<AttendancePeriod> {
+  const scope = { ...range, schoolId: school.id };
+  const [calendar, marks, reports] = await Promise.all([
+    loadSchoolCalendar(dependencies, school),
+    selectMarks(dependencies.database, scope),
+    selectAbsenceReports(dependencies.database, scope),
+  ]);
+  const closedDays = listClosedDays(calendar, range, language);
+  const marksByChild = groupBy(marks, (mark) => mark.childId);
+  const reportsByChild = groupBy(reports, (report) => report.childId);
+
+  function getDay(child: ChildRow, date: string): ChildDay {
+    const isEnrolled = isEnrolledOn(child, date);
+    const closedDay = closedDays.find((day) => day.date === date) ?? null;
+    const mark = marksByChild.get(child.id)?.find((candidate) => candidate.date === date);
+    const report = reportsByChild.get(child.id)?.findLast((candidate) => isDateInRange(date, candidate));
+    const attendance = isEnrolled ? resolveAttendance(mark, closedDay ? undefined : report) : UNMARKED;
+    return { childId: child.id, classId: mark?.classId ?? child.classId, date, isEnrolled, closedDay, ...attendance };
+  }
+
+  return { closedDays, getDay };
+}
