@@ -36,6 +36,7 @@ export const browserDeviceServices: DeviceServices = {
   },
   retainedFiles: {
     addFile: async (key, uri) => localStorage.setItem(key, await readAsDataUrl(uri)),
+    hasFile: (key) => localStorage.getItem(key) !== null,
     getUri: (key) => localStorage.getItem(key) ?? 'data:,',
     deleteFile: (key) => localStorage.removeItem(key),
   },

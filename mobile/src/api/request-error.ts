@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorResponse } from './types';
 
-export type RequestErrorCode = ErrorCode | 'NETWORK_ERROR' | 'WRITES_REJECTED';
+export type RequestErrorCode = ErrorCode | 'FILE_MISSING' | 'NETWORK_ERROR' | 'WRITES_REJECTED';
 
 export class RequestError extends Error {
   constructor(
@@ -17,8 +17,9 @@ export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): erro
   return error instanceof RequestError && codes.includes(error.code);
 }
 
-/** Whether the server refused the request itself, so that sending it again unchanged would fail again. */
+/** Whether the request itself is at fault, so that sending it again unchanged would fail again. */
 export function isRejection(error: unknown): error is RequestError {
-  if (!(error instanceof RequestError) || error.status === undefined) return false;
+  if (!(error instanceof RequestError)) return false;
+  if (error.status === undefined) return error.code === 'FILE_MISSING';
   return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
 }

@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ButtonAction } from './button';
 import { LeadCard } from './card';
 import { DassieIllustration } from './dassie-illustration';
+import { LeadAction } from './lead-action';
 import { Text } from './text';
 
 export function IllustratedCard({
   label,
   title,
+  action,
   children,
 }: {
   label: string;
   title: string;
+  action?: ButtonAction;
   children?: ReactNode;
 }): ReactNode {
   return (
@@ -28,6 +32,7 @@ export function IllustratedCard({
         </View>
         <DassieIllustration size={112} />
       </View>
+      {action && <LeadAction {...action} />}
     </LeadCard>
   );
 }

@@ -1,15 +1,12 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { colors, radii, sizes, spacing } from '@/theme';
 
 import type { ButtonAction } from './button';
 import { LeadCard } from './card';
 import { SpaceBetween } from './layout';
+import { LeadAction } from './lead-action';
 import { ProgressRing } from './progress-ring';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 interface LeadSummaryProps {
   label: string;
@@ -44,16 +41,7 @@ export function LeadSummary({ label, count, total, countSuffix, caption, action 
         </View>
         <ProgressRing fraction={total === 0 ? 0 : count / total} />
       </SpaceBetween>
-      {action && (
-        <Touchable style={styles.action} onPress={action.onPress}>
-          <SpaceBetween>
-            <Text variant="control" color="onSolid">
-              {action.label}
-            </Text>
-            <ArrowRight size={18} color={colors.onSolid} />
-          </SpaceBetween>
-        </Touchable>
-      )}
+      {action && <LeadAction {...action} />}
     </LeadCard>
   );
 }
@@ -61,12 +49,4 @@ export function LeadSummary({ label, count, total, countSuffix, caption, action 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  action: {
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.small,
-    borderRadius: radii.small,
-    backgroundColor: colors.onSolidOverlay,
-  },
 });

@@ -38,6 +38,7 @@ export interface DeviceServices {
   retainedFiles: {
     /** Moves the file at `uri` into storage. */
     addFile: (key: string, uri: string) => Promise<void>;
+    hasFile: (key: string) => boolean;
     getUri: (key: string) => string;
     deleteFile: (key: string) => void;
   };

@@ -59,6 +59,7 @@ export const retainedFiles: DeviceServices['retainedFiles'] = {
     file.parentDirectory.create({ idempotent: true });
     await new File(uri).move(file);
   },
+  hasFile: (key) => getRetainedFile(key).exists,
   getUri: (key) => getRetainedFile(key).uri,
   deleteFile(key) {
     const file = getRetainedFile(key);

@@ -3,8 +3,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { changePassword, getAccount, updateAccount } from '@/api/endpoints/account';
 import type { Account, AccountChanges, PasswordChange } from '@/api/types';
 import { useDeviceServices } from '@/device/environment';
-import { queryClient } from '@/lib/query-client';
-import { ACCOUNT_QUERY_KEY, saveToken } from '@/session/session';
+import { ACCOUNT_QUERY_KEY, queryClient } from '@/lib/query-client';
+import { saveToken } from '@/session/session';
 import { useIsSignedIn } from '@/store/session';
 
 import type { Mutation, ScreenQuery } from './types';

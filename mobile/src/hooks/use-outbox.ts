@@ -30,12 +30,12 @@ export function usePendingWrites<Name extends OperationName>(operation: Name, re
   );
 }
 
-export function retryUnsentEntry(clientId: string): void {
-  outbox.retryEntry(clientId).catch(showErrorToast);
+export function retryUnsentEntries(clientIds: string[]): void {
+  outbox.retryEntries(clientIds).catch(showErrorToast);
 }
 
-export function discardUnsentEntry(clientId: string): void {
-  outbox.deleteEntry(clientId).catch(showErrorToast);
+export function discardUnsentEntries(clientIds: string[]): void {
+  outbox.deleteEntries(clientIds).catch(showErrorToast);
 }
 
 export function sendUnsentEntries(): Promise<void> {

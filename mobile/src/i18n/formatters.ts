@@ -16,6 +16,7 @@ const DATE_PATTERNS = {
   short: 'd MMM yyyy',
   weekday: 'EEEE d MMMM',
   dayMonth: 'd MMMM',
+  longWeekday: 'EEEE',
   shortWeekday: 'EEE',
   month: 'MMMM yyyy',
   shortMonth: 'MMM',
@@ -23,6 +24,7 @@ const DATE_PATTERNS = {
 
 export interface Formatters {
   formatDate: (date: string, pattern?: keyof typeof DATE_PATTERNS) => string;
+  formatDateRange: (range: { startDate: string; endDate: string }) => string;
   formatAge: (dateOfBirth: string) => string;
   /** Formats a past instant as "12 min ago", "yesterday" or a date. */
   formatElapsedTime: (instant: string) => string;
@@ -32,6 +34,11 @@ export function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language);
   const formatDate: Formatters['formatDate'] = (date, pattern = 'long') =>
     format(parseISO(date), DATE_PATTERNS[pattern], { locale: language === 'af' ? af : enZA });
+
+  const formatDateRange: Formatters['formatDateRange'] = ({ startDate, endDate }) =>
+    startDate === endDate
+      ? formatDate(startDate, 'weekday')
+      : `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
 
   function formatAge(dateOfBirth: string): string {
     const monthCount = differenceInMonths(parseISO(getSchoolDate()), parseISO(dateOfBirth));
@@ -51,5 +58,5 @@ export function createFormatters(language: Language): Formatters {
     return dayCount === 1 ? t('common.yesterday') : formatDate(date, 'short');
   }
 
-  return { formatDate, formatAge, formatElapsedTime };
+  return { formatDate, formatDateRange, formatAge, formatElapsedTime };
 }

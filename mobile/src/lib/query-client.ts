@@ -1,6 +1,6 @@
 import { hashKey, MutationCache, type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { isRejection } from '@/api/request-error';
+import { isRejection, type RequestErrorCode } from '@/api/request-error';
 import { useConnectionStore } from '@/store/connection';
 
 declare module '@tanstack/react-query' {
@@ -17,6 +17,8 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+export const ACCOUNT_QUERY_KEY = ['account'];
 
 const STALE_TIME_MS = 30_000;
 
@@ -45,8 +47,16 @@ export function refetchInvalidatedQueries(): void {
   void queryClient.refetchQueries({ type: 'active', predicate: (query) => query.state.isInvalidated });
 }
 
+/** A write that the plan forbids shows that the cached account is outdated. Refetching it makes screens read-only. */
+export function refreshPlanAfterRejection(errorCode: RequestErrorCode): void {
+  if (errorCode === 'PLAN_UPGRADE_REQUIRED') void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+}
+
 export const queryClient = new QueryClient({
   mutationCache: new MutationCache({
+    onError: (error) => {
+      if (isRejection(error)) refreshPlanAfterRejection(error.code);
+    },
     onSuccess: (_data, _variables, _context, mutation) => {
       if (!mutation.meta?.skipsInvalidation) invalidateScreenQueries();
     },

@@ -1,4 +1,4 @@
-import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
+import type { QueryCacheNotifyEvent, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/request-error';
 
@@ -15,6 +15,12 @@ interface CachedQueryRow {
 
 let unsubscribe: (() => void) | undefined;
 
+function deleteStoredQuery(queryHash: string): Promise<unknown> {
+  return runDatabaseOperation((database) =>
+    database.runAsync('delete from cached_queries where query_key = ?', [queryHash]),
+  );
+}
+
 /** One row per query, so a response rewrites only its own data. */
 async function persistQueryEvent(userId: string, event: QueryCacheNotifyEvent): Promise<void> {
   if (event.type !== 'updated' || event.query.meta?.isSensitive) return;
@@ -25,9 +31,7 @@ async function persistQueryEvent(userId: string, event: QueryCacheNotifyEvent): 
       database.runAsync('insert or replace into cached_queries values (?, ?, ?, ?)', values),
     );
   } else if (event.action.type === 'error' && hasErrorCode(state.error, 'NOT_FOUND', 'FORBIDDEN')) {
-    await runDatabaseOperation((database) =>
-      database.runAsync('delete from cached_queries where query_key = ?', [queryHash]),
-    );
+    await deleteStoredQuery(queryHash);
   }
 }
 
@@ -56,4 +60,11 @@ export async function clearQueryCache(): Promise<void> {
   unsubscribe?.();
   queryClient.clear();
   await runDatabaseOperation((database) => database.runAsync('delete from cached_queries'));
+}
+
+/** Deletes the matching queries from memory and from disk. */
+export async function deleteCachedQueries(filters: QueryFilters): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll(filters);
+  queryClient.removeQueries(filters);
+  await Promise.all(queries.map((query) => deleteStoredQuery(query.queryHash)));
 }

@@ -3,34 +3,49 @@ import { randomUUID } from 'expo-crypto';
 import { RequestError } from '@/api/request-error';
 import type { LocalFile } from '@/device/device-services';
 import { getCurrentTime } from '@/lib/clock';
-import { refetchInvalidatedQueries } from '@/lib/query-client';
+import { refetchInvalidatedQueries, refreshPlanAfterRejection } from '@/lib/query-client';
 
-import { type OperationName, OUTBOX_OPERATIONS, type PayloadOf } from './operations';
+import { BATCH_OPERATIONS, type OperationName, OUTBOX_OPERATIONS, type PayloadOf } from './operations';
 import { deleteRetainedFile, retainFile, type UploadPayload } from './operations/uploads';
 import { OutboxQueue } from './outbox-queue';
 import { sqliteOutboxStorage } from './sqlite-storage';
-import type { OutboxEntry } from './types';
+import type { BatchSender, OutboxEntry } from './types';
+
+interface Write<Name extends OperationName> {
+  recordId: string;
+  label: string;
+  payload: PayloadOf<Name>;
+  /** Pass it for a write that creates a record: it becomes that record's id. */
+  clientId?: string;
+}
 
 export const outbox = new OutboxQueue({
   storage: sqliteOutboxStorage,
   // `enqueueWrite` guarantees that an entry's payload has the type of its operation.
-  sendEntry: (entry) => OUTBOX_OPERATIONS[entry.operation as OperationName](entry as OutboxEntry<never>),
+  sendEntry: (entry) =>
+    OUTBOX_OPERATIONS[entry.operation as keyof typeof OUTBOX_OPERATIONS](entry as OutboxEntry<never>),
+  batchSenders: BATCH_OPERATIONS as Record<keyof typeof BATCH_OPERATIONS, BatchSender>,
+  onRejected: refreshPlanAfterRejection,
   onEntryDeleted: deleteRetainedFile,
   onDrained: refetchInvalidatedQueries,
 });
 
-/** Pass `clientId` for a write that creates a record: it becomes that record's id. */
-export function enqueueWrite<Name extends OperationName>(
-  operation: Name,
-  write: { recordId: string; label: string; payload: PayloadOf<Name>; clientId?: string },
-): Promise<void> {
-  return outbox.addEntry({
-    clientId: randomUUID(),
-    ...write,
-    operation,
-    createdAt: getCurrentTime().toISOString(),
-    errorCode: null,
-  });
+/** Stores all of `writes` before any is sent, so that a batch operation sends them in one request. */
+export function enqueueWrites<Name extends OperationName>(operation: Name, writes: Write<Name>[]): Promise<void> {
+  const createdAt = getCurrentTime().toISOString();
+  return outbox.addEntries(
+    writes.map(({ clientId = randomUUID(), ...write }) => ({
+      ...write,
+      clientId,
+      operation,
+      createdAt,
+      errorCode: null,
+    })),
+  );
+}
+
+export function enqueueWrite<Name extends OperationName>(operation: Name, write: Write<Name>): Promise<void> {
+  return enqueueWrites(operation, [write]);
 }
 
 /** Queues `file` for `POST /media`. Returns its media id, to which a later write can refer. */
@@ -56,5 +71,5 @@ export async function flushRecordWrites(recordId: string): Promise<void> {
 }
 
 export async function discardRecordWrites(recordId: string): Promise<void> {
-  await Promise.all(getRecordEntries(recordId).map((entry) => outbox.deleteEntry(entry.clientId)));
+  await outbox.deleteEntries(getRecordEntries(recordId).map((entry) => entry.clientId));
 }

@@ -2,6 +2,10 @@ import { runDatabaseOperation } from '@/lib/local-database';
 
 import type { OutboxEntry, OutboxStorage } from './types';
 
+function repeatPlaceholder(placeholder: string, count: number): string {
+  return Array.from({ length: count }, () => placeholder).join(', ');
+}
+
 export const sqliteOutboxStorage: OutboxStorage = {
   async loadEntries(userId) {
     const rows = await runDatabaseOperation((database) =>
@@ -14,18 +18,35 @@ export const sqliteOutboxStorage: OutboxStorage = {
     );
     return rows.map((row): OutboxEntry => ({ ...row, payload: JSON.parse(row.payload) }));
   },
-  insertEntry: (userId, { clientId, operation, recordId, label, payload, createdAt }) =>
+  // One statement, so that either all of `entries` are stored or none.
+  insertEntries: (userId, entries) =>
     runDatabaseOperation((database) =>
       database.runAsync(
         `insert into outbox_entries (client_id, user_id, operation, record_id, label, payload, created_at)
-         values (?, ?, ?, ?, ?, ?, ?)`,
-        [clientId, userId, operation, recordId, label, JSON.stringify(payload), createdAt],
+         values ${repeatPlaceholder('(?, ?, ?, ?, ?, ?, ?)', entries.length)}`,
+        entries.flatMap(({ clientId, operation, recordId, label, payload, createdAt }) => [
+          clientId,
+          userId,
+          operation,
+          recordId,
+          label,
+          JSON.stringify(payload),
+          createdAt,
+        ]),
       ),
     ),
-  setErrorCode: (clientId, errorCode) =>
+  setErrorCode: (clientIds, errorCode) =>
     runDatabaseOperation((database) =>
-      database.runAsync('update outbox_entries set error_code = ? where client_id = ?', [errorCode, clientId]),
+      database.runAsync(
+        `update outbox_entries set error_code = ? where client_id in (${repeatPlaceholder('?', clientIds.length)})`,
+        [errorCode, ...clientIds],
+      ),
     ),
-  deleteEntry: (clientId) =>
-    runDatabaseOperation((database) => database.runAsync('delete from outbox_entries where client_id = ?', [clientId])),
+  deleteEntries: (clientIds) =>
+    runDatabaseOperation((database) =>
+      database.runAsync(
+        `delete from outbox_entries where client_id in (${repeatPlaceholder('?', clientIds.length)})`,
+        clientIds,
+      ),
+    ),
 };

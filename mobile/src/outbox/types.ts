@@ -3,7 +3,7 @@ import type { RequestErrorCode } from '@/api/request-error';
 export interface OutboxEntry<Payload = unknown> {
   /** The idempotence key: the server applies each `clientId` once. */
   clientId: string;
-  /** A key of `OUTBOX_OPERATIONS`. */
+  /** A key of `OUTBOX_OPERATIONS` or `BATCH_OPERATIONS`. */
   operation: string;
   /** The record that the write belongs to. */
   recordId: string;
@@ -15,10 +15,19 @@ export interface OutboxEntry<Payload = unknown> {
   errorCode: RequestErrorCode | null;
 }
 
+/** An entry without an `errorCode` was accepted. */
+export interface EntryResult {
+  clientId: string;
+  errorCode?: RequestErrorCode;
+}
+
+/** Sends `entries` in one request, and returns a result for each. */
+export type BatchSender = (entries: OutboxEntry[]) => Promise<EntryResult[]>;
+
 /** Each call takes effect after every earlier call. */
 export interface OutboxStorage {
   loadEntries(userId: string): Promise<OutboxEntry[]>;
-  insertEntry(userId: string, entry: OutboxEntry): Promise<unknown>;
-  setErrorCode(clientId: string, errorCode: RequestErrorCode | null): Promise<unknown>;
-  deleteEntry(clientId: string): Promise<unknown>;
+  insertEntries(userId: string, entries: OutboxEntry[]): Promise<unknown>;
+  setErrorCode(clientIds: string[], errorCode: RequestErrorCode | null): Promise<unknown>;
+  deleteEntries(clientIds: string[]): Promise<unknown>;
 }

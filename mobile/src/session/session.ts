@@ -4,12 +4,10 @@ import { getAccount } from '@/api/endpoints/account';
 import { renewAccessToken } from '@/api/endpoints/auth';
 import type { DeviceServices } from '@/device/device-services';
 import { getCurrentTime } from '@/lib/clock';
-import { queryClient } from '@/lib/query-client';
+import { ACCOUNT_QUERY_KEY, queryClient } from '@/lib/query-client';
 import { clearQueryCache, openQueryCache } from '@/lib/query-persistence';
 import { outbox } from '@/outbox/outbox';
 import { useSessionStore } from '@/store/session';
-
-export const ACCOUNT_QUERY_KEY = ['account'];
 
 const TOKEN_STORAGE_KEY = 'accessToken';
 const RENEWAL_AGE_SECONDS = 24 * 60 * 60;

@@ -4,6 +4,8 @@ import { RequestError } from '@/api/request-error';
 import { OutboxQueue } from '@/outbox/outbox-queue';
 import { sqliteOutboxStorage } from '@/outbox/sqlite-storage';
 
+import { buildEntry } from '../support/outbox';
+
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
@@ -13,20 +15,8 @@ async function openQueue(sendEntry, { userId = randomUUID(), storage = sqliteOut
   return queue;
 }
 
-function buildEntry(label) {
-  return {
-    clientId: randomUUID(),
-    operation: 'test',
-    recordId: '1',
-    label,
-    payload: {},
-    createdAt: '',
-    errorCode: null,
-  };
-}
-
 async function addEntries(queue, labels) {
-  await Promise.all(labels.map((label) => queue.addEntry(buildEntry(label))));
+  await Promise.all(labels.map((label) => queue.addEntries([buildEntry(label)])));
   await queue.flush();
 }
 
@@ -59,7 +49,7 @@ it('doubles the delay between retries', async () => {
     throw new RequestError('NETWORK_ERROR');
   });
 
-  await queue.addEntry(buildEntry('first'));
+  await queue.addEntries([buildEntry('first')]);
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(sendTimes).toEqual([0, 1000, 3000, 7000]);
@@ -74,7 +64,7 @@ it('sends the entries behind a rejected one', async () => {
 });
 
 it('reports an entry that cannot be stored', async () => {
-  const storage = { ...sqliteOutboxStorage, insertEntry: () => Promise.reject(new Error('SQLITE_FULL')) };
+  const storage = { ...sqliteOutboxStorage, insertEntries: () => Promise.reject(new Error('SQLITE_FULL')) };
   const queue = await openQueue(jest.fn(), { storage });
 
   await expect(addEntries(queue, ['first'])).rejects.toThrow('SQLITE_FULL');

@@ -11,6 +11,7 @@ export const children = {
   tabs: {
     overview: 'Oorsig',
     reports: 'Verslae',
+    attendance: 'Bywoning',
   },
   details: 'Besonderhede',
   firstName: 'Voornaam',

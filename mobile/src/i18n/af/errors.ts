@@ -17,6 +17,10 @@ export const errors = {
     CLASS_NAME_IN_USE: 'Daar is reeds ’n klas met hierdie naam vir daardie jaar.',
     CLASS_NOT_EMPTY: 'Skuif of argiveer eers hierdie klas se kinders.',
     COMMENT_LANGUAGE_MISSING: '’n Ouer lees die ander taal. Hul verslag sal die opmerking wys soos jy dit geskryf het.',
+    CHILD_NOT_ENROLLED: 'Die kind is nie op daardie datum ingeskryf nie.',
+    DATE_IN_FUTURE: '’n Dag wat nog voorlê, kan nie gemerk word nie.',
+    FILE_MISSING: 'Die lêer is nie meer op hierdie foon nie. Gooi dit weg en voeg dit weer by.',
+    NO_SCHOOL_DAYS: 'Die skool is dan gesluit. Kies ’n skooldag.',
     EMAIL_IN_USE: 'Hierdie e-posadres het reeds ’n rekening.',
     FORBIDDEN: 'Jou rol laat dit nie toe nie. Vra die skoolhoof.',
     INTERNAL_ERROR: 'Iets het aan ons kant skeefgeloop. Probeer oor ’n rukkie weer.',
@@ -42,6 +46,7 @@ export const errors = {
   fields: {
     date_before_birth: 'Dit kan nie voor die geboortedatum wees nie.',
     date_in_future: 'Hierdie datum kan nie in die toekoms wees nie.',
+    date_in_past: 'Kies vandag of ’n latere datum.',
     date_order: 'Dit kan nie voor die eerste dag wees nie.',
     date_outside_year: 'Kies ’n datum in dieselfde jaar.',
     date_overlap: 'Dit oorvleuel met die vorige datums.',

@@ -9,6 +9,7 @@ export const home = {
   waitingForYou: 'Wag vir jou',
   drafts: 'Konsepte',
   returnedToYou: 'Na jou teruggestuur',
+  reportsDone: 'Verslae klaar, uit {{expectedCount}}',
   ofTotalDone: 'van {{expectedCount}} klaar',
   openReports: '{{submittedCount}} wag · {{draftCount}} aan die gang',
   openAssessments: 'Maak die assesserings oop',

@@ -1,6 +1,8 @@
 export { account } from './account';
 export { assessments } from './assessments';
+export { attendance } from './attendance';
 export { auth } from './auth';
+export { calendar } from './calendar';
 export { children } from './children';
 export { classes } from './classes';
 export { common } from './common';
@@ -11,6 +13,7 @@ export { home } from './home';
 export { invites } from './invites';
 export { notifications } from './notifications';
 export { outbox } from './outbox';
+export { register } from './register';
 export { reports } from './reports';
 export { settings } from './settings';
 export { staff } from './staff';

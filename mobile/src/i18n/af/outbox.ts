@@ -15,7 +15,12 @@ export const outbox = {
   discardMessage: 'Dit word van hierdie foon verwyder en kom nooit in die skool se rekords nie.',
   emptyTitle: 'Alles is gestuur',
   emptyMessage: 'Werk wat jy sonder sein doen, wag hier en stuur vanself.',
+  retryAll: 'Probeer alles weer',
+  discardAll: 'Gooi alles weg',
+  discardAllTitle: 'Gooi {{entryCount}} veranderinge weg?',
+  discardAllMessage: 'Hulle word van hierdie foon verwyder en kom nooit in die skool se rekords nie.',
   operations: {
+    markAttendance: 'Register',
     editAssessment: 'Assessering',
     uploadFile: 'Foto of opname',
   },

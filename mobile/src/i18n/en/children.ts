@@ -11,6 +11,7 @@ export const children = {
   tabs: {
     overview: 'Overview',
     reports: 'Reports',
+    attendance: 'Attendance',
   },
   details: 'Details',
   firstName: 'First name',

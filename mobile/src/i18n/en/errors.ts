@@ -17,6 +17,10 @@ export const errors = {
     CLASS_NAME_IN_USE: 'There is already a class with this name for that year.',
     CLASS_NOT_EMPTY: 'Move or archive this class’s children first.',
     COMMENT_LANGUAGE_MISSING: 'A parent reads the other language. Their report will show the comment as you wrote it.',
+    CHILD_NOT_ENROLLED: 'The child is not enrolled on that date.',
+    DATE_IN_FUTURE: 'A day that is still to come can’t be marked.',
+    FILE_MISSING: 'The file is no longer on this phone. Discard this and add it again.',
+    NO_SCHOOL_DAYS: 'The school is closed then. Choose a school day.',
     EMAIL_IN_USE: 'This e-mail address already has an account.',
     FORBIDDEN: 'Your role doesn’t allow this. Ask the principal.',
     INTERNAL_ERROR: 'Something went wrong on our side. Try again in a moment.',
@@ -42,6 +46,7 @@ export const errors = {
   fields: {
     date_before_birth: 'This can’t be before the date of birth.',
     date_in_future: 'This date can’t be in the future.',
+    date_in_past: 'Choose today or a later date.',
     date_order: 'This can’t be before the first day.',
     date_outside_year: 'Choose a date in the same year.',
     date_overlap: 'This overlaps the dates before it.',

@@ -9,6 +9,7 @@ export const home = {
   waitingForYou: 'Waiting for you',
   drafts: 'Drafts to finish',
   returnedToYou: 'Returned to you',
+  reportsDone: 'Reports done, out of {{expectedCount}}',
   ofTotalDone: 'of {{expectedCount}} done',
   openReports: '{{submittedCount}} waiting · {{draftCount}} in progress',
   openAssessments: 'Open the assessments',

@@ -15,7 +15,12 @@ export const outbox = {
   discardMessage: 'It is removed from this phone and never reaches the school’s records.',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'Work that you do without a signal waits here, and sends by itself.',
+  retryAll: 'Try all again',
+  discardAll: 'Discard all',
+  discardAllTitle: 'Discard {{entryCount}} changes?',
+  discardAllMessage: 'They are removed from this phone and never reach the school’s records.',
   operations: {
+    markAttendance: 'Register',
     editAssessment: 'Assessment',
     uploadFile: 'Photo or recording',
   },

@@ -1,4 +1,5 @@
 import { sendAssessmentChanges } from './assessments';
+import { sendMarks } from './attendance';
 import { sendUpload } from './uploads';
 
 /**
@@ -10,5 +11,16 @@ export const OUTBOX_OPERATIONS = {
   uploadFile: sendUpload,
 };
 
-export type OperationName = keyof typeof OUTBOX_OPERATIONS;
-export type PayloadOf<Name extends OperationName> = Parameters<(typeof OUTBOX_OPERATIONS)[Name]>[0]['payload'];
+/** Like `OUTBOX_OPERATIONS`, for a function that sends consecutive entries together and returns a result for each. */
+export const BATCH_OPERATIONS = {
+  markAttendance: sendMarks,
+};
+
+type Payloads = {
+  [Name in keyof typeof OUTBOX_OPERATIONS]: Parameters<(typeof OUTBOX_OPERATIONS)[Name]>[0]['payload'];
+} & {
+  [Name in keyof typeof BATCH_OPERATIONS]: Parameters<(typeof BATCH_OPERATIONS)[Name]>[0][number]['payload'];
+};
+
+export type OperationName = keyof Payloads;
+export type PayloadOf<Name extends OperationName> = Payloads[Name];

@@ -1,4 +1,5 @@
 import { type UploadFields, uploadMedia } from '@/api/endpoints/media';
+import { RequestError } from '@/api/request-error';
 import type { DeviceServices, LocalFile } from '@/device/device-services';
 
 import type { OutboxEntry } from '../types';
@@ -36,6 +37,8 @@ export async function sendUpload({
   payload: { fields, mimeType },
 }: OutboxEntry<UploadPayload>): Promise<void> {
   const { appendFile, retainedFiles } = getFileServices();
+  // React Native reports an unreadable file as a network error, which the queue would retry indefinitely.
+  if (!retainedFiles.hasFile(clientId)) throw new RequestError('FILE_MISSING');
   await uploadMedia({ ...fields, clientId }, (formData) =>
     appendFile(formData, { uri: retainedFiles.getUri(clientId), mimeType }),
   );

@@ -18,12 +18,14 @@ import { formatFullName } from '@/lib/names';
 import { joinDetails } from '@/lib/text';
 
 import { ChildReportsTab } from '../assessments/child-reports-tab';
+import { ChildAttendanceTab } from '../attendance/child-attendance-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 
 const TABS = {
   overview: ChildOverviewTab,
   reports: ChildReportsTab,
+  attendance: ChildAttendanceTab,
 };
 
 type TabName = keyof typeof TABS;

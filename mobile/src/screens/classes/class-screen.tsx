@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -43,6 +44,12 @@ function ClassMenu({ schoolClass: { id, name } }: { schoolClass: ClassSummary })
     <MenuButton
       title={name}
       items={[
+        {
+          title: t('register.title'),
+          icon: CalendarCheck,
+          tone: 'success',
+          onPress: () => router.push(`/classes/${id}/register`),
+        },
         {
           title: t('assessments.title'),
           icon: ClipboardList,

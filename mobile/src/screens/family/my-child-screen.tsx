@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/chips';
 import { TabHeader } from '@/components/screen/header';
 
+import { FamilyAttendanceTab } from '../attendance/family-attendance';
 import { FamilyReportsTab } from './family-reports-tab';
 import { FamilyScreen } from './family-screen';
 
 /** Each tab renders the screen's body. */
 const TABS = {
   reports: FamilyReportsTab,
+  attendance: FamilyAttendanceTab,
 };
 
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];

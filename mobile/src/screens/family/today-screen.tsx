@@ -5,19 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { FamilyChild } from '@/api/types';
 import { RowCard } from '@/components/card';
-import { IllustratedCard } from '@/components/illustrated-card';
 import { Row } from '@/components/row';
 import { ScrollBody } from '@/components/screen/scroll-body';
 import { SectionHeading } from '@/components/section-heading';
-import { Tag } from '@/components/tag';
-import { useFormatters } from '@/hooks/use-language';
 import { refetchActiveQueries } from '@/hooks/use-screen-query';
-import { formatFullName } from '@/lib/names';
-import { joinDetails } from '@/lib/text';
 
+import { ReportAbsenceCard } from '../attendance/report-absence-card';
 import { GreetingHeader } from '../home/greeting-header';
 import { FamilyAssessmentRow } from './family-assessment-row';
 import { FamilyScreen } from './family-screen';
+import { TodayCard } from './today-card';
 
 function LatestAssessments({ child: { latestAssessments } }: { child: FamilyChild }): ReactNode {
   const { t } = useTranslation();
@@ -45,14 +42,12 @@ function LatestAssessments({ child: { latestAssessments } }: { child: FamilyChil
 }
 
 export function TodayScreen(): ReactNode {
-  const { formatAge } = useFormatters();
   return (
     <FamilyScreen header={<GreetingHeader />} skeleton="dashboard">
       {(child) => (
         <ScrollBody onRefresh={refetchActiveQueries}>
-          <IllustratedCard label={joinDetails(child.className, child.staffNames[0])} title={formatFullName(child)}>
-            <Tag tone="primary" label={formatAge(child.dateOfBirth)} />
-          </IllustratedCard>
+          <TodayCard child={child} />
+          <ReportAbsenceCard child={child} />
           <LatestAssessments child={child} />
         </ScrollBody>
       )}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,10 @@ export function ClassesSection({ classes }: { classes: ClassSummary[] }): ReactN
   if (classes.length === 0) return null;
   return (
     <>
-      <SectionHeading title={t('classes.title')} />
+      <SectionHeading
+        title={t('classes.title')}
+        action={{ label: t('register.listTitle'), onPress: () => router.push('/registers') }}
+      />
       <RowCard>
         {classes.map((schoolClass) => (
           <ClassRow key={schoolClass.id} schoolClass={schoolClass} />

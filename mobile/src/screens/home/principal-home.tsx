@@ -12,21 +12,27 @@ import { Columns } from '@/components/layout';
 import { Row } from '@/components/row';
 import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { ClassesSection } from './classes-section';
+import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
+import { ReportProgressTile } from './report-progress-tile';
 import { ReturnedSection } from './returned-section';
 import { SetupSection } from './setup-section';
 
 export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
   const { t } = useTranslation();
   const schoolName = useAccount().data?.schoolName ?? '';
+  const isReadOnlyPlan = useIsReadOnlyPlan();
+  const hasChildren = home.childCount > 0;
+  const hasRegister = hasChildren && !isReadOnlyPlan;
+  const openReports = (): void => router.push('/assessments');
   return (
     <>
-      {home.childCount > 0 ? (
-        <ReportProgressCard home={home} onOpen={() => router.push('/assessments')} />
-      ) : (
+      {hasRegister && <RegisterCard home={home} />}
+      {hasChildren && isReadOnlyPlan && <ReportProgressCard home={home} onOpen={openReports} />}
+      {!hasChildren && (
         <IllustratedCard label={schoolName} title={t('home.welcome')}>
           <Text variant="caption" color="onSolidSecondary">
             {t('children.emptyTitle')}
@@ -52,13 +58,17 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
           label={t('home.waitingForYou')}
           onPress={() => router.navigate('/approve')}
         />
-        <StatTile
-          icon={UsersRound}
-          tone="success"
-          value={home.childCount}
-          label={t('children.title')}
-          onPress={() => router.navigate('/children')}
-        />
+        {hasRegister ? (
+          <ReportProgressTile home={home} onOpen={openReports} />
+        ) : (
+          <StatTile
+            icon={UsersRound}
+            tone="success"
+            value={home.childCount}
+            label={t('children.title')}
+            onPress={() => router.navigate('/children')}
+          />
+        )}
       </Columns>
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
       <ReturnedSection home={home} />

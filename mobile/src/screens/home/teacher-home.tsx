@@ -8,18 +8,27 @@ import type { StaffHome } from '@/api/types';
 import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 
+import { useIsReadOnlyPlan } from '@/hooks/use-account';
+
 import { ClassesSection } from './classes-section';
+import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
+import { ReportProgressTile } from './report-progress-tile';
 import { ReturnedSection } from './returned-section';
 
 export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
   const { t } = useTranslation();
+  const hasRegister = !useIsReadOnlyPlan();
   const ownClass = home.classes.find((schoolClass) => schoolClass.isOwnClass);
   const openReports = (): void => router.navigate(ownClass ? `/classes/${ownClass.id}/assessments` : '/assess');
   const openChildren = (): void => router.navigate(ownClass ? `/classes/${ownClass.id}` : '/children');
   return (
     <>
-      <ReportProgressCard home={home} className={ownClass?.name} onOpen={openReports} />
+      {hasRegister ? (
+        <RegisterCard home={home} schoolClass={ownClass} />
+      ) : (
+        <ReportProgressCard home={home} className={ownClass?.name} onOpen={openReports} />
+      )}
       <Columns>
         <StatTile
           icon={PencilLine}
@@ -28,13 +37,17 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
           label={t('home.drafts')}
           onPress={openReports}
         />
-        <StatTile
-          icon={UsersRound}
-          tone="success"
-          value={ownClass?.childCount ?? home.childCount}
-          label={t('children.title')}
-          onPress={openChildren}
-        />
+        {hasRegister ? (
+          <ReportProgressTile home={home} onOpen={openReports} />
+        ) : (
+          <StatTile
+            icon={UsersRound}
+            tone="success"
+            value={ownClass?.childCount ?? home.childCount}
+            label={t('children.title')}
+            onPress={openChildren}
+          />
+        )}
       </Columns>
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
@@ -23,6 +25,17 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title={t('tabs.more')} />}>
       <ScrollBody>
+        <SectionHeading title={t('attendance.schoolDay')} />
+        <RowCard>
+          <Row
+            icon={CalendarCheck}
+            tone="success"
+            title={t('register.listTitle')}
+            onPress={() => router.push('/registers')}
+          />
+          <Row icon={ChartColumn} title={t('attendance.title')} onPress={() => router.push('/attendance')} />
+        </RowCard>
+
         <SectionHeading title={t('tabs.groups.learning')} />
         <RowCard>
           <Row icon={ClipboardList} title={t('assessments.title')} onPress={() => router.push('/assessments')} />

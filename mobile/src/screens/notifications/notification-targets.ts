@@ -1,5 +1,8 @@
 import type { Href } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -19,6 +22,10 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   },
   assessment_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/assessments/${refId}` },
   assessment_submitted: { icon: BadgeCheck, tone: 'primary', getHref: ({ refId }) => `/reports/assessments/${refId}` },
+  absence_reported: { icon: CalendarX, tone: 'warning', getHref: ({ refId }) => `/children/${refId}?tab=attendance` },
+  attendance_absent: { icon: CalendarX, tone: 'error', getHref: ({ refId }) => `/family/attendance/${refId}` },
+  attendance_corrected: { icon: CalendarCheck, tone: 'success', getHref: ({ refId }) => `/family/attendance/${refId}` },
+  register_reminder: { icon: AlarmClock, tone: 'warning', getHref: ({ refId }) => `/classes/${refId}/register` },
   trial_ended: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
   trial_ending: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
 };

@@ -16,8 +16,8 @@ import { MessageState } from '@/components/states/message-state';
 import { Text } from '@/components/text';
 import { useFormatters } from '@/hooks/use-language';
 import {
-  discardUnsentEntry,
-  retryUnsentEntry,
+  discardUnsentEntries,
+  retryUnsentEntries,
   sendUnsentEntries,
   type UnsentEntry,
   useUnsentEntries,
@@ -27,20 +27,44 @@ import { joinDetails } from '@/lib/text';
 import { requestConfirmation } from '@/store/confirmation';
 import { spacing } from '@/theme';
 
-function UnsentRow({ entry }: { entry: UnsentEntry }): ReactNode {
+function RejectionActions({ entries }: { entries: UnsentEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatElapsedTime } = useFormatters();
-  const subtitle = joinDetails(t(`outbox.operations.${entry.operation}`), formatElapsedTime(entry.createdAt));
+  const clientIds = entries.map((entry) => entry.clientId);
+  const isSingle = entries.length === 1;
 
   function confirmDiscard(): void {
     requestConfirmation({
-      title: t('outbox.discardTitle'),
-      message: t('outbox.discardMessage'),
+      title: isSingle ? t('outbox.discardTitle') : t('outbox.discardAllTitle', { entryCount: entries.length }),
+      message: t(isSingle ? 'outbox.discardMessage' : 'outbox.discardAllMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
-      onConfirm: () => discardUnsentEntry(entry.clientId),
+      onConfirm: () => discardUnsentEntries(clientIds),
     });
   }
+
+  return (
+    <Columns>
+      <Button
+        variant="dangerTonal"
+        label={t(isSingle ? 'common.discard' : 'outbox.discardAll')}
+        onPress={confirmDiscard}
+      />
+      <Button
+        variant="tonal"
+        label={t(isSingle ? 'common.retry' : 'outbox.retryAll')}
+        onPress={() => retryUnsentEntries(clientIds)}
+      />
+    </Columns>
+  );
+}
+
+function UnsentRow({ entry }: { entry: UnsentEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatElapsedTime } = useFormatters();
+  // The `recordId` of a mark is the date of its register.
+  const timeText =
+    entry.operation === 'markAttendance' ? formatDate(entry.recordId, 'weekday') : formatElapsedTime(entry.createdAt);
+  const subtitle = joinDetails(t(`outbox.operations.${entry.operation}`), timeText);
 
   if (!entry.errorCode) return <Row icon={CloudUpload} tone="warning" title={entry.label} subtitle={subtitle} />;
   return (
@@ -50,10 +74,7 @@ function UnsentRow({ entry }: { entry: UnsentEntry }): ReactNode {
           {describeError(new RequestError(entry.errorCode))}
         </Text>
       </Row>
-      <Columns>
-        <Button variant="dangerTonal" label={t('common.discard')} onPress={confirmDiscard} />
-        <Button variant="tonal" label={t('common.retry')} onPress={() => retryUnsentEntry(entry.clientId)} />
-      </Columns>
+      <RejectionActions entries={[entry]} />
     </View>
   );
 }
@@ -61,11 +82,15 @@ function UnsentRow({ entry }: { entry: UnsentEntry }): ReactNode {
 export function UnsentScreen(): ReactNode {
   const { t } = useTranslation();
   const entries = useUnsentEntries();
+  const rejectedEntries = entries.filter((entry) => entry.errorCode);
   return (
-    <Screen header={<Header title={t('outbox.title')} />}>
+    <Screen
+      header={<Header title={t('outbox.title')} />}
+      footer={rejectedEntries.length > 1 && <RejectionActions entries={rejectedEntries} />}
+    >
       <ListBody
         sections={[
-          { title: t('outbox.rejected'), items: entries.filter((entry) => entry.errorCode) },
+          { title: t('outbox.rejected'), items: rejectedEntries },
           {
             title: t('outbox.pending'),
             action: { label: t('outbox.sendNow'), onPress: () => void sendUnsentEntries() },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Languages from 'lucide-react-native/icons/languages';
 import Milk from 'lucide-react-native/icons/milk';
@@ -74,6 +75,13 @@ function SchoolSettings({ school }: { school: School }): ReactNode {
           title={t('settings.termDates')}
           subtitle={t('settings.currentTerm', { term, year })}
           onPress={() => router.push(`/settings/terms/${year}`)}
+        />
+        <Row
+          icon={CalendarDays}
+          tone="warning"
+          title={t('calendar.title')}
+          subtitle={t('calendar.summary')}
+          onPress={() => router.push('/settings/calendar')}
         />
       </RowCard>
       <SectionHeading

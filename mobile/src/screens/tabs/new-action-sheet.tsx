@@ -1,5 +1,6 @@
 import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode 
   const { t } = useTranslation();
   const isPrincipal = useIsPrincipal();
   const actions: NewAction[] = [
+    { label: t('register.title'), icon: CalendarCheck, tone: 'success', href: '/registers' },
     { label: t('assessments.assessment'), icon: ClipboardList, tone: 'primary', href: '/assessments/new' },
     { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
     { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },

@@ -1,0 +1,20 @@
+import { anonymous, createChild, createTestSchool } from './api';
+
+/** A Tuesday that is a school day. */
+export const SCHOOL_DATE = '2027-03-02';
+
+export function setSchoolTime(time, date = SCHOOL_DATE) {
+  return anonymous.put('/dev/clock', { now: `${date}T${time}:00+02:00` });
+}
+
+/** A test school at 07:30 on `SCHOOL_DATE`. Its class has Carli Botha and one more Botha for each of `firstNames`. */
+export async function createMorningSchool(firstNames = []) {
+  await setSchoolTime('07:30');
+  const school = await createTestSchool();
+  await Promise.all(firstNames.map((firstName) => createChild(school.principal, school.classId, { firstName })));
+  return { ...school, registerPath: `/classes/${school.classId}/register` };
+}
+
+export function findMarkButton(page, status, firstName) {
+  return page.getByRole('radio', { name: `${status}: ${firstName}` });
+}

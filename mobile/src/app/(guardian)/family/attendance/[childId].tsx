@@ -1,0 +1,1 @@
+export { FamilyAttendanceScreen as default } from '@/screens/attendance/family-attendance';

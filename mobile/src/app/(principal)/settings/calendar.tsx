@@ -1,0 +1,1 @@
+export { SchoolCalendarScreen as default } from '@/screens/calendar/school-calendar-screen';

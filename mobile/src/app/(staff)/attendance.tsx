@@ -1,0 +1,1 @@
+export { AttendanceDashboardScreen as default } from '@/screens/attendance/dashboard-screen';

@@ -1,0 +1,1 @@
+export { RegistersScreen as default } from '@/screens/register/registers-screen';
