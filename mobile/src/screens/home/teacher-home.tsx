@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import type { StaffHome } from '@/api/types';
 import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
-
 import { useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { ClassesSection } from './classes-section';

@@ -44,7 +44,10 @@ function buildHeaderRow({ dates, language }: MonthlyRegister): TableRow {
   const t = getTranslator(language);
   return {
     label: `\n${t('attendance.child')}`,
-    days: dates.map((date) => ({ text: formatDate(date, 'EEEEE\nd', language), color: COLORS.neutral })),
+    days: dates.map((date) => ({
+      text: `${formatDate(date, 'EEEEE', language)}\n${formatDate(date, 'd', language)}`,
+      color: COLORS.neutral,
+    })),
     totals: [...ATTENDANCE_STATUSES.map((status) => t(`attendance.codes.${status}`)), '%'].map((text) => `\n${text}`),
   };
 }

@@ -127,9 +127,12 @@ describe('monthly register', () => {
     expect(await readPdfText(school.principal, PDF_PATH)).toContain(`Carli Botha L A* ${'/ '.repeat(11)}0 1 1 50`);
   });
 
-  it.each(['A* = Absent (automatic)', 'Good Friday: 26', 'Signature'])('prints %j', async (expectedText) => {
-    expect(await readPdfText(school.principal, PDF_PATH)).toContain(expectedText);
-  });
+  it.each(['M 15 T 16', 'A* = Absent (automatic)', 'Good Friday: 26', 'Signature'])(
+    'prints %j',
+    async (expectedText) => {
+      expect(await readPdfText(school.principal, PDF_PATH)).toContain(expectedText);
+    },
+  );
 
   it('uses the language that the school enforces', async () => {
     await school.principal.patch('/school', { languagePolicy: 'af' });
