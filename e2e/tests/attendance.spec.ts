@@ -16,6 +16,9 @@ import { test } from '../support/fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** Responses are written to SQLite in the background, with no sign on screen. */
+const CACHE_WRITE_DELAY_MS = 3000;
+
 /** Longer than the register's poll interval. */
 const SYNC_OPTIONS = { timeout: 25_000 };
 
@@ -38,11 +41,9 @@ test('acceptance 6: an unmarked child is marked absent at 09:00 and the parent i
 
 test('acceptance 11: marks made in airplane mode appear on a second device', async ({ openApp }) => {
   const { teacher, principal, registerPath } = await createMorningSchool(['Ben']);
-  const [teacherPage, principalPage] = await Promise.all([
-    openApp(teacher, registerPath),
-    openApp(principal, registerPath),
-  ]);
+  const principalPage = await openApp(principal, registerPath);
   await findText(principalPage, 'Not marked 2').waitFor();
+  const teacherPage = await openApp(teacher, registerPath);
   await findText(teacherPage, 'Not marked 2').waitFor();
 
   await teacherPage.context().setOffline(true);
@@ -76,7 +77,7 @@ test('a teacher who only opened Home takes the register offline after a restart 
   await school.principal.patch(`/children/${school.childId}`, { allergies: 'Peanuts' });
   const page = await openApp(school.teacher, '/home');
   await findButton(page, 'Finish Sunbirds').waitFor();
-  await page.waitForLoadState('networkidle');
+  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
   await disconnectApi(page);
   await setSchoolTime('07:35', '2027-03-03');
   await page.clock.setSystemTime(Date.now() + DAY_MS);

@@ -9,7 +9,7 @@ export const home = {
   waitingForYou: 'Wag vir jou',
   drafts: 'Konsepte',
   returnedToYou: 'Na jou teruggestuur',
-  reportsDone: 'Verslae klaar, uit {{expectedCount}}',
+  reportsDone: 'Verslae klaar, uit\u00A0{{expectedCount}}',
   ofTotalDone: 'van {{expectedCount}} klaar',
   openReports: '{{submittedCount}} wag · {{draftCount}} aan die gang',
   openAssessments: 'Maak die assesserings oop',

@@ -9,7 +9,7 @@ export const home = {
   waitingForYou: 'Waiting for you',
   drafts: 'Drafts to finish',
   returnedToYou: 'Returned to you',
-  reportsDone: 'Reports done, out of {{expectedCount}}',
+  reportsDone: 'Reports done, out\u00A0of\u00A0{{expectedCount}}',
   ofTotalDone: 'of {{expectedCount}} done',
   openReports: '{{submittedCount}} waiting · {{draftCount}} in progress',
   openAssessments: 'Open the assessments',
