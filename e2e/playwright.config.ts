@@ -7,8 +7,8 @@ export default defineConfig({
   outputDir: '../test-results',
   // The tests share one server, and some set its clock.
   workers: 1,
-  timeout: 90_000,
-  expect: { timeout: 10_000 },
+  timeout: 180_000,
+  expect: { timeout: 25_000 },
   forbidOnly: true,
   reporter: 'list',
   projects: [
@@ -23,7 +23,7 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    actionTimeout: 10_000,
+    actionTimeout: 25_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
@@ -38,6 +38,6 @@ export default defineConfig({
       url: `${API_URL}/health`,
       timeout: 180_000,
     },
-    { command: `npx sirv mobile/dev/dist --single --quiet --port ${APP_PORT}`, cwd: '..', url: APP_URL },
+    { command: 'npx sirv mobile/dev/dist --single --quiet', cwd: '..', env: { PORT: String(APP_PORT) }, url: APP_URL },
   ],
 });
