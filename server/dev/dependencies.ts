@@ -1,5 +1,7 @@
 import { pino, stdSerializers } from 'pino';
 
+import type { AiAdapters } from '../src/adapters/ai-adapters.ts';
+import { fakeCommentGenerator, fakeTranscriber } from '../test/support/ai-fakes.ts';
 import type { Mailer } from '../src/adapters/mailer.ts';
 import { createDiskMediaStore } from '../src/adapters/media-store.ts';
 import { connectDatabase } from '../src/db/connection.ts';
@@ -17,6 +19,8 @@ interface DevOptions {
   mediaDirectory: string;
   settings?: Partial<Settings>;
   realMailer?: Mailer;
+  /** Each replaces its fake. */
+  realAiAdapters?: AiAdapters;
 }
 
 /** The dependencies of the dev entry, the tests and the benchmark. */
@@ -25,6 +29,7 @@ export function createDevDependencies({
   mediaDirectory,
   settings,
   realMailer,
+  realAiAdapters,
 }: DevOptions): DevDependencies {
   // Unlike the production logger, this one prints error messages.
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'error', serializers: { error: stdSerializers.err } });
@@ -35,6 +40,7 @@ export function createDevDependencies({
       publicUrl: 'https://dassie.example',
       appLinkPrefix: 'dassie://',
       addressAttemptLimit: 1_000_000,
+      aiDailyLimit: 1_000_000,
       ...settings,
     },
     logger,
@@ -42,5 +48,8 @@ export function createDevDependencies({
     mailer: new RecordingMailer(realMailer),
     mediaStore: createDiskMediaStore(mediaDirectory),
     pushSender: new RecordingPushSender(),
+    commentGenerator: fakeCommentGenerator,
+    transcriber: fakeTranscriber,
+    ...realAiAdapters,
   };
 }

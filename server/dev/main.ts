@@ -2,7 +2,9 @@ import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
+import { createAiAdapters } from '../src/adapters/ai-adapters.ts';
 import { createSmtpMailer } from '../src/adapters/mailer.ts';
+import { parseAiConfig } from '../src/config.ts';
 import { exitWithStartupError, prepareDatabase, startServer } from '../src/startup.ts';
 import { createDevApp } from './app.ts';
 import { createDatabaseIfMissing, DEV_DATABASE_URL, dropDatabase, getSiblingDatabaseUrl } from './database.ts';
@@ -22,10 +24,16 @@ async function main(): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
 
   const publicUrl = PUBLIC_URL ?? `http://localhost:${PORT}`;
+  const aiConfig = parseAiConfig(process.env);
   const dependencies = createDevDependencies({
     databaseUrl,
     mediaDirectory,
-    settings: { publicUrl, appLinkPrefix: APP_LINK_PREFIX ?? 'http://localhost:8081/' },
+    settings: {
+      publicUrl,
+      appLinkPrefix: APP_LINK_PREFIX ?? 'http://localhost:8081/',
+      aiDailyLimit: aiConfig.AI_DAILY_LIMIT,
+    },
+    realAiAdapters: createAiAdapters(aiConfig),
     realMailer: SMTP_URL ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,
   });
   await prepareDatabase(dependencies);

@@ -1,6 +1,21 @@
 import { z } from 'zod';
 
-const configSchema = z.object({
+const endpointUrlSchema = z.url({ protocol: /^https?$/ }).optional();
+
+const aiConfigSchema = z.object({
+  AI_CHAT_URL: endpointUrlSchema,
+  AI_CHAT_MODEL: z.string().optional(),
+  AI_CHAT_API_KEY: z.string().optional(),
+  AI_TRANSCRIPTION_URL: endpointUrlSchema,
+  AI_TRANSCRIPTION_MODEL: z.string().optional(),
+  AI_TRANSCRIPTION_API_KEY: z.string().optional(),
+  // The app waits 120 seconds for a response.
+  AI_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(110).default(60),
+  AI_DAILY_LIMIT: z.coerce.number().int().min(1).default(500),
+});
+export type AiConfig = z.output<typeof aiConfigSchema>;
+
+const configSchema = aiConfigSchema.extend({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   JWT_SECRET: z.string().min(32),
   PUBLIC_URL: z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/$/, '')),
@@ -12,8 +27,16 @@ const configSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
-export function parseConfig(environment: NodeJS.ProcessEnv): z.output<typeof configSchema> {
-  const result = configSchema.safeParse(environment);
+function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: NodeJS.ProcessEnv): z.output<Schema> {
+  const result = schema.safeParse(environment);
   if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   return result.data;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): z.output<typeof configSchema> {
+  return parseEnvironment(configSchema, environment);
+}
+
+export function parseAiConfig(environment: NodeJS.ProcessEnv): AiConfig {
+  return parseEnvironment(aiConfigSchema, environment);
 }

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
 
+import type { AiAdapters } from './adapters/ai-adapters.ts';
 import type { Clock } from './adapters/clock.ts';
 import type { Mailer } from './adapters/mailer.ts';
 import { deleteSavedFilesOnError, type MediaStore } from './adapters/media-store.ts';
@@ -15,9 +16,11 @@ export interface Settings {
   appLinkPrefix: string;
   /** Failed sign-ins, registrations and reset requests allowed from one IP address in 15 minutes. */
   addressAttemptLimit: number;
+  /** Text generation and transcription requests allowed per school and day. */
+  aiDailyLimit: number;
 }
 
-export interface Dependencies {
+export interface Dependencies extends AiAdapters {
   settings: Settings;
   pool: pg.Pool;
   database: Database;

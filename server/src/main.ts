@@ -1,3 +1,4 @@
+import { createAiAdapters } from './adapters/ai-adapters.ts';
 import { systemClock } from './adapters/clock.ts';
 import { createSmtpMailer } from './adapters/mailer.ts';
 import { createDiskMediaStore } from './adapters/media-store.ts';
@@ -15,11 +16,13 @@ async function main(): Promise<void> {
   const logger = createLogger(config.LOG_LEVEL);
   const dependencies: Dependencies = {
     ...connectDatabase(config.DATABASE_URL, logger),
+    ...createAiAdapters(config),
     settings: {
       jwtSecret: config.JWT_SECRET,
       publicUrl: config.PUBLIC_URL,
       appLinkPrefix: 'dassie://',
       addressAttemptLimit: ADDRESS_ATTEMPT_LIMIT,
+      aiDailyLimit: config.AI_DAILY_LIMIT,
     },
     logger,
     clock: systemClock,

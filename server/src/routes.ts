@@ -2,6 +2,7 @@ import type { Dependencies } from './dependencies.ts';
 import { ApiRouter } from './http/api-router.ts';
 import { createAuthenticator } from './http/authentication.ts';
 import { registerAccountRoutes } from './modules/accounts/routes.ts';
+import { registerAiRoutes } from './modules/ai/routes.ts';
 import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts';
 import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
@@ -13,6 +14,8 @@ import { registerInviteRoutes } from './modules/invites/routes.ts';
 import { registerLinkRoutes } from './modules/links/routes.ts';
 import { registerMediaRoutes } from './modules/media/routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/routes.ts';
+import { registerObservationRoutes } from './modules/observations/routes.ts';
+import { registerRedFlagRoutes } from './modules/red-flags/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
 import { registerSkillRoutes } from './modules/skills/routes.ts';
@@ -21,6 +24,7 @@ import { registerTemplateRoutes } from './modules/templates/routes.ts';
 
 const ROUTE_REGISTRARS = [
   registerAccountRoutes,
+  registerAiRoutes,
   registerApprovalQueueRoutes,
   registerAssessmentRoutes,
   registerChildRoutes,
@@ -32,6 +36,8 @@ const ROUTE_REGISTRARS = [
   registerLinkRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,
+  registerObservationRoutes,
+  registerRedFlagRoutes,
   registerReportRoutes,
   registerSchoolRoutes,
   registerSkillRoutes,

@@ -5,6 +5,7 @@ import { selectActiveAccounts } from '../../src/modules/accounts/queries.ts';
 import type { DevDependencies } from '../dependencies.ts';
 import { seedAssessments } from './assessments.ts';
 import { seedOpenInvites } from './invites.ts';
+import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
 
@@ -13,6 +14,7 @@ const HISTORY_DAYS = 170;
 /** Each adds one feature's records. It starts with the clock at `now`, and may set the clock back. */
 const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, now: Date) => Promise<void>)[] = [
   seedOpenInvites,
+  seedLearningRecords,
   seedAssessments,
 ];
 

@@ -3,6 +3,7 @@ import { deleteExpiredRateLimits } from '../modules/accounts/jobs.ts';
 import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
+import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
 import type { QueuedJob } from './queue.ts';
 
@@ -23,5 +24,6 @@ export const QUEUED_JOBS: QueuedJob<unknown>[] = [
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
+  { name: 'delete_unattached_audio', schedule: '0 23 * * *', run: deleteUnattachedAudio },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
 ];

@@ -1,10 +1,16 @@
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { RATINGS } from '../../lib/enums.ts';
 import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
 import { classes } from './classes.ts';
 import { reports } from './reports.ts';
 import { skills } from './skills.ts';
+
+export interface ParentSuggestion {
+  skillId: string | null;
+  textEn: string;
+  textAf: string;
+}
 
 /** The template's names and skills are copied in, so editing or deleting the template changes no assessment. */
 export const assessments = pgTable(
@@ -21,6 +27,8 @@ export const assessments = pgTable(
     skillIds: uuid().array().notNull(),
     commentEn: text().notNull().default(''),
     commentAf: text().notNull().default(''),
+    /** Copied from the child's red flags at each submission. */
+    parentSuggestions: jsonb().$type<ParentSuggestion[]>().notNull().default([]),
   },
   (table) => [
     index('assessments_term_index').on(table.schoolId, table.year, table.term),

@@ -3,7 +3,9 @@ export const assessments = {
   term: 'Kwartaal {{term}}, {{year}}',
   teacher: 'Onderwyser: {{name}}',
   comment: 'Onderwyser se opmerking',
-  commentInOtherLanguage: 'Onderwyser se opmerking (in Engels)',
+  inOtherLanguage: '{{heading}} (in Engels)',
+  suggestions: 'Idees om tuis te probeer',
+  generalSuggestion: 'Van die onderwyser',
   achievedCount: '{{achievedCount}} van {{skillCount}}',
   ratings: { achieved: 'Bemeester', emerging: 'Ontluikend', not_yet: 'Nog nie', not_observed: 'Nie waargeneem nie' },
 };

@@ -3,7 +3,9 @@ export const assessments = {
   term: 'Term {{term}}, {{year}}',
   teacher: 'Teacher: {{name}}',
   comment: 'Teacher’s comment',
-  commentInOtherLanguage: 'Teacher’s comment (in Afrikaans)',
+  inOtherLanguage: '{{heading}} (in Afrikaans)',
+  suggestions: 'Ideas to try at home',
+  generalSuggestion: 'From the teacher',
   achievedCount: '{{achievedCount}} of {{skillCount}}',
   ratings: { achieved: 'Achieved', emerging: 'Emerging', not_yet: 'Not yet', not_observed: 'Not observed' },
 };

@@ -7,11 +7,17 @@ import { drawText, measureTextHeight } from '../../pdf/text.ts';
 import type { PdfContent } from '../reports/report-definition.ts';
 import type { AssessedArea } from './schemas.ts';
 
+export interface HeadedText {
+  heading: string;
+  text: string;
+}
+
 export interface AssessmentPdfContent extends PdfContent {
   language: Language;
   childName: string;
   childDetails: string[];
-  comment?: { heading: string; text: string };
+  comment?: HeadedText;
+  suggestions: HeadedText[];
   areas: AssessedArea[];
 }
 
@@ -86,8 +92,19 @@ function drawSkillRow(document: PDFKit.PDFDocument, skill: AssessedArea['skills'
   document.y = y + height;
 }
 
+function drawSuggestions(document: PDFKit.PDFDocument, { suggestions, language }: AssessmentPdfContent): void {
+  const title = { text: getTranslator(language)('assessments.suggestions'), style: 'subheading' } as const;
+  suggestions.forEach(({ heading, text }, index) => {
+    drawPanel(document, COLORS.successContainer, [
+      ...(index === 0 ? [title] : []),
+      { text: heading, style: 'label' },
+      { text, style: 'body' },
+    ]);
+  });
+}
+
 export function drawAssessmentPdf(document: PDFKit.PDFDocument, content: AssessmentPdfContent): void {
-  const { childName, childDetails, comment, areas, language } = content;
+  const { childName, childDetails, comment, suggestions, areas, language } = content;
   drawPanel(document, COLORS.primaryContainer, [
     { text: childName, style: 'title' },
     { text: childDetails.join(' · '), style: 'secondary' },
@@ -99,6 +116,7 @@ export function drawAssessmentPdf(document: PDFKit.PDFDocument, content: Assessm
       { text: comment.text, style: 'body' },
     ]);
   }
+  if (suggestions.length > 0) drawSuggestions(document, content);
   for (const area of areas) {
     drawSectionHeading(document, area.name);
     for (const skill of area.skills) drawSkillRow(document, skill, language);

@@ -7,6 +7,8 @@ import { getOpenClass, listClasses } from '../classes/service.ts';
 import { getCurrentTerm, type SchoolTerm } from '../schools/terms.ts';
 import type { TemplateSummary } from '../templates/schemas.ts';
 import { listTemplates } from '../templates/service.ts';
+import { getSchoolDate } from '../../lib/school-time.ts';
+import { getSuggestedAgeBand } from '../templates/suggestion.ts';
 import { selectTermAssessments } from './queries.ts';
 import type { ClassAssessments, ReportCounts, TermProgress } from './schemas.ts';
 import { selectClassAssessments } from './summary-queries.ts';
@@ -77,12 +79,18 @@ export async function getClassAssessments(
     selectClassAssessments(dependencies.database, user, classId, schoolTerm),
   ]);
   const assessmentsByChild = groupBy(classAssessments, (assessment) => assessment.childId);
+  const today = getSchoolDate(dependencies.clock.getTime());
   return {
     ...schoolTerm,
     schoolClass,
     children: children.items.map((child) => {
       const assessments = assessmentsByChild.get(child.id) ?? [];
-      return { ...child, assessments, reportCounts: countChildReports(child.ageBand, templates.items, assessments) };
+      return {
+        ...child,
+        assessments,
+        suggestedAgeBand: getSuggestedAgeBand(child, today),
+        reportCounts: countChildReports(child.ageBand, templates.items, assessments),
+      };
     }),
   };
 }

@@ -5,6 +5,8 @@ import { getSingleRow } from '../../db/rows.ts';
 import { type AssessmentRow, assessments, type SkillRatingRow, skillRatings } from '../../db/tables/assessments.ts';
 import { type ReportRow, reports } from '../../db/tables/reports.ts';
 import { type SkillRow, skills } from '../../db/tables/skills.ts';
+import { children } from '../../db/tables/children.ts';
+import type { Rating } from '../../lib/enums.ts';
 import type { SchoolTerm } from '../schools/terms.ts';
 import { isLatestVersionInTerm } from './summary-queries.ts';
 
@@ -63,4 +65,38 @@ export async function upsertSkillRatings(database: Database, rows: SkillRatingRo
       target: [skillRatings.assessmentId, skillRatings.skillId],
       set: { rating: sql`excluded.rating`, note: sql`excluded.note` },
     });
+}
+
+export interface RatedReport extends ReportRow {
+  skillIds: string[];
+  /** Null if no skill was rated. */
+  ratingsBySkill: Record<string, Rating | null> | null;
+}
+
+/** Returns the latest version of each assessment of one class, template and term. */
+export function selectRatedReports(
+  database: Database,
+  schoolId: string,
+  { classId, templateId, ...schoolTerm }: SchoolTerm & { classId: string; templateId: string },
+): Promise<RatedReport[]> {
+  return database
+    .select({
+      ...getTableColumns(reports),
+      skillIds: assessments.skillIds,
+      ratingsBySkill: sql<RatedReport['ratingsBySkill']>`(
+        select json_object_agg(${skillRatings.skillId}, ${skillRatings.rating})
+        from ${skillRatings} where ${skillRatings.assessmentId} = ${reports.id}
+      )`,
+    })
+    .from(assessments)
+    .innerJoin(reports, eq(reports.id, assessments.id))
+    .innerJoin(children, eq(children.id, reports.childId))
+    .where(
+      and(
+        eq(assessments.schoolId, schoolId),
+        eq(assessments.templateId, templateId),
+        eq(children.classId, classId),
+        isLatestVersionInTerm(schoolTerm),
+      ),
+    );
 }

@@ -11,11 +11,12 @@ import { findClass } from '../classes/queries.ts';
 import type { Report } from '../reports/queries.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
 import type { Submission } from '../reports/schemas.ts';
+import { freezeSuggestions, loadPrintedSuggestions } from './parent-suggestions.ts';
 import { type AssessmentPdfContent, drawAssessmentPdf } from './pdf.ts';
 import { insertAssessment, selectAssessmentRow, selectSkillRatings, upsertSkillRatings } from './queries.ts';
 import { getAssessedAreas, getAssessment } from './service.ts';
 
-async function validateSubmission(
+async function assertComplete(
   transaction: Dependencies,
   user: CurrentUser,
   report: Report,
@@ -40,9 +41,10 @@ async function validateSubmission(
 function selectComment(assessment: AssessmentRow, language: Language): AssessmentPdfContent['comment'] {
   const t = getTranslator(language);
   const text = getLocalizedField(assessment, 'comment', language);
-  if (text) return { heading: t('assessments.comment'), text };
+  const heading = t('assessments.comment');
+  if (text) return { heading, text };
   const otherText = assessment.commentEn || assessment.commentAf;
-  return otherText ? { heading: t('assessments.commentInOtherLanguage'), text: otherText } : undefined;
+  return otherText ? { heading: t('assessments.inOtherLanguage', { heading }), text: otherText } : undefined;
 }
 
 async function loadPdfContent(
@@ -59,6 +61,7 @@ async function loadPdfContent(
   const templateName = getLocalizedField(assessment, 'templateName', language);
   const termName = t('assessments.term', { term: assessment.term, year: assessment.year });
   const reportDate = getSchoolDate(report.submittedAt ?? clock.getTime());
+  const areas = await getAssessedAreas(dependencies, report.id, language);
   return {
     language,
     title: [report.childName, templateName, termName].join(' · '),
@@ -70,7 +73,8 @@ async function loadPdfContent(
       t('assessments.teacher', { name: report.authorName }),
     ],
     comment: selectComment(assessment, language),
-    areas: await getAssessedAreas(dependencies, report.id, language),
+    suggestions: await loadPrintedSuggestions(dependencies, report, assessment, areas, language),
+    areas,
   };
 }
 
@@ -78,7 +82,10 @@ export const assessmentReportDefinition: ReportDefinition<AssessmentPdfContent> 
   reportType: 'assessment',
   path: '/assessments',
   operationNoun: 'Assessment',
-  validateSubmission,
+  async validateSubmission(transaction, user, report, submission) {
+    await assertComplete(transaction, user, report, submission);
+    await freezeSuggestions(transaction, report);
+  },
   loadPdfContent,
   drawPdf: drawAssessmentPdf,
   async getNotificationParams({ database }, report) {

@@ -3,6 +3,11 @@ import type { ApiRouter } from '../../http/api-router.ts';
 import { ALL_ROLES, STAFF_ROLES } from '../../lib/enums.ts';
 import { classParamsSchema } from '../classes/schemas.ts';
 import { reportParamsSchema } from '../reports/schemas.ts';
+import { generatedTextSchema, languageChoiceSchema } from '../ai/schemas.ts';
+import { childParamsSchema } from '../children/schemas.ts';
+import { getChildProgress } from './child-progress-service.ts';
+import { getClassRatings, startClassAssessments } from './class-rating-service.ts';
+import { generateComment } from './comment-service.ts';
 import { listAssessments } from './list-service.ts';
 import { getClassAssessments, getTermProgress } from './progress-service.ts';
 import {
@@ -10,6 +15,10 @@ import {
   assessmentListSchema,
   assessmentSchema,
   classAssessmentsSchema,
+  childProgressSchema,
+  classRatingQuerySchema,
+  classRatingsSchema,
+  newClassAssessmentsSchema,
   commentChangesSchema,
   newAssessmentSchema,
   ratingChangesSchema,
@@ -44,6 +53,18 @@ export function registerAssessmentRoutes(router: ApiRouter, dependencies: Depend
     { operationId: 'saveRatings', roles: STAFF_ROLES, params: reportParamsSchema, body: ratingChangesSchema },
     ({ user, params, body }) => saveRatings(dependencies, user, params.reportId, body),
   );
+  router.post(
+    '/assessments/:reportId/generate-comment',
+    {
+      operationId: 'generateComment',
+      roles: STAFF_ROLES,
+      isProfessional: true,
+      params: reportParamsSchema,
+      body: languageChoiceSchema,
+      response: generatedTextSchema,
+    },
+    ({ user, params, body }) => generateComment(dependencies, user, params.reportId, body.language),
+  );
   router.get(
     '/assessment-progress',
     { operationId: 'getTermProgress', roles: STAFF_ROLES, query: termQuerySchema, response: termProgressSchema },
@@ -59,5 +80,31 @@ export function registerAssessmentRoutes(router: ApiRouter, dependencies: Depend
       response: classAssessmentsSchema,
     },
     ({ user, params, query }) => getClassAssessments(dependencies, user, params.classId, query),
+  );
+  router.post(
+    '/classes/:classId/assessments',
+    {
+      operationId: 'startClassAssessments',
+      roles: STAFF_ROLES,
+      params: classParamsSchema,
+      body: newClassAssessmentsSchema,
+    },
+    ({ user, params, body }) => startClassAssessments(dependencies, user, params.classId, body),
+  );
+  router.get(
+    '/classes/:classId/ratings',
+    {
+      operationId: 'getClassRatings',
+      roles: STAFF_ROLES,
+      params: classParamsSchema,
+      query: classRatingQuerySchema,
+      response: classRatingsSchema,
+    },
+    ({ user, params, query }) => getClassRatings(dependencies, user, params.classId, query),
+  );
+  router.get(
+    '/children/:childId/progress',
+    { operationId: 'getChildProgress', roles: STAFF_ROLES, params: childParamsSchema, response: childProgressSchema },
+    ({ user, params }) => getChildProgress(dependencies, user, params.childId),
   );
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { cursorSchema } from '../../db/pagination.ts';
 import {
+  ageBandSchema,
   createClearableSchema,
   createListSchema,
   createTextSchema,
@@ -13,6 +14,7 @@ import {
 import { RATINGS } from '../../lib/enums.ts';
 import { childSummarySchema } from '../children/schemas.ts';
 import { classSchema, classSummarySchema } from '../classes/schemas.ts';
+import { observationSchema } from '../observations/schemas.ts';
 import { reportSchema, reportStatusSchema } from '../reports/schemas.ts';
 import { schoolTermSchema } from '../schools/schemas.ts';
 
@@ -49,6 +51,11 @@ export const assessmentSchema = assessmentSummarySchema
     outputLanguage: languageSchema,
     guardianLanguages: z.array(languageSchema),
     areas: z.array(assessedAreaSchema),
+    /** The most recent rating of each skill in an earlier term. Empty for a parent, as are the next two. */
+    previousRatings: z.array(z.object({ skillId: idSchema, rating: ratingSchema.nullable() })),
+    /** The child's open and monitored flags. */
+    redFlags: z.array(z.object({ id: idSchema, skillId: idSchema.nullable() })),
+    observations: z.array(observationSchema),
   })
   .meta({ id: 'Assessment' });
 export type Assessment = z.output<typeof assessmentSchema>;
@@ -103,10 +110,68 @@ export const termProgressSchema = schoolTermSchema
 export type TermProgress = z.output<typeof termProgressSchema>;
 
 const childAssessmentsSchema = childSummarySchema
-  .extend({ reportCounts: reportCountsSchema, assessments: z.array(assessmentSummarySchema) })
+  .extend({
+    suggestedAgeBand: ageBandSchema,
+    reportCounts: reportCountsSchema,
+    assessments: z.array(assessmentSummarySchema),
+  })
   .meta({ id: 'ChildAssessments' });
 
 export const classAssessmentsSchema = schoolTermSchema
   .extend({ schoolClass: classSchema, children: z.array(childAssessmentsSchema) })
   .meta({ id: 'ClassAssessments' });
 export type ClassAssessments = z.output<typeof classAssessmentsSchema>;
+
+export const classRatingQuerySchema = termQuerySchema.extend({ templateId: idSchema });
+export type ClassRatingSelection = z.output<typeof classRatingQuerySchema>;
+
+export const newClassAssessmentsSchema = newAssessmentSchema
+  .omit({ childId: true })
+  .meta({ id: 'NewClassAssessments' });
+
+const childRatingsSchema = childSummarySchema
+  .pick({ id: true, firstName: true, lastName: true })
+  .extend({
+    assessment: z
+      .object({
+        id: idSchema,
+        status: reportStatusSchema,
+        isEditable: z.boolean(),
+        /** In the order of the class's `skills`. */
+        ratings: z.array(ratingSchema.nullable()),
+        /** The skills that were added to the template after this assessment was started. */
+        missingSkillIds: z.array(idSchema),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'ChildRatings' });
+export type ChildRatings = z.output<typeof childRatingsSchema>;
+
+export const classRatingsSchema = schoolTermSchema
+  .extend({
+    className: z.string(),
+    templateName: z.string(),
+    skills: z.array(z.object({ id: idSchema, text: z.string(), areaName: z.string() })),
+    children: z.array(childRatingsSchema),
+  })
+  .meta({ id: 'ClassRatings' });
+export type ClassRatings = z.output<typeof classRatingsSchema>;
+
+const areaProgressSchema = z
+  .object({
+    area: z.string(),
+    name: z.string(),
+    skillCount: z.int(),
+    ratedCount: z.int(),
+    emergingCount: z.int(),
+    achievedCount: z.int(),
+  })
+  .meta({ id: 'AreaProgress' });
+export type AreaProgress = z.output<typeof areaProgressSchema>;
+
+const childTermProgressSchema = schoolTermSchema
+  .extend({ areas: z.array(areaProgressSchema) })
+  .meta({ id: 'ChildTermProgress' });
+export type ChildTermProgress = z.output<typeof childTermProgressSchema>;
+
+export const childProgressSchema = createListSchema(childTermProgressSchema);

@@ -1,4 +1,9 @@
-import type { SkillRatingRow } from '../../db/tables/assessments.ts';
+import { getSingleRow } from '../../db/rows.ts';
+import type { Child } from '../children/queries.ts';
+import { listTermObservations } from '../observations/service.ts';
+import { selectUnresolvedRedFlags } from '../red-flags/queries.ts';
+import { selectLatestRatings } from './history-queries.ts';
+import type { AssessmentRow, SkillRatingRow } from '../../db/tables/assessments.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
@@ -11,7 +16,7 @@ import { selectGuardianLanguages } from '../guardians/queries.ts';
 import { createDraftReport, editDraftOnce } from '../reports/service.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { lockSchool } from '../schools/queries.ts';
-import { getCurrentTerm } from '../schools/terms.ts';
+import { getCurrentTerm, type SchoolTerm } from '../schools/terms.ts';
 import { getAreaName } from '../skills/areas.ts';
 import { getTemplate } from '../templates/service.ts';
 import {
@@ -39,6 +44,26 @@ export async function getAssessedAreas(
   }));
 }
 
+type StaffContext = Pick<Assessment, 'guardianLanguages' | 'previousRatings' | 'redFlags' | 'observations'>;
+
+/** What the editor shows beside the ratings. A parent gets none of it. */
+async function getStaffContext(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  childId: string,
+  { skillIds, year, term }: AssessmentRow,
+): Promise<StaffContext> {
+  if (!isStaff(user))
+    return { guardianLanguages: [user.language], previousRatings: [], redFlags: [], observations: [] };
+  const { database } = dependencies;
+  return {
+    guardianLanguages: await selectGuardianLanguages(database, childId),
+    previousRatings: await selectLatestRatings(database, childId, skillIds, { year, term }),
+    redFlags: await selectUnresolvedRedFlags(database, childId),
+    observations: await listTermObservations(dependencies, user, childId, { year, term }),
+  };
+}
+
 export async function getAssessment(
   dependencies: Dependencies,
   user: CurrentUser,
@@ -47,56 +72,53 @@ export async function getAssessment(
   const { database } = dependencies;
   const summary = await findAssessmentSummary(database, user, assessmentId);
   if (!summary) throw new NotFoundError('reportId', assessmentId);
-  const { commentEn, commentAf } = await selectAssessmentRow(database, assessmentId);
+  const row = await selectAssessmentRow(database, assessmentId);
   return {
     ...summary,
-    commentEn,
-    commentAf,
+    ...(await getStaffContext(dependencies, user, summary.childId, row)),
+    commentEn: row.commentEn,
+    commentAf: row.commentAf,
     outputLanguage: getOutputLanguage(user.school, summary.childLanguage),
-    guardianLanguages: isStaff(user) ? await selectGuardianLanguages(database, summary.childId) : [user.language],
     areas: await getAssessedAreas(dependencies, assessmentId, user.language),
   };
 }
 
-/** A child has one assessment per template and term. If it exists, its latest version is returned. */
+/** A child has one assessment per template and term. Returns the id of its latest version for each of `children`. */
+export async function startMissingAssessments(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  children: Child[],
+  { templateId, ...requestedTerm }: { templateId: string } & Partial<SchoolTerm>,
+): Promise<string[]> {
+  const { schoolId } = user;
+  const schoolTerm = { ...getCurrentTerm(user.school, dependencies.clock.getTime()), ...requestedTerm };
+  const { nameEn, nameAf, skillIds } = await getTemplate(dependencies, user, templateId);
+  const content = { ...schoolTerm, schoolId, templateId, templateNameEn: nameEn, templateNameAf: nameAf, skillIds };
+
+  return runInTransaction(dependencies, async (transaction) => {
+    const { database } = transaction;
+    await lockSchool(database, schoolId);
+    const termAssessments = await selectTermAssessments(database, schoolId, schoolTerm);
+    const assessmentIds: string[] = [];
+    for (const { id: childId, classId } of children) {
+      const existing = termAssessments.find((row) => row.childId === childId && row.templateId === templateId);
+      const { id } = existing ?? (await createDraftReport(transaction, user, { reportType: 'assessment', childId }));
+      if (!existing) await insertAssessment(database, { ...content, id, classId });
+      assessmentIds.push(id);
+    }
+    return assessmentIds;
+  });
+}
+
 export async function startAssessment(
   dependencies: Dependencies,
   user: CurrentUser,
-  newAssessment: NewAssessment,
+  { childId, ...selection }: NewAssessment,
 ): Promise<Assessment> {
-  const { schoolId } = user;
-  const {
-    childId,
-    templateId,
-    term,
-    year = getCurrentTerm(user.school, dependencies.clock.getTime()).year,
-  } = newAssessment;
-  const { classId, status } = await getChild(dependencies, user, childId);
-  if (status === 'archived') throw new ApiError('CHILD_ARCHIVED', `childId=${childId} is archived`);
-  const { nameEn, nameAf, skillIds } = await getTemplate(dependencies, user, templateId);
-
-  const assessmentId = await runInTransaction(dependencies, async (transaction) => {
-    const { database } = transaction;
-    await lockSchool(database, schoolId);
-    const termAssessments = await selectTermAssessments(database, schoolId, { year, term });
-    const existing = termAssessments.find((row) => row.childId === childId && row.templateId === templateId);
-    if (existing) return existing.id;
-
-    const { id } = await createDraftReport(transaction, user, { reportType: 'assessment', childId });
-    await insertAssessment(database, {
-      id,
-      schoolId,
-      classId,
-      year,
-      term,
-      templateId,
-      templateNameEn: nameEn,
-      templateNameAf: nameAf,
-      skillIds,
-    });
-    return id;
-  });
-  return getAssessment(dependencies, user, assessmentId);
+  const child = await getChild(dependencies, user, childId);
+  if (child.status === 'archived') throw new ApiError('CHILD_ARCHIVED', `childId=${childId} is archived`);
+  const assessmentIds = await startMissingAssessments(dependencies, user, [child], selection);
+  return getAssessment(dependencies, user, getSingleRow(assessmentIds));
 }
 
 export function saveComments(

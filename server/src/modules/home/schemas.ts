@@ -25,6 +25,7 @@ export const staffHomeSchema = z
     /** Of a teacher's own class; of the whole school for a principal or a teacher without a class. */
     reportCounts: reportCountsSchema,
     approvalCount: z.int(),
+    redFlagCount: z.int(),
     returnedAssessments: z.array(assessmentSummarySchema),
     /** Null for a teacher, and once the school is set up. */
     setupChecklist: setupChecklistSchema.nullable(),

@@ -8,6 +8,7 @@ import { selectOpenClasses } from '../classes/queries.ts';
 import { countGuardianLinks } from '../guardians/queries.ts';
 import { getPlanStatus } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
+import { countUnresolvedRedFlags } from '../red-flags/queries.ts';
 import { countSubmittedReports } from '../reports/queries.ts';
 import type { SetupChecklist, StaffHome } from './schemas.ts';
 
@@ -37,12 +38,14 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist] = await Promise.all([
-    getTermProgress(dependencies, user),
-    listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
-    isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
-    getSetupChecklist(dependencies, user),
-  ]);
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, redFlagCount] =
+    await Promise.all([
+      getTermProgress(dependencies, user),
+      listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
+      isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
+      getSetupChecklist(dependencies, user),
+      countUnresolvedRedFlags(dependencies.database, user.schoolId),
+    ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
     ...getPlanStatus(user.school, dependencies.clock.getTime()),
@@ -51,6 +54,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     classes,
     reportCounts: ownClass?.reportCounts ?? sumReportCounts(classes.map((schoolClass) => schoolClass.reportCounts)),
     approvalCount,
+    redFlagCount,
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
   };

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
 import type { Role } from '../../lib/enums.ts';
+import { observationAudioRules } from '../observations/audio.ts';
 import { setLogo } from '../schools/logo.ts';
 import { normalizeImage } from './images.ts';
 
@@ -25,4 +26,5 @@ export const MEDIA_PURPOSE_RULES: Record<MediaRow['purpose'], MediaPurpose> = {
     attachFile: (transaction, user, media) => setLogo(transaction, user.schoolId, media.id),
     canRead: () => true,
   },
+  observation_audio: observationAudioRules,
 };

@@ -15,5 +15,7 @@ const skillSchema = z
   })
   .meta({ id: 'Skill' });
 
-export const skillListSchema = createListSchema(skillSchema).extend({ areas: z.array(skillAreaSchema) });
+export const skillListSchema = createListSchema(skillSchema)
+  .extend({ areas: z.array(skillAreaSchema) })
+  .meta({ id: 'SkillList' });
 export type SkillList = z.output<typeof skillListSchema>;

@@ -4,7 +4,7 @@ import type { Database } from '../../db/connection.ts';
 import { AGE_BANDS } from '../../lib/enums.ts';
 import { buildBundledId, readDataFile } from '../skills/data-files.ts';
 import { readSkillLibrary } from '../skills/library.ts';
-import { upsertBuiltInTemplates } from './queries.ts';
+import { upsertTemplates } from './queries.ts';
 
 const templateRowSchema = z.object({
   number: z.coerce.number().int(),
@@ -16,7 +16,7 @@ const templateRowSchema = z.object({
 });
 
 /** A built-in template holds all the skills of one bracket or subject. */
-export function loadBuiltInTemplates(database: Database): Promise<void> {
+export async function loadBuiltInTemplates(database: Database): Promise<void> {
   const library = readSkillLibrary();
   const rows = readDataFile('templates.psv', templateRowSchema).map(
     ({ number, framework, bracketOrSubject, ...template }) => ({
@@ -28,5 +28,5 @@ export function loadBuiltInTemplates(database: Database): Promise<void> {
         .map((skill) => skill.id),
     }),
   );
-  return upsertBuiltInTemplates(database, rows);
+  await upsertTemplates(database, rows);
 }

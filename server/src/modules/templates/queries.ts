@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { collateAlphabetically } from '../../db/expressions.ts';
 import { type TemplateRow, templates } from '../../db/tables/skills.ts';
 
 export type TemplateSummaryRow = Omit<TemplateRow, 'skillIds'> & { skillCount: number };
@@ -9,13 +10,17 @@ function isAvailableToSchool(schoolId: string): SQL | undefined {
   return or(isNull(templates.schoolId), eq(templates.schoolId, schoolId));
 }
 
+/** Returns the school's own templates by name, then the built-in ones from the youngest age. */
 export function selectTemplateSummaries(database: Database, schoolId: string): Promise<TemplateSummaryRow[]> {
   const { skillIds, ...columns } = getTableColumns(templates);
   return database
     .select({ ...columns, skillCount: sql<number>`cardinality(${skillIds})` })
     .from(templates)
     .where(isAvailableToSchool(schoolId))
-    .orderBy(templates.id);
+    .orderBy(
+      sql`case when ${templates.schoolId} is not null then ${collateAlphabetically(templates.nameEn)} end`,
+      templates.id,
+    );
 }
 
 export async function findTemplate(
@@ -30,12 +35,20 @@ export async function findTemplate(
   return template;
 }
 
-export async function upsertBuiltInTemplates(database: Database, rows: TemplateRow[]): Promise<void> {
-  await database
+export function upsertTemplates(
+  database: Database,
+  rows: (typeof templates.$inferInsert)[],
+): Promise<{ id: string }[]> {
+  return database
     .insert(templates)
     .values(rows)
     .onConflictDoUpdate({
       target: templates.id,
       set: { nameEn: sql`excluded.name_en`, nameAf: sql`excluded.name_af`, skillIds: sql`excluded.skill_ids` },
-    });
+    })
+    .returning({ id: templates.id });
+}
+
+export async function deleteTemplateRow(database: Database, templateId: string): Promise<void> {
+  await database.delete(templates).where(eq(templates.id, templateId));
 }
