@@ -39,6 +39,8 @@ export const browserDeviceServices: DeviceServices = {
     getUri: (key) => localStorage.getItem(key) ?? 'data:,',
     deleteFile: (key) => localStorage.removeItem(key),
   },
+  saveDownload: createObjectUrl,
+  deleteLocalFile: (uri) => URL.revokeObjectURL(uri),
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     showToast('Copied to the clipboard');

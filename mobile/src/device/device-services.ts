@@ -41,6 +41,10 @@ export interface DeviceServices {
     getUri: (key: string) => string;
     deleteFile: (key: string) => void;
   };
+  /** Stores `file` until `deleteDownloads`, and returns its URI. */
+  saveDownload: (file: DownloadedFile) => string;
+  /** Does nothing if the file was already moved or deleted. */
+  deleteLocalFile: (uri: string) => void;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: DownloadedFile) => Promise<void>;
   printPdf: (file: DownloadedFile) => Promise<void>;

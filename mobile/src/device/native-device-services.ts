@@ -4,7 +4,15 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DeviceServices } from './device-services';
 import { NativeDateTimePicker } from './native-date-time-picker';
-import { appendFile, deleteDownloads, printPdf, retainedFiles, shareFile } from './native-files';
+import {
+  appendFile,
+  deleteDownloads,
+  deleteLocalFile,
+  printPdf,
+  retainedFiles,
+  shareFile,
+  writeDownload,
+} from './native-files';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {
@@ -19,6 +27,8 @@ export const nativeDeviceServices: DeviceServices = {
   },
   appendFile,
   retainedFiles,
+  saveDownload: writeDownload,
+  deleteLocalFile,
   shareFile,
   printPdf,
   deleteDownloads,

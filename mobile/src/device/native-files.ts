@@ -16,11 +16,16 @@ function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');
 }
 
-function writeDownload({ content, fileName }: DownloadedFile): string {
+export function writeDownload({ content, fileName }: DownloadedFile): string {
   const file = new File(getDownloadDirectory(), fileName);
   file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(content));
   return file.uri;
+}
+
+export function deleteLocalFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
 }
 
 export function appendFile(formData: FormData, { uri, mimeType }: LocalFile): Promise<void> {

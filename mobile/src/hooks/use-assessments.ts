@@ -1,8 +1,12 @@
+import { useCallback } from 'react';
 import { useMutation } from '@tanstack/react-query';
 
 import {
   getAssessment,
+  getChildProgress,
   getClassAssessments,
+  getClassRatings,
+  startClassAssessments,
   getTermProgress,
   listAssessments,
   startAssessment,
@@ -10,18 +14,27 @@ import {
 import type {
   Assessment,
   AssessmentSummary,
+  ChildTermProgress,
   ClassAssessments,
+  ClassRatings,
+  NewClassAssessments,
   NewAssessment,
   ReportStatus,
   TermProgress,
 } from '@/api/types';
 import { queryClient } from '@/lib/query-client';
-import { applyAssessmentChanges, type AssessmentChanges, getAssessmentQueryKey } from '@/outbox/operations/assessments';
+import {
+  applyAssessmentChanges,
+  applyChangesToClass,
+  CLASS_RATINGS_QUERY_KEY,
+  type AssessmentChanges,
+  getAssessmentQueryKey,
+} from '@/outbox/operations/assessments';
 import { enqueueWrite } from '@/outbox/outbox';
 import { showErrorToast } from '@/store/toast';
 
 import type { Mutation, PagedQuery, ScreenQuery } from './types';
-import { usePendingWrites } from './use-outbox';
+import { usePendingWrites, useUnsentEntries } from './use-outbox';
 import { usePagedQuery, useScreenQuery } from './use-screen-query';
 
 /** `term` defaults to the current term. */
@@ -60,8 +73,37 @@ export function useStartAssessment(): Mutation<NewAssessment, Assessment> {
   });
 }
 
+export function editAssessment(assessmentId: string, childName: string, payload: AssessmentChanges): void {
+  enqueueWrite('editAssessment', { recordId: assessmentId, label: childName, payload }).catch(showErrorToast);
+}
+
+/** The function keeps its identity, so memoised rows can take it as a prop. */
 export function useEditAssessment(assessmentId: string, childName: string): (changes: AssessmentChanges) => void {
-  return (payload) => {
-    enqueueWrite('editAssessment', { recordId: assessmentId, label: childName, payload }).catch(showErrorToast);
-  };
+  return useCallback((changes) => editAssessment(assessmentId, childName, changes), [assessmentId, childName]);
+}
+
+/** Returns the server's ratings of a class with this phone's pending writes applied. */
+export function useClassRatings(classId: string, templateId: string, term?: number): ScreenQuery<ClassRatings> {
+  const query = useScreenQuery({
+    queryKey: [...CLASS_RATINGS_QUERY_KEY, classId, templateId, term],
+    queryFn: () => getClassRatings(classId, templateId, term),
+    // Each sent rating marks the cached data fresh, although a report's status may have changed.
+    staleTime: 0,
+  });
+  const pendingEntries = useUnsentEntries().filter((entry) => entry.operation === 'editAssessment' && !entry.errorCode);
+  const data =
+    query.data &&
+    pendingEntries.reduce(
+      (ratings, { recordId, payload }) => applyChangesToClass(ratings, recordId, payload as AssessmentChanges),
+      query.data,
+    );
+  return { ...query, data };
+}
+
+export function useStartClassAssessments(classId: string): Mutation<NewClassAssessments> {
+  return useMutation({ mutationFn: (selection) => startClassAssessments(classId, selection) });
+}
+
+export function useChildProgress(childId: string): ScreenQuery<ChildTermProgress[]> {
+  return useScreenQuery({ queryKey: ['child-progress', childId], queryFn: () => getChildProgress(childId) });
 }

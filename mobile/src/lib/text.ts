@@ -7,3 +7,7 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function formatPhoneNumber(phone: string): string {
   return phone.replace(/^\+27(\d{2})(\d{3})(\d{4})$/, '0$1 $2 $3');
 }
+
+export function appendParagraph(text: string, paragraph: string): string {
+  return [text.trim(), paragraph.trim()].filter(Boolean).join('\n\n');
+}

@@ -2,7 +2,10 @@ import { type Page, sendRequest } from '../request';
 import type {
   Assessment,
   AssessmentSummary,
+  ChildTermProgress,
   ClassAssessments,
+  ClassRatings,
+  NewClassAssessments,
   NewAssessment,
   RatingChange,
   ReportStatus,
@@ -41,4 +44,16 @@ export function saveRatings(reportId: string, clientId: string, ratings: RatingC
 
 export function saveComments(reportId: string, clientId: string, comments: CommentChanges): Promise<void> {
   return sendRequest('patch', '/assessments/{reportId}', { path: { reportId }, body: { clientId, ...comments } });
+}
+
+export function getClassRatings(classId: string, templateId: string, term?: number): Promise<ClassRatings> {
+  return sendRequest('get', '/classes/{classId}/ratings', { path: { classId }, query: { templateId, term } });
+}
+
+export function startClassAssessments(classId: string, body: NewClassAssessments): Promise<void> {
+  return sendRequest('post', '/classes/{classId}/assessments', { path: { classId }, body });
+}
+
+export async function getChildProgress(childId: string): Promise<ChildTermProgress[]> {
+  return (await sendRequest('get', '/children/{childId}/progress', { path: { childId } })).items;
 }

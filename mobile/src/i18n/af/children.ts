@@ -11,6 +11,8 @@ export const children = {
   tabs: {
     overview: 'Oorsig',
     reports: 'Verslae',
+    observations: 'Waarnemings',
+    redFlags: 'Bekommernisse',
   },
   details: 'Besonderhede',
   firstName: 'Voornaam',

@@ -1,4 +1,5 @@
 export { account } from './account';
+export { ai } from './ai';
 export { assessments } from './assessments';
 export { auth } from './auth';
 export { children } from './children';
@@ -10,8 +11,11 @@ export { guardians } from './guardians';
 export { home } from './home';
 export { invites } from './invites';
 export { notifications } from './notifications';
+export { observations } from './observations';
 export { outbox } from './outbox';
+export { redFlags } from './red-flags';
 export { reports } from './reports';
 export { settings } from './settings';
 export { staff } from './staff';
 export { tabs } from './tabs';
+export { templates } from './templates';

@@ -17,6 +17,8 @@ export const outbox = {
   emptyMessage: 'Werk wat jy sonder sein doen, wag hier en stuur vanself.',
   operations: {
     editAssessment: 'Assessering',
+    createObservation: 'Waarneming',
+    editObservation: 'Gewysigde waarneming',
     uploadFile: 'Foto of opname',
   },
 };

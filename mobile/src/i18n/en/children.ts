@@ -11,6 +11,8 @@ export const children = {
   tabs: {
     overview: 'Overview',
     reports: 'Reports',
+    observations: 'Observations',
+    redFlags: 'Red flags',
   },
   details: 'Details',
   firstName: 'First name',

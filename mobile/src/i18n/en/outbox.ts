@@ -17,6 +17,8 @@ export const outbox = {
   emptyMessage: 'Work that you do without a signal waits here, and sends by itself.',
   operations: {
     editAssessment: 'Assessment',
+    createObservation: 'Observation',
+    editObservation: 'Edited observation',
     uploadFile: 'Photo or recording',
   },
 };

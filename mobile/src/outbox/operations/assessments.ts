@@ -1,12 +1,14 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 import { type CommentChanges, saveComments, saveRatings } from '@/api/endpoints/assessments';
-import type { Assessment, RatingChange } from '@/api/types';
-import { applyWriteToCache } from '@/lib/query-client';
+import type { Assessment, ClassRatings, RatingChange } from '@/api/types';
+import { applyWriteToCache, queryClient } from '@/lib/query-client';
 
 import type { OutboxEntry } from '../types';
 
 export type AssessmentChanges = { ratings: RatingChange[] } | { comments: CommentChanges };
+
+export const CLASS_RATINGS_QUERY_KEY = ['class-ratings'];
 
 export function getAssessmentQueryKey(assessmentId: string): QueryKey {
   return ['assessment', assessmentId];
@@ -26,6 +28,35 @@ export function applyAssessmentChanges(assessment: Assessment, changes: Assessme
   return { ...assessment, areas, ratedCount };
 }
 
+export function applyChangesToClass(
+  classRatings: ClassRatings,
+  assessmentId: string,
+  changes: AssessmentChanges,
+): ClassRatings {
+  if ('comments' in changes) return classRatings;
+  const children = classRatings.children.map((child) => {
+    if (child.assessment?.id !== assessmentId) return child;
+    const ratings = [...child.assessment.ratings];
+    for (const { skillId, rating } of changes.ratings) {
+      const skillIndex = classRatings.skills.findIndex((skill) => skill.id === skillId);
+      if (skillIndex !== -1 && rating !== undefined) ratings[skillIndex] = rating;
+    }
+    return { ...child, assessment: { ...child.assessment, ratings } };
+  });
+  return { ...classRatings, children };
+}
+
+/** Updates the class view that lists the assessment, so that it is not downloaded again after every rating. */
+async function cacheClassChanges(assessmentId: string, changes: AssessmentChanges): Promise<void> {
+  for (const [queryKey, classRatings] of queryClient.getQueriesData<ClassRatings>({
+    queryKey: CLASS_RATINGS_QUERY_KEY,
+  })) {
+    if (!classRatings?.children.some((child) => child.assessment?.id === assessmentId)) continue;
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    queryClient.setQueryData(queryKey, applyChangesToClass(classRatings, assessmentId, changes));
+  }
+}
+
 export async function sendAssessmentChanges({
   recordId,
   clientId,
@@ -36,4 +67,5 @@ export async function sendAssessmentChanges({
   await applyWriteToCache<Assessment>(getAssessmentQueryKey(recordId), (assessment) =>
     applyAssessmentChanges(assessment, payload),
   );
+  await cacheClassChanges(recordId, payload);
 }

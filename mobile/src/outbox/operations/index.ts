@@ -1,4 +1,5 @@
 import { sendAssessmentChanges } from './assessments';
+import { sendNewObservation, sendObservationEdit } from './observations';
 import { sendUpload } from './uploads';
 
 /**
@@ -7,6 +8,8 @@ import { sendUpload } from './uploads';
  */
 export const OUTBOX_OPERATIONS = {
   editAssessment: sendAssessmentChanges,
+  createObservation: sendNewObservation,
+  editObservation: sendObservationEdit,
   uploadFile: sendUpload,
 };
 

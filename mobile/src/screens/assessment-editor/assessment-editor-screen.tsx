@@ -1,9 +1,15 @@
+import { SectionHeading } from '@/components/section-heading';
+import { useWithPendingObservations } from '@/hooks/use-observations';
+import { NewObservationSheet, type ObservationMode } from '../observations/new-observation-sheet';
+import { ObservationList } from '../observations/observation-list';
+import { listCopyableRatings, PreviousRatingsBanner } from './previous-ratings-banner';
+import { RateRestCard } from './rate-rest-card';
 import { useLocalSearchParams } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AssessedSkill, Assessment, Rating } from '@/api/types';
+import type { Assessment } from '@/api/types';
 import { Button } from '@/components/button';
 import { ListBody } from '@/components/screen/list-body';
 import { Screen } from '@/components/screen/screen';
@@ -28,7 +34,7 @@ function AssessmentEditor({
   hasPendingWrites: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, childName, areas, allowedActions } = assessment;
+  const { id, childId, childName, term, areas, redFlags, allowedActions } = assessment;
   const editAssessment = useEditAssessment(id, childName);
   const autosave = useCommentAutosave(assessment);
   const [areaIndex, setAreaIndex] = useState(() =>
@@ -37,13 +43,17 @@ function AssessmentEditor({
       areas.findIndex((area) => area.skills.some((skill) => !skill.rating)),
     ),
   );
-  const [noteSkill, setNoteSkill] = useState<AssessedSkill>();
+  const [noteSkillId, setNoteSkillId] = useState<string>();
+  const [observationMode, setObservationMode] = useState<ObservationMode>();
+  const observations = useWithPendingObservations(childId, assessment.observations);
   useMarkRecordRead(assessment);
 
   const isEditable = allowedActions.includes('edit');
+  const hasStatusBanner = assessment.status !== 'draft';
+  const copyableRatings = isEditable ? listCopyableRatings(assessment) : [];
   const nextArea = areas[areaIndex + 1];
-  const rateSkill = (skillId: string, rating: Rating | null): void =>
-    editAssessment({ ratings: [{ skillId, rating }] });
+  const skills = areas[areaIndex]?.skills ?? [];
+  const noteSkill = skills.find((skill) => skill.id === noteSkillId);
 
   function selectArea(index: number): void {
     autosave.saveNow();
@@ -67,14 +77,39 @@ function AssessmentEditor({
     >
       <ListBody
         key={areaIndex}
-        sections={[{ items: areas[areaIndex]?.skills ?? [] }]}
+        sections={[{ items: skills }]}
         getKey={(skill) => skill.id}
         renderItem={(skill) => (
-          <SkillRow skill={skill} isEditable={isEditable} onRate={rateSkill} onEditNote={setNoteSkill} />
+          <SkillRow
+            {...skill}
+            childId={childId}
+            redFlagId={redFlags.find((redFlag) => redFlag.skillId === skill.id)?.id}
+            isEditable={isEditable}
+            onEdit={editAssessment}
+            onEditNote={setNoteSkillId}
+          />
         )}
-        header={assessment.status !== 'draft' && <ReportStatusBanner reportType="assessments" report={assessment} />}
+        header={
+          (hasStatusBanner || copyableRatings.length > 0) && (
+            <>
+              {hasStatusBanner && <ReportStatusBanner reportType="assessments" report={assessment} />}
+              <PreviousRatingsBanner
+                ratingCount={copyableRatings.length}
+                onCopy={() => editAssessment({ ratings: copyableRatings })}
+              />
+            </>
+          )
+        }
         footer={
           <>
+            {isEditable && (
+              <RateRestCard
+                items={skills}
+                onRate={(items, rating) =>
+                  editAssessment({ ratings: items.map((skill) => ({ skillId: skill.id, rating })) })
+                }
+              />
+            )}
             {nextArea && (
               <Button
                 variant="secondary"
@@ -83,7 +118,16 @@ function AssessmentEditor({
                 onPress={() => selectArea(areaIndex + 1)}
               />
             )}
-            <CommentCard assessment={assessment} autosave={autosave} />
+            <CommentCard assessment={assessment} autosave={autosave} onRecord={() => setObservationMode('spoken')} />
+            <SectionHeading
+              title={t('observations.ofTerm', { term })}
+              action={{ label: t('common.new'), onPress: () => setObservationMode('typed') }}
+            />
+            <ObservationList
+              observations={observations}
+              childName={childName}
+              onAdd={() => setObservationMode('typed')}
+            />
           </>
         }
       />
@@ -91,7 +135,15 @@ function AssessmentEditor({
         <NoteSheet
           skill={noteSkill}
           onSave={(note) => editAssessment({ ratings: [{ skillId: noteSkill.id, note }] })}
-          onClose={() => setNoteSkill(undefined)}
+          onClose={() => setNoteSkillId(undefined)}
+        />
+      )}
+      {observationMode && (
+        <NewObservationSheet
+          childId={childId}
+          childName={childName}
+          mode={observationMode}
+          onClose={() => setObservationMode(undefined)}
         />
       )}
     </Screen>

@@ -1,3 +1,6 @@
+import { useGenerateComment } from '@/hooks/use-ai';
+import { AiDraft } from '../ai/ai-draft';
+import { RecordButton } from '../observations/recorder-panel';
 import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +18,21 @@ const MAX_COMMENT_LENGTH = 4000;
 interface CommentCardProps {
   assessment: Assessment;
   autosave: CommentAutosave;
+  onRecord?: () => void;
 }
 
-function CommentInput({ assessment, autosave, language }: CommentCardProps & { language: Language }): ReactNode {
+function CommentInput({
+  assessment,
+  autosave,
+  language,
+  onRecord,
+}: CommentCardProps & { language: Language }): ReactNode {
   const { t } = useTranslation();
   // While the user types, this text takes precedence over the saved comment, which lags behind it.
   const [typedText, setTypedText] = useState<string>();
+  const generateComment = useGenerateComment(assessment.id, language);
+  const isEditable = assessment.allowedActions.includes('edit');
+  const commentText = typedText ?? assessment[COMMENT_FIELDS[language]];
   const label = t('assessments.commentIn', { language: t(`common.languages.${language}`) });
 
   function handleChangeText(text: string): void {
@@ -28,9 +40,14 @@ function CommentInput({ assessment, autosave, language }: CommentCardProps & { l
     autosave.scheduleSave(language, text);
   }
 
-  function handleBlur(): void {
+  function commitText(): void {
     autosave.saveNow();
     setTypedText(undefined);
+  }
+
+  function acceptDraft(text: string): void {
+    autosave.scheduleSave(language, text);
+    commitText();
   }
 
   return (
@@ -41,16 +58,25 @@ function CommentInput({ assessment, autosave, language }: CommentCardProps & { l
         multiline
         maxLength={MAX_COMMENT_LENGTH}
         placeholder={t('assessments.commentPlaceholder')}
-        readOnly={!assessment.allowedActions.includes('edit')}
-        value={typedText ?? assessment[COMMENT_FIELDS[language]]}
+        readOnly={!isEditable}
+        value={commentText}
         onChangeText={handleChangeText}
-        onBlur={handleBlur}
+        onBlur={commitText}
       />
+      {isEditable && (
+        <AiDraft
+          generateText={generateComment}
+          currentText={commentText}
+          maxLength={MAX_COMMENT_LENGTH}
+          onAccept={acceptDraft}
+          otherButton={onRecord && <RecordButton onPress={onRecord} />}
+        />
+      )}
     </>
   );
 }
 
-export function CommentCard({ assessment, autosave }: CommentCardProps): ReactNode {
+export function CommentCard({ assessment, autosave, onRecord }: CommentCardProps): ReactNode {
   const { t } = useTranslation();
   const otherLanguage = assessment.outputLanguage === 'en' ? 'af' : 'en';
   const isReadByGuardian = assessment.guardianLanguages.includes(otherLanguage);
@@ -58,7 +84,12 @@ export function CommentCard({ assessment, autosave }: CommentCardProps): ReactNo
   const [hadOtherComment] = useState(assessment[COMMENT_FIELDS[otherLanguage]] !== '');
   return (
     <Card>
-      <CommentInput assessment={assessment} autosave={autosave} language={assessment.outputLanguage} />
+      <CommentInput
+        assessment={assessment}
+        autosave={autosave}
+        language={assessment.outputLanguage}
+        onRecord={onRecord}
+      />
       {isReadByGuardian && (
         <Banner
           tone="accent"

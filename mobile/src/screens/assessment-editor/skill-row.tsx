@@ -1,51 +1,76 @@
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AssessedSkill, Rating } from '@/api/types';
+import type { AssessedSkill, RatingChange } from '@/api/types';
 import { IconButton } from '@/components/icon-button';
-import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
 import { sizes, spacing } from '@/theme';
 
-import { RATING_APPEARANCES } from './ratings';
+import { RatingControl } from './rating-control';
 
-interface SkillRowProps {
-  skill: AssessedSkill;
+interface SkillRowProps extends AssessedSkill {
+  childId: string;
+  /** The skill's open or monitored flag. */
+  redFlagId: string | undefined;
   isEditable: boolean;
-  onRate: (skillId: string, rating: Rating | null) => void;
-  onEditNote: (skill: AssessedSkill) => void;
+  onEdit: (changes: { ratings: RatingChange[] }) => void;
+  onEditNote: (skillId: string) => void;
 }
 
-/** Tapping the selected rating clears it. Memoised, so that a rating renders only its own row. */
-export const SkillRow = memo(function SkillRow({ skill, isEditable, onRate, onEditNote }: SkillRowProps): ReactNode {
+/** Every prop is a primitive or a stable function, so a rating renders only its own row. */
+export const SkillRow = memo(function SkillRow({
+  id: skillId,
+  text,
+  rating,
+  note,
+  childId,
+  redFlagId,
+  isEditable,
+  onEdit,
+  onEditNote,
+}: SkillRowProps): ReactNode {
   const { t } = useTranslation();
+
+  function openRedFlag(): void {
+    if (redFlagId) router.push(`/red-flags/${redFlagId}`);
+    else router.push({ pathname: '/red-flags/new', params: { childId, skillId, skillText: text } });
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
-        <Text style={styles.skillText}>{skill.text}</Text>
+        <Text style={styles.skillText}>{text}</Text>
         {isEditable && (
           <IconButton
             variant="plain"
-            tone={skill.note ? 'primary' : 'neutral'}
-            icon={skill.note ? MessageSquareText : MessageSquarePlus}
-            label={t('assessments.noteOn', { skill: skill.text })}
-            onPress={() => onEditNote(skill)}
+            tone={note ? 'primary' : 'neutral'}
+            icon={note ? MessageSquareText : MessageSquarePlus}
+            label={t('assessments.noteOn', { skill: text })}
+            onPress={() => onEditNote(skillId)}
           />
         )}
+        <IconButton
+          variant={redFlagId ? 'tonal' : 'plain'}
+          tone={redFlagId ? 'error' : 'neutral'}
+          icon={Flag}
+          label={t(redFlagId ? 'redFlags.openOn' : 'redFlags.raiseOn', { skill: text })}
+          onPress={openRedFlag}
+        />
       </View>
-      <SegmentedControl
-        label={skill.text}
-        options={RATING_APPEARANCES.map((option) => ({ ...option, label: t(`assessments.ratings.${option.value}`) }))}
-        value={skill.rating}
+      <RatingControl
+        label={text}
+        rating={rating}
         isDisabled={!isEditable}
-        onChange={(rating) => onRate(skill.id, rating === skill.rating ? null : rating)}
+        onChange={(newRating) => onEdit({ ratings: [{ skillId, rating: newRating }] })}
       />
-      {skill.note && (
+      {note && (
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          {skill.note}
+          {note}
         </Text>
       )}
     </View>
@@ -54,7 +79,7 @@ export const SkillRow = memo(function SkillRow({ skill, isEditable, onRate, onEd
 
 const styles = StyleSheet.create({
   row: { paddingTop: 2, paddingBottom: 14 },
-  heading: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.small },
-  skillText: { flexGrow: 1, paddingVertical: spacing.small },
+  heading: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.tiny },
+  skillText: { flexBasis: 0, flexGrow: 1, paddingVertical: spacing.small },
   note: { paddingTop: spacing.small },
 });

@@ -1,3 +1,6 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { Button } from '@/components/button';
+import { ClassTemplateSheet } from '../class-rating/class-template-sheet';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +26,7 @@ export function ClassAssessmentsScreen(): ReactNode {
   const params = useLocalSearchParams<{ classId: string; term?: string }>();
   const [term, setTerm] = useState(params.term ? Number(params.term) : undefined);
   const [selectedChild, setSelectedChild] = useState<ChildSummary>();
+  const [isClassSheetOpen, setIsClassSheetOpen] = useState(false);
   const query = useClassAssessments(params.classId, term);
   const header = (
     <>
@@ -30,8 +34,11 @@ export function ClassAssessmentsScreen(): ReactNode {
       <TermChips term={term ?? query.data?.term} onChange={setTerm} />
     </>
   );
+  const footer = query.data && query.data.children.length > 0 && (
+    <Button icon={UsersRound} label={t('assessments.rateClass')} onPress={() => setIsClassSheetOpen(true)} />
+  );
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <QueryContent query={query}>
         {({ children }) => (
           <ListBody
@@ -53,6 +60,9 @@ export function ClassAssessmentsScreen(): ReactNode {
         )}
       </QueryContent>
       {selectedChild && <TemplateSheet child={selectedChild} term={term} onClose={() => setSelectedChild(undefined)} />}
+      {isClassSheetOpen && query.data && (
+        <ClassTemplateSheet classAssessments={query.data} onClose={() => setIsClassSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { LibraryNotice } from '../templates/library-notice';
+import { sortSuggestedFirst, TemplateRow } from '../templates/template-row';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,11 +33,10 @@ function TemplateRows({
 }: TemplateRowsProps): ReactNode {
   const { t } = useTranslation();
   const startAssessment = useStartAssessment();
-  const assessments = children.find((candidate) => candidate.id === child.id)?.assessments ?? [];
-  const isSuggested = (template: TemplateSummary): boolean => template.ageBand === child.ageBand;
-  const unusedTemplates = templates
-    .filter((template) => !assessments.some((assessment) => assessment.templateId === template.id))
-    .sort((first, second) => Number(isSuggested(second)) - Number(isSuggested(first)));
+  const { assessments = [], suggestedAgeBand = child.ageBand } = children.find(({ id }) => id === child.id) ?? {};
+  const unusedTemplates = sortSuggestedFirst(templates, suggestedAgeBand).filter(
+    (template) => !assessments.some((assessment) => assessment.templateId === template.id),
+  );
   return (
     <>
       <ErrorBanner error={startAssessment.error} />
@@ -44,15 +45,10 @@ function TemplateRows({
           <AssessmentRow key={assessment.id} assessment={assessment} onSelect={onSelect} />
         ))}
         {unusedTemplates.map((template) => (
-          <Row
+          <TemplateRow
             key={template.id}
-            icon={ClipboardList}
-            tone={isSuggested(template) ? 'accent' : 'neutral'}
-            title={template.name}
-            subtitle={joinDetails(
-              t('assessments.skillCount', { count: template.skillCount }),
-              isSuggested(template) && t('assessments.suggested'),
-            )}
+            template={template}
+            suggestedAgeBand={suggestedAgeBand}
             isLoading={startAssessment.isPending && startAssessment.variables.templateId === template.id}
             onPress={() =>
               startAssessment.mutate(
@@ -63,6 +59,7 @@ function TemplateRows({
           />
         ))}
       </DividedRows>
+      <LibraryNotice />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { RowCard } from '@/components/card';
+import { LearningRows } from './learning-rows';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +47,11 @@ function TermProgress({ header }: { header: ReactNode }): ReactNode {
               </ClassRow>
             )}
             empty={<NoClassesState />}
+            footer={
+              <RowCard>
+                <LearningRows />
+              </RowCard>
+            }
             onRefresh={query.refetch}
           />
         )}

@@ -1,3 +1,4 @@
+import { ChildProgressSection } from '../assessments/child-progress-section';
 import { router } from 'expo-router';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -26,6 +27,7 @@ export function ChildOverviewTab({ child }: { child: ChildSummary }): ReactNode 
   return (
     <>
       <GuardiansSection child={child} />
+      <ChildProgressSection childId={child.id} />
       <SectionHeading
         title={t('children.details')}
         action={{ label: t('common.edit'), onPress: () => router.push(`/children/${child.id}/edit`) }}

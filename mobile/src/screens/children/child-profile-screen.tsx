@@ -1,3 +1,5 @@
+import { ChildObservationsTab } from '../observations/child-observations-tab';
+import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -24,6 +26,8 @@ import { ChildOverviewTab } from './child-overview-tab';
 const TABS = {
   overview: ChildOverviewTab,
   reports: ChildReportsTab,
+  observations: ChildObservationsTab,
+  redFlags: ChildRedFlagsTab,
 };
 
 type TabName = keyof typeof TABS;

@@ -1,3 +1,4 @@
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -60,6 +61,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
           onPress={() => router.navigate('/children')}
         />
       </Columns>
+      <RedFlagTile redFlagCount={home.redFlagCount} />
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />

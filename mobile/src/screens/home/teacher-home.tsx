@@ -1,3 +1,4 @@
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -36,6 +37,7 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
           onPress={openChildren}
         />
       </Columns>
+      <RedFlagTile redFlagCount={home.redFlagCount} />
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />
     </>

@@ -1,3 +1,4 @@
+import { LearningRows } from '../assessments/learning-rows';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -26,6 +27,7 @@ export function MoreScreen(): ReactNode {
         <SectionHeading title={t('tabs.groups.learning')} />
         <RowCard>
           <Row icon={ClipboardList} title={t('assessments.title')} onPress={() => router.push('/assessments')} />
+          <LearningRows />
         </RowCard>
 
         {isPrincipal && (

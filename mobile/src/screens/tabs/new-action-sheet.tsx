@@ -1,3 +1,4 @@
+import Mic from 'lucide-react-native/icons/mic';
 import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -20,6 +21,7 @@ export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode 
   const { t } = useTranslation();
   const isPrincipal = useIsPrincipal();
   const actions: NewAction[] = [
+    { label: t('observations.observation'), icon: Mic, tone: 'accent', href: '/observations/new' },
     { label: t('assessments.assessment'), icon: ClipboardList, tone: 'primary', href: '/assessments/new' },
     { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
     { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },

@@ -1,0 +1,1 @@
+export { ClassRatingScreen as default } from '@/screens/class-rating/class-rating-screen';

@@ -1,0 +1,1 @@
+export { NewObservationScreen as default } from '@/screens/observations/new-observation-screen';

@@ -1,0 +1,1 @@
+export { EditRedFlagScreen as default } from '@/screens/red-flags/red-flag-screens';

@@ -1,0 +1,1 @@
+export { RedFlagListScreen as default } from '@/screens/red-flags/red-flag-list-screen';

@@ -1,0 +1,1 @@
+export { NewRedFlagScreen as default } from '@/screens/red-flags/red-flag-screens';

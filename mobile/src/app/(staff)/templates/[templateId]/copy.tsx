@@ -1,0 +1,1 @@
+export { CopyTemplateScreen as default } from '@/screens/templates/template-builder-screens';

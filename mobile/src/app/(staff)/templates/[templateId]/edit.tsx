@@ -1,0 +1,1 @@
+export { EditTemplateScreen as default } from '@/screens/templates/template-builder-screens';
