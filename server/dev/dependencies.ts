@@ -1,11 +1,11 @@
 import { pino, stdSerializers } from 'pino';
 
 import type { AiAdapters } from '../src/adapters/ai-adapters.ts';
-import { fakeCommentGenerator, fakeTranscriber } from '../test/support/ai-fakes.ts';
 import type { Mailer } from '../src/adapters/mailer.ts';
 import { createDiskMediaStore } from '../src/adapters/media-store.ts';
 import { connectDatabase } from '../src/db/connection.ts';
 import type { Dependencies, Settings } from '../src/dependencies.ts';
+import { fakeCommentGenerator, fakeTranscriber } from '../test/support/ai-fakes.ts';
 import { RecordingMailer, RecordingPushSender, SettableClock } from './stand-ins.ts';
 
 export interface DevDependencies extends Dependencies {

@@ -1,15 +1,15 @@
-import { useCallback } from 'react';
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import {
   getAssessment,
   getChildProgress,
   getClassAssessments,
   getClassRatings,
-  startClassAssessments,
   getTermProgress,
   listAssessments,
   startAssessment,
+  startClassAssessments,
 } from '@/api/endpoints/assessments';
 import type {
   Assessment,
@@ -17,8 +17,8 @@ import type {
   ChildTermProgress,
   ClassAssessments,
   ClassRatings,
-  NewClassAssessments,
   NewAssessment,
+  NewClassAssessments,
   ReportStatus,
   TermProgress,
 } from '@/api/types';
@@ -26,8 +26,8 @@ import { queryClient } from '@/lib/query-client';
 import {
   applyAssessmentChanges,
   applyChangesToClass,
-  CLASS_RATINGS_QUERY_KEY,
   type AssessmentChanges,
+  CLASS_RATINGS_QUERY_KEY,
   getAssessmentQueryKey,
 } from '@/outbox/operations/assessments';
 import { enqueueWrite } from '@/outbox/outbox';

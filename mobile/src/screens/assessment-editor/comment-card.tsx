@@ -1,6 +1,3 @@
-import { useGenerateComment } from '@/hooks/use-ai';
-import { AiDraft } from '../ai/ai-draft';
-import { RecordButton } from '../observations/recorder-panel';
 import Languages from 'lucide-react-native/icons/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +7,10 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Input } from '@/components/form/input';
 import { Text } from '@/components/text';
+import { useGenerateComment } from '@/hooks/use-ai';
 
+import { AiDraft } from '../ai/ai-draft';
+import { RecordButton } from '../observations/recorder-panel';
 import { COMMENT_FIELDS, type CommentAutosave } from './use-comment-autosave';
 
 const MAX_COMMENT_LENGTH = 4000;

@@ -1,11 +1,10 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
-import { Button } from '@/components/button';
-import { ClassTemplateSheet } from '../class-rating/class-template-sheet';
 import { useLocalSearchParams } from 'expo-router';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChildSummary } from '@/api/types';
+import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { Header } from '@/components/screen/header';
 import { ListBody } from '@/components/screen/list-body';
@@ -16,6 +15,7 @@ import { formatFullName } from '@/lib/names';
 
 import { ChildThumbnail } from '../children/child-thumbnail';
 import { NoChildrenState } from '../children/no-children-state';
+import { ClassTemplateSheet } from '../class-rating/class-template-sheet';
 import { describeReportCounts } from './describe-report-counts';
 import { ReportCountsBar } from './report-counts-bar';
 import { TemplateSheet } from './template-sheet';

@@ -1,21 +1,18 @@
-import { LibraryNotice } from '../templates/library-notice';
-import { sortSuggestedFirst, TemplateRow } from '../templates/template-row';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssessmentSummary, ChildSummary, ClassAssessments, TemplateSummary } from '@/api/types';
 import { DividedRows } from '@/components/card';
 import { ErrorBanner } from '@/components/form/error-banner';
-import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { QuerySection } from '@/components/states/query-content';
 import { useClassAssessments, useStartAssessment } from '@/hooks/use-assessments';
 import { combineQueries } from '@/hooks/use-screen-query';
 import { useTemplates } from '@/hooks/use-templates';
 import { formatFullName } from '@/lib/names';
-import { joinDetails } from '@/lib/text';
 
+import { LibraryNotice } from '../templates/library-notice';
+import { sortSuggestedFirst, TemplateRow } from '../templates/template-row';
 import { AssessmentRow, openAssessment } from './assessment-row';
 
 interface TemplateRowsProps {
@@ -31,7 +28,6 @@ function TemplateRows({
   classAssessments: { children, year, term },
   onSelect,
 }: TemplateRowsProps): ReactNode {
-  const { t } = useTranslation();
   const startAssessment = useStartAssessment();
   const { assessments = [], suggestedAgeBand = child.ageBand } = children.find(({ id }) => id === child.id) ?? {};
   const unusedTemplates = sortSuggestedFirst(templates, suggestedAgeBand).filter(

@@ -1,9 +1,8 @@
-import { RowCard } from '@/components/card';
-import { LearningRows } from './learning-rows';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RowCard } from '@/components/card';
 import { Header, TabHeader } from '@/components/screen/header';
 import { ListBody } from '@/components/screen/list-body';
 import { Screen } from '@/components/screen/screen';
@@ -13,6 +12,7 @@ import { useTermProgress } from '@/hooks/use-assessments';
 import { ClassRow } from '../classes/class-row';
 import { NoClassesState } from '../classes/no-classes-state';
 import { describeReportCounts } from './describe-report-counts';
+import { LearningRows } from './learning-rows';
 import { ReportCountsBar } from './report-counts-bar';
 import { TermChips } from './term-chips';
 

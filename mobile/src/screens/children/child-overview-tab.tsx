@@ -1,4 +1,3 @@
-import { ChildProgressSection } from '../assessments/child-progress-section';
 import { router } from 'expo-router';
 import Cake from 'lucide-react-native/icons/cake';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -15,6 +14,7 @@ import { useClasses } from '@/hooks/use-classes';
 import { useFormatters } from '@/hooks/use-language';
 import { showErrorToast } from '@/store/toast';
 
+import { ChildProgressSection } from '../assessments/child-progress-section';
 import { AGE_BAND_APPEARANCES } from '../classes/age-bands';
 import { createClassOptions } from '../classes/class-options';
 import { GuardiansSection } from '../guardians/guardians-section';

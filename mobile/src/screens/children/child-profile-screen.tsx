@@ -1,5 +1,3 @@
-import { ChildObservationsTab } from '../observations/child-observations-tab';
-import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -20,6 +18,8 @@ import { formatFullName } from '@/lib/names';
 import { joinDetails } from '@/lib/text';
 
 import { ChildReportsTab } from '../assessments/child-reports-tab';
+import { ChildObservationsTab } from '../observations/child-observations-tab';
+import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 

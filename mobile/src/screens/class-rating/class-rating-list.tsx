@@ -1,12 +1,12 @@
-import { RowCard } from '@/components/card';
-import { SectionHeading } from '@/components/section-heading';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChildRatings, Rating } from '@/api/types';
+import { RowCard } from '@/components/card';
 import { Row } from '@/components/row';
 import { ListBody } from '@/components/screen/list-body';
+import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { editAssessment } from '@/hooks/use-assessments';
 import { formatFullName } from '@/lib/names';

@@ -1,4 +1,3 @@
-import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -15,6 +14,7 @@ import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useAccount } from '@/hooks/use-account';
 
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { ClassesSection } from './classes-section';
 import { ReportProgressCard } from './report-progress-card';
 import { ReturnedSection } from './returned-section';

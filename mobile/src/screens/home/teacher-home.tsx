@@ -1,4 +1,3 @@
-import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -9,6 +8,7 @@ import type { StaffHome } from '@/api/types';
 import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { ClassesSection } from './classes-section';
 import { ReportProgressCard } from './report-progress-card';
 import { ReturnedSection } from './returned-section';

@@ -1,4 +1,3 @@
-import { LearningRows } from '../assessments/learning-rows';
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -16,6 +15,8 @@ import { Screen } from '@/components/screen/screen';
 import { ScrollBody } from '@/components/screen/scroll-body';
 import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
+
+import { LearningRows } from '../assessments/learning-rows';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();

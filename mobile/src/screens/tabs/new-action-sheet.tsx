@@ -1,7 +1,7 @@
-import Mic from 'lucide-react-native/icons/mic';
 import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Mic from 'lucide-react-native/icons/mic';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,10 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { ApiRouter } from '../../http/api-router.ts';
 import { ALL_ROLES, STAFF_ROLES } from '../../lib/enums.ts';
-import { classParamsSchema } from '../classes/schemas.ts';
-import { reportParamsSchema } from '../reports/schemas.ts';
 import { generatedTextSchema, languageChoiceSchema } from '../ai/schemas.ts';
 import { childParamsSchema } from '../children/schemas.ts';
+import { classParamsSchema } from '../classes/schemas.ts';
+import { reportParamsSchema } from '../reports/schemas.ts';
 import { getChildProgress } from './child-progress-service.ts';
 import { getClassRatings, startClassAssessments } from './class-rating-service.ts';
 import { generateComment } from './comment-service.ts';
@@ -14,13 +14,13 @@ import {
   assessmentFilterSchema,
   assessmentListSchema,
   assessmentSchema,
-  classAssessmentsSchema,
   childProgressSchema,
+  classAssessmentsSchema,
   classRatingQuerySchema,
   classRatingsSchema,
-  newClassAssessmentsSchema,
   commentChangesSchema,
   newAssessmentSchema,
+  newClassAssessmentsSchema,
   ratingChangesSchema,
   termProgressSchema,
   termQuerySchema,

@@ -1,8 +1,4 @@
 import { getSingleRow } from '../../db/rows.ts';
-import type { Child } from '../children/queries.ts';
-import { listTermObservations } from '../observations/service.ts';
-import { selectUnresolvedRedFlags } from '../red-flags/queries.ts';
-import { selectLatestRatings } from './history-queries.ts';
 import type { AssessmentRow, SkillRatingRow } from '../../db/tables/assessments.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
@@ -11,14 +7,18 @@ import { getLocalizedField } from '../../i18n/translator.ts';
 import type { Language } from '../../lib/enums.ts';
 import { groupBy } from '../../lib/group-by.ts';
 import { isStaff } from '../accounts/roles.ts';
+import type { Child } from '../children/queries.ts';
 import { getChild } from '../children/service.ts';
 import { selectGuardianLanguages } from '../guardians/queries.ts';
+import { listTermObservations } from '../observations/service.ts';
+import { selectUnresolvedRedFlags } from '../red-flags/queries.ts';
 import { createDraftReport, editDraftOnce } from '../reports/service.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { getCurrentTerm, type SchoolTerm } from '../schools/terms.ts';
 import { getAreaName } from '../skills/areas.ts';
 import { getTemplate } from '../templates/service.ts';
+import { selectLatestRatings } from './history-queries.ts';
 import {
   insertAssessment,
   selectAssessedSkills,

@@ -1,5 +1,5 @@
-import type { Dependencies } from '../../dependencies.ts';
 import type { SkillRow } from '../../db/tables/skills.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { SKILL_AREAS } from './areas.ts';
 import { selectSkills, selectSkillsByIds } from './queries.ts';

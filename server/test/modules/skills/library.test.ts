@@ -1,10 +1,11 @@
+import { gzipSync } from 'node:zlib';
+
 import { expect, it } from 'vitest';
 
-import { readSkillLibrary } from '../../../src/modules/skills/library.ts';
-import { prepareDatabase } from '../../../src/startup.ts';
-import { gzipSync } from 'node:zlib';
 import { groupBy } from '../../../src/lib/group-by.ts';
 import { SKILL_AREAS } from '../../../src/modules/skills/areas.ts';
+import { readSkillLibrary } from '../../../src/modules/skills/library.ts';
+import { prepareDatabase } from '../../../src/startup.ts';
 import { listItems, readBody } from '../../support/api-client.ts';
 import { createTestSchool, registerPrincipal } from '../../support/school.ts';
 import { dependencies } from '../../support/server.ts';
