@@ -27,7 +27,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-gpu', '--disable-quic'],
+      args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
     },
   },
   webServer: [
@@ -38,6 +38,6 @@ export default defineConfig({
       url: `${API_URL}/health`,
       timeout: 180_000,
     },
-    { command: `npx sirv mobile/dev/dist --single --quiet --port ${APP_PORT}`, cwd: '..', url: APP_URL },
+    { command: 'npx sirv mobile/dev/dist --single --quiet', cwd: '..', env: { PORT: String(APP_PORT) }, url: APP_URL },
   ],
 });
