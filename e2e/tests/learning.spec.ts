@@ -33,11 +33,11 @@ test('the library is downloaded once, and revalidated after a restart', async ({
   const page = await openApp(teacher, '/templates/new');
   await page.getByRole('checkbox').first().waitFor();
 
-  // Storing the library on the phone finishes after it is shown.
+  // The library is shown before it is stored, so a restart that comes too soon downloads it again.
   await expect(async () => {
     const [response] = await Promise.all([page.waitForResponse('**/skills'), page.reload()]);
     expect(response.status()).toBe(304);
-  }).toPass({ timeout: 20_000 });
+  }).toPass({ intervals: [2000, 6000] });
 
   await expect(page.getByRole('checkbox').first()).toBeVisible();
 });
