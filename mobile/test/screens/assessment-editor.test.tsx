@@ -12,6 +12,7 @@ import { renderWithProviders } from '../support/render';
 jest.mock('expo-router', () => ({
   useLocalSearchParams: () => ({ assessmentId: 'report' }),
   useIsFocused: () => true,
+  useRoute: () => ({ name: 'assessment' }),
 }));
 jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
 // Without a layout, the list would render no row. This one renders all 300.
