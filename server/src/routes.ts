@@ -2,6 +2,7 @@ import type { Dependencies } from './dependencies.ts';
 import { ApiRouter } from './http/api-router.ts';
 import { createAuthenticator } from './http/authentication.ts';
 import { registerAccountRoutes } from './modules/accounts/routes.ts';
+import { registerAiRoutes } from './modules/ai/routes.ts';
 import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts';
 import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
 import { registerAttendanceRoutes } from './modules/attendance/routes.ts';
@@ -15,6 +16,8 @@ import { registerInviteRoutes } from './modules/invites/routes.ts';
 import { registerLinkRoutes } from './modules/links/routes.ts';
 import { registerMediaRoutes } from './modules/media/routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/routes.ts';
+import { registerObservationRoutes } from './modules/observations/routes.ts';
+import { registerRedFlagRoutes } from './modules/red-flags/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
 import { registerSkillRoutes } from './modules/skills/routes.ts';
@@ -23,6 +26,7 @@ import { registerTemplateRoutes } from './modules/templates/routes.ts';
 
 const ROUTE_REGISTRARS = [
   registerAccountRoutes,
+  registerAiRoutes,
   registerApprovalQueueRoutes,
   registerAssessmentRoutes,
   registerAttendanceRoutes,
@@ -36,6 +40,8 @@ const ROUTE_REGISTRARS = [
   registerLinkRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,
+  registerObservationRoutes,
+  registerRedFlagRoutes,
   registerReportRoutes,
   registerSchoolRoutes,
   registerSkillRoutes,

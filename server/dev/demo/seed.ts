@@ -6,6 +6,7 @@ import type { DevDependencies } from '../dependencies.ts';
 import { seedAssessments } from './assessments.ts';
 import { seedAttendance } from './attendance.ts';
 import { seedOpenInvites } from './invites.ts';
+import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
 
@@ -15,6 +16,7 @@ const HISTORY_DAYS = 170;
 const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, now: Date) => Promise<void>)[] = [
   seedOpenInvites,
   seedAttendance,
+  seedLearningRecords,
   seedAssessments,
 ];
 

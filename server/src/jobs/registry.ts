@@ -4,6 +4,7 @@ import { processAbsenceCutoffs } from '../modules/attendance/jobs.ts';
 import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
+import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
 import type { QueuedJob } from './queue.ts';
 
@@ -25,5 +26,6 @@ export const QUEUED_JOBS: QueuedJob<unknown>[] = [
 export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
   { name: 'process_absence_cutoffs', schedule: '* * * * *', run: processAbsenceCutoffs },
+  { name: 'delete_unattached_audio', schedule: '0 23 * * *', run: deleteUnattachedAudio },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
 ];

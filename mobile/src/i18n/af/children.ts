@@ -12,6 +12,8 @@ export const children = {
     overview: 'Oorsig',
     reports: 'Verslae',
     attendance: 'Bywoning',
+    observations: 'Waarnemings',
+    redFlags: 'Bekommernisse',
   },
   details: 'Besonderhede',
   firstName: 'Voornaam',

@@ -1,4 +1,5 @@
 export { account } from './account';
+export { ai } from './ai';
 export { assessments } from './assessments';
 export { attendance } from './attendance';
 export { auth } from './auth';
@@ -12,9 +13,12 @@ export { guardians } from './guardians';
 export { home } from './home';
 export { invites } from './invites';
 export { notifications } from './notifications';
+export { observations } from './observations';
 export { outbox } from './outbox';
 export { register } from './register';
+export { redFlags } from './red-flags';
 export { reports } from './reports';
 export { settings } from './settings';
 export { staff } from './staff';
 export { tabs } from './tabs';
+export { templates } from './templates';

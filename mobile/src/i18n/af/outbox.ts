@@ -22,6 +22,8 @@ export const outbox = {
   operations: {
     markAttendance: 'Register',
     editAssessment: 'Assessering',
+    createObservation: 'Waarneming',
+    editObservation: 'Gewysigde waarneming',
     uploadFile: 'Foto of opname',
   },
 };

@@ -12,6 +12,8 @@ export const children = {
     overview: 'Overview',
     reports: 'Reports',
     attendance: 'Attendance',
+    observations: 'Observations',
+    redFlags: 'Red flags',
   },
   details: 'Details',
   firstName: 'First name',

@@ -22,6 +22,8 @@ export const outbox = {
   operations: {
     markAttendance: 'Register',
     editAssessment: 'Assessment',
+    createObservation: 'Observation',
+    editObservation: 'Edited observation',
     uploadFile: 'Photo or recording',
   },
 };

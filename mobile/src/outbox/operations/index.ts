@@ -1,5 +1,6 @@
 import { sendAssessmentChanges } from './assessments';
 import { sendMarks } from './attendance';
+import { sendNewObservation, sendObservationEdit } from './observations';
 import { sendUpload } from './uploads';
 
 /**
@@ -8,6 +9,8 @@ import { sendUpload } from './uploads';
  */
 export const OUTBOX_OPERATIONS = {
   editAssessment: sendAssessmentChanges,
+  createObservation: sendNewObservation,
+  editObservation: sendObservationEdit,
   uploadFile: sendUpload,
 };
 

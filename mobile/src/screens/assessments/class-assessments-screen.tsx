@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChildSummary } from '@/api/types';
+import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { Header } from '@/components/screen/header';
 import { ListBody } from '@/components/screen/list-body';
@@ -13,6 +15,7 @@ import { formatFullName } from '@/lib/names';
 
 import { ChildThumbnail } from '../children/child-thumbnail';
 import { NoChildrenState } from '../children/no-children-state';
+import { ClassTemplateSheet } from '../class-rating/class-template-sheet';
 import { describeReportCounts } from './describe-report-counts';
 import { ReportCountsBar } from './report-counts-bar';
 import { TemplateSheet } from './template-sheet';
@@ -23,6 +26,7 @@ export function ClassAssessmentsScreen(): ReactNode {
   const params = useLocalSearchParams<{ classId: string; term?: string }>();
   const [term, setTerm] = useState(params.term ? Number(params.term) : undefined);
   const [selectedChild, setSelectedChild] = useState<ChildSummary>();
+  const [isClassSheetOpen, setIsClassSheetOpen] = useState(false);
   const query = useClassAssessments(params.classId, term);
   const header = (
     <>
@@ -30,8 +34,11 @@ export function ClassAssessmentsScreen(): ReactNode {
       <TermChips term={term ?? query.data?.term} onChange={setTerm} />
     </>
   );
+  const footer = query.data && query.data.children.length > 0 && (
+    <Button icon={UsersRound} label={t('assessments.rateClass')} onPress={() => setIsClassSheetOpen(true)} />
+  );
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <QueryContent query={query}>
         {({ children }) => (
           <ListBody
@@ -53,6 +60,9 @@ export function ClassAssessmentsScreen(): ReactNode {
         )}
       </QueryContent>
       {selectedChild && <TemplateSheet child={selectedChild} term={term} onClose={() => setSelectedChild(undefined)} />}
+      {isClassSheetOpen && query.data && (
+        <ClassTemplateSheet classAssessments={query.data} onClose={() => setIsClassSheetOpen(false)} />
+      )}
     </Screen>
   );
 }

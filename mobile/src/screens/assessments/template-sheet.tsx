@@ -1,19 +1,18 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AssessmentSummary, ChildSummary, ClassAssessments, TemplateSummary } from '@/api/types';
 import { DividedRows } from '@/components/card';
 import { ErrorBanner } from '@/components/form/error-banner';
-import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { QuerySection } from '@/components/states/query-content';
 import { useClassAssessments, useStartAssessment } from '@/hooks/use-assessments';
 import { combineQueries } from '@/hooks/use-screen-query';
 import { useTemplates } from '@/hooks/use-templates';
 import { formatFullName } from '@/lib/names';
-import { joinDetails } from '@/lib/text';
 
+import { LibraryNotice } from '../templates/library-notice';
+import { sortSuggestedFirst, TemplateRow } from '../templates/template-row';
 import { AssessmentRow, openAssessment } from './assessment-row';
 
 interface TemplateRowsProps {
@@ -29,13 +28,11 @@ function TemplateRows({
   classAssessments: { children, year, term },
   onSelect,
 }: TemplateRowsProps): ReactNode {
-  const { t } = useTranslation();
   const startAssessment = useStartAssessment();
-  const assessments = children.find((candidate) => candidate.id === child.id)?.assessments ?? [];
-  const isSuggested = (template: TemplateSummary): boolean => template.ageBand === child.ageBand;
-  const unusedTemplates = templates
-    .filter((template) => !assessments.some((assessment) => assessment.templateId === template.id))
-    .sort((first, second) => Number(isSuggested(second)) - Number(isSuggested(first)));
+  const { assessments = [], suggestedAgeBand = child.ageBand } = children.find(({ id }) => id === child.id) ?? {};
+  const unusedTemplates = sortSuggestedFirst(templates, suggestedAgeBand).filter(
+    (template) => !assessments.some((assessment) => assessment.templateId === template.id),
+  );
   return (
     <>
       <ErrorBanner error={startAssessment.error} />
@@ -44,15 +41,10 @@ function TemplateRows({
           <AssessmentRow key={assessment.id} assessment={assessment} onSelect={onSelect} />
         ))}
         {unusedTemplates.map((template) => (
-          <Row
+          <TemplateRow
             key={template.id}
-            icon={ClipboardList}
-            tone={isSuggested(template) ? 'accent' : 'neutral'}
-            title={template.name}
-            subtitle={joinDetails(
-              t('assessments.skillCount', { count: template.skillCount }),
-              isSuggested(template) && t('assessments.suggested'),
-            )}
+            template={template}
+            suggestedAgeBand={suggestedAgeBand}
             isLoading={startAssessment.isPending && startAssessment.variables.templateId === template.id}
             onPress={() =>
               startAssessment.mutate(
@@ -63,6 +55,7 @@ function TemplateRows({
           />
         ))}
       </DividedRows>
+      <LibraryNotice />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useClasses } from '@/hooks/use-classes';
 import { useFormatters } from '@/hooks/use-language';
 import { showErrorToast } from '@/store/toast';
 
+import { ChildProgressSection } from '../assessments/child-progress-section';
 import { AGE_BAND_APPEARANCES } from '../classes/age-bands';
 import { createClassOptions } from '../classes/class-options';
 import { GuardiansSection } from '../guardians/guardians-section';
@@ -26,6 +27,7 @@ export function ChildOverviewTab({ child }: { child: ChildSummary }): ReactNode 
   return (
     <>
       <GuardiansSection child={child} />
+      <ChildProgressSection childId={child.id} />
       <SectionHeading
         title={t('children.details')}
         action={{ label: t('common.edit'), onPress: () => router.push(`/children/${child.id}/edit`) }}

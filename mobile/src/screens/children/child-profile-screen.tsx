@@ -19,6 +19,8 @@ import { joinDetails } from '@/lib/text';
 
 import { ChildReportsTab } from '../assessments/child-reports-tab';
 import { ChildAttendanceTab } from '../attendance/child-attendance-tab';
+import { ChildObservationsTab } from '../observations/child-observations-tab';
+import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 
@@ -26,6 +28,8 @@ const TABS = {
   overview: ChildOverviewTab,
   reports: ChildReportsTab,
   attendance: ChildAttendanceTab,
+  observations: ChildObservationsTab,
+  redFlags: ChildRedFlagsTab,
 };
 
 type TabName = keyof typeof TABS;

@@ -14,6 +14,7 @@ import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -70,6 +71,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
           />
         )}
       </Columns>
+      <RedFlagTile redFlagCount={home.redFlagCount} />
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />

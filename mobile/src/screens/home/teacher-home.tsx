@@ -9,6 +9,7 @@ import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 import { useIsReadOnlyPlan } from '@/hooks/use-account';
 
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -48,6 +49,7 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
           />
         )}
       </Columns>
+      <RedFlagTile redFlagCount={home.redFlagCount} />
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />
     </>

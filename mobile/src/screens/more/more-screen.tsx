@@ -18,6 +18,8 @@ import { ScrollBody } from '@/components/screen/scroll-body';
 import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
+import { LearningRows } from '../assessments/learning-rows';
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount().data;
@@ -39,6 +41,7 @@ export function MoreScreen(): ReactNode {
         <SectionHeading title={t('tabs.groups.learning')} />
         <RowCard>
           <Row icon={ClipboardList} title={t('assessments.title')} onPress={() => router.push('/assessments')} />
+          <LearningRows />
         </RowCard>
 
         {isPrincipal && (

@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Mic from 'lucide-react-native/icons/mic';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode 
   const isPrincipal = useIsPrincipal();
   const actions: NewAction[] = [
     { label: t('register.title'), icon: CalendarCheck, tone: 'success', href: '/registers' },
+    { label: t('observations.observation'), icon: Mic, tone: 'accent', href: '/observations/new' },
     { label: t('assessments.assessment'), icon: ClipboardList, tone: 'primary', href: '/assessments/new' },
     { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
     { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },

@@ -27,6 +27,7 @@ export const staffHomeSchema = z
     reportCounts: reportCountsSchema,
     attendance: registerOverviewSchema,
     approvalCount: z.int(),
+    redFlagCount: z.int(),
     returnedAssessments: z.array(assessmentSummarySchema),
     /** Null for a teacher, and once the school is set up. */
     setupChecklist: setupChecklistSchema.nullable(),
