@@ -4,11 +4,14 @@ import { createAuthenticator } from './http/authentication.ts';
 import { registerAccountRoutes } from './modules/accounts/routes.ts';
 import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts';
 import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
+import { registerBabyReportRoutes } from './modules/baby-reports/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';
+import { registerConsentRoutes } from './modules/consents/routes.ts';
 import { registerGuardianRoutes } from './modules/guardians/routes.ts';
 import { registerHealthRoutes } from './modules/health/routes.ts';
 import { registerHomeRoutes } from './modules/home/routes.ts';
+import { registerIncidentRoutes } from './modules/incidents/routes.ts';
 import { registerInviteRoutes } from './modules/invites/routes.ts';
 import { registerLinkRoutes } from './modules/links/routes.ts';
 import { registerMediaRoutes } from './modules/media/routes.ts';
@@ -23,11 +26,14 @@ const ROUTE_REGISTRARS = [
   registerAccountRoutes,
   registerApprovalQueueRoutes,
   registerAssessmentRoutes,
+  registerBabyReportRoutes,
   registerChildRoutes,
   registerClassRoutes,
+  registerConsentRoutes,
   registerGuardianRoutes,
   registerHealthRoutes,
   registerHomeRoutes,
+  registerIncidentRoutes,
   registerInviteRoutes,
   registerLinkRoutes,
   registerMediaRoutes,

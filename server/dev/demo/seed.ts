@@ -4,6 +4,9 @@ import { sql } from 'drizzle-orm';
 import { selectActiveAccounts } from '../../src/modules/accounts/queries.ts';
 import type { DevDependencies } from '../dependencies.ts';
 import { seedAssessments } from './assessments.ts';
+import { seedBabyReports } from './baby-reports.ts';
+import { seedPhotoConsents } from './consents.ts';
+import { seedIncidents } from './incidents.ts';
 import { seedOpenInvites } from './invites.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
@@ -14,6 +17,9 @@ const HISTORY_DAYS = 170;
 const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, now: Date) => Promise<void>)[] = [
   seedOpenInvites,
   seedAssessments,
+  seedPhotoConsents,
+  seedIncidents,
+  seedBabyReports,
 ];
 
 export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {

@@ -2,12 +2,15 @@
 export const ERROR_STATUSES = {
   VALIDATION_FAILED: 400,
   LINK_INVALID: 400,
+  SIGNATURE_BLANK: 400,
   UNSUPPORTED_IMAGE: 400,
 
   INVALID_CREDENTIALS: 401,
   UNAUTHENTICATED: 401,
 
+  BABY_ADDON_REQUIRED: 403,
   FORBIDDEN: 403,
+  PHOTO_CONSENT_REQUIRED: 403,
   PLAN_LIMIT: 403,
   PLAN_UPGRADE_REQUIRED: 403,
 
@@ -18,9 +21,12 @@ export const ERROR_STATUSES = {
   CLASS_NOT_EMPTY: 409,
   COMMENT_LANGUAGE_MISSING: 409,
   EMAIL_IN_USE: 409,
+  INCIDENT_INCOMPLETE: 409,
   INVALID_TRANSITION: 409,
   INVITE_NOT_OPEN: 409,
   LAST_PRINCIPAL: 409,
+  NOT_BABY_CLASS: 409,
+  NO_ENTRIES: 409,
   NO_RATINGS: 409,
   REPORT_READ_ONLY: 409,
   SCHOOL_CHOICE_REQUIRED: 409,
@@ -45,8 +51,11 @@ export const FIELD_ERROR_CODES = [
   'invalid_email',
   'invalid_id_number',
   'invalid_phone',
+  'invalid_temperature',
+  'invalid_volume',
   'password_too_short',
   'required',
+  'time_order',
   'too_long',
   'wrong_password',
 ] as const;

@@ -23,6 +23,7 @@ const errorSchema = z
         resource: z.enum(['children', 'teachers']),
         limit: z.int(),
         canUpgrade: z.boolean(),
+        missingSections: z.array(z.string()),
       })
       .partial()
       .optional(),

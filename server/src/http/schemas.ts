@@ -20,13 +20,14 @@ export const timeSchema = z.iso.time({ precision: -1 });
 /** For responses: JSON serialises the `Date` as ISO 8601. */
 export const instantSchema = z.date().meta({ format: 'date-time' });
 
-/** Trimmed text in NFC. PostgreSQL cannot store the NUL character. */
+/** Trimmed text in NFC. PostgreSQL cannot store the NUL character, nor an unpaired surrogate in `jsonb`. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
     .normalize('NFC')
+    .overwrite((text) => text.replace(/\p{Surrogate}/gu, '\uFFFD'))
     .refine((text) => !text.includes('\0'), 'invalid');
 }
 

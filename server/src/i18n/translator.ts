@@ -32,6 +32,11 @@ export function formatLongDate(date: string, language: Language): string {
   return format(parseISO(date), 'd MMMM yyyy', { locale: DATE_LOCALES[language] });
 }
 
+/** `month` is `YYYY-MM`. */
+export function formatMonth(month: string, language: Language): string {
+  return format(parseISO(month), 'MMMM yyyy', { locale: DATE_LOCALES[language] });
+}
+
 /** Reads the `En` or `Af` variant of a bilingual field, such as `textEn` or `textAf`. */
 export function getLocalizedField<Field extends string>(
   record: Record<`${NoInfer<Field>}${'En' | 'Af'}`, string>,

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredRateLimits } from '../modules/accounts/jobs.ts';
+import { sendIncidentReminders } from '../modules/incidents/jobs.ts';
 import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
@@ -24,4 +25,5 @@ export const QUEUED_JOBS: QueuedJob<unknown>[] = [
 export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
+  { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },
 ];

@@ -6,6 +6,8 @@ export const COLORS = {
   successContainer: '#DDF4E8',
   warning: '#925700',
   warningContainer: '#FFF0CF',
+  error: '#C22B43',
+  errorContainer: '#FDE6E9',
   neutral: '#526688',
   neutralContainer: '#EAF0F9',
   highlight: '#FFC64A',

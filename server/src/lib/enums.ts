@@ -25,8 +25,8 @@ export const FRAMEWORKS = ['elda', 'grade_r', 'custom'] as const;
 export const RATINGS = ['not_yet', 'emerging', 'achieved'] as const;
 export type Rating = (typeof RATINGS)[number];
 
-export const REPORT_TYPES = ['assessment'] as const;
+export const REPORT_TYPES = ['assessment', 'incident', 'baby_report'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
-export const REPORT_STATUSES = ['draft', 'submitted', 'returned', 'approved'] as const;
+export const REPORT_STATUSES = ['draft', 'submitted', 'returned', 'approved', 'acknowledged'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];

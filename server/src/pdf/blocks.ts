@@ -7,6 +7,10 @@ export const BLOCK_GAP = 14;
 export const TAG_HEIGHT = 19;
 const PANEL_PADDING = 16;
 const SECTION_MIN_HEIGHT = 80;
+const ROW_PADDING = 5;
+const ROW_MIN_HEIGHT = 60;
+const TILE_HEIGHT = 62;
+const TILE_GAP = 10;
 
 export interface Tag {
   label: string;
@@ -56,6 +60,38 @@ export function drawDivider(document: PDFKit.PDFDocument, y: number): void {
     .lineTo(PAGE_MARGIN + getContentWidth(document), y)
     .lineWidth(0.75)
     .stroke(COLORS.divider);
+}
+
+/** Draws a label and its text side by side, above a divider. A long text continues on the next page. */
+export function drawLabelledRow(
+  document: PDFKit.PDFDocument,
+  { label, text }: { label: string; text: string },
+  labelWidth: number,
+): void {
+  const top = reserveHeight(document, ROW_MIN_HEIGHT) + ROW_PADDING;
+  const { page } = document;
+  drawText(document, label, 'secondary', { x: PAGE_MARGIN, y: top, width: labelWidth - TILE_GAP });
+  const labelBottom = document.y;
+  drawText(document, text, 'body', {
+    x: PAGE_MARGIN + labelWidth,
+    y: top,
+    width: getContentWidth(document) - labelWidth,
+  });
+  document.y = (document.page === page ? Math.max(labelBottom, document.y) : document.y) + ROW_PADDING / 2;
+  drawDivider(document, document.y);
+}
+
+/** Draws one row of equally wide tiles, each with a figure above its label. */
+export function drawFigureTiles(document: PDFKit.PDFDocument, tiles: { figure: string; label: string }[]): void {
+  const y = reserveHeight(document, TILE_HEIGHT);
+  const width = (getContentWidth(document) + TILE_GAP) / tiles.length - TILE_GAP;
+  tiles.forEach(({ figure, label }, index) => {
+    const x = PAGE_MARGIN + index * (width + TILE_GAP);
+    document.roundedRect(x, y, width, TILE_HEIGHT, 14).fill(COLORS.neutralContainer);
+    drawText(document, figure, 'heading', { x, y: y + 14, width, align: 'center' });
+    drawText(document, label, 'caption', { x, y: y + 36, width, align: 'center' });
+  });
+  document.y = y + TILE_HEIGHT + BLOCK_GAP;
 }
 
 /** Draws `tag` against the right margin. */

@@ -2,7 +2,14 @@ import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-co
 
 import { createSchoolIdColumn } from '../tenancy.ts';
 
-const AUDIT_ACTIONS = ['child_identity_read', 'guardian_linked', 'guardian_unlinked', 'report_approved'] as const;
+const AUDIT_ACTIONS = [
+  'child_identity_read',
+  'guardian_linked',
+  'guardian_unlinked',
+  'photo_consent_granted',
+  'photo_consent_refused',
+  'report_approved',
+] as const;
 
 /** The id columns have no foreign keys, so an entry outlives the records that it refers to. */
 export const auditEntries = pgTable(

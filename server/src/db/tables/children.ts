@@ -1,4 +1,4 @@
-import { date, index, pgTable, primaryKey, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, primaryKey, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { CHILD_STATUSES, GUARDIAN_RELATIONS, LANGUAGES } from '../../lib/enums.ts';
 import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
@@ -18,6 +18,9 @@ export const children = pgTable(
     idNumber: text(),
     medicalAid: text(),
     allergies: text(),
+    /** Derived from `photoConsents` and `guardianLinks` by `refreshPhotoConsent`. */
+    hasPhotoConsent: boolean().notNull().default(false),
+    photoMediaId: uuid(),
     status: text({ enum: CHILD_STATUSES }).notNull().default('active'),
     enrolmentDate: date().notNull(),
     leavingDate: date(),

@@ -4,7 +4,7 @@ import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
 import { children } from './children.ts';
 import { users } from './users.ts';
 
-export const MEDIA_PURPOSES = ['logo'] as const;
+export const MEDIA_PURPOSES = ['logo', 'baby_photo', 'child_photo', 'incident_photo', 'signature'] as const;
 
 export const media = pgTable(
   'media',

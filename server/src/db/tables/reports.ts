@@ -1,15 +1,5 @@
-import {
-  bigint,
-  boolean,
-  index,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  timestamp,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { LANGUAGES, REPORT_STATUSES, REPORT_TYPES } from '../../lib/enums.ts';
 import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
@@ -32,7 +22,11 @@ export const reports = pgTable(
     isLatestVersion: boolean().notNull().default(true),
     /** True once a later version is approved. */
     isSuperseded: boolean().notNull().default(false),
-    /** The creator, until someone submits the report; then the submitter. */
+    /** Limits the report to principals and its author, and hides it from every guardian of the child. */
+    isRestricted: boolean().notNull().default(false),
+    /** The files that this version shows. Several versions can share one. */
+    mediaIds: uuid().array().notNull().default([]),
+    /** The creator. Unless the report type has a fixed author, whoever submits the report replaces them. */
     authorId: uuid().notNull(),
     returnReason: text(),
     approverId: uuid(),
@@ -44,6 +38,10 @@ export const reports = pgTable(
     unique('reports_tenant_key').on(table.schoolId, table.id),
     unique('reports_version_key').on(table.seriesId, table.version),
     index('reports_status_index').on(table.schoolId, table.status),
+    index('reports_type_index').on(table.schoolId, table.reportType, table.sequenceNumber),
+    index('reports_restricted_index')
+      .on(table.id)
+      .where(sql`is_restricted`),
     index('reports_child_index').on(table.childId, table.sequenceNumber),
     createTenantForeignKey('reports_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
     createTenantForeignKey('reports_author_fk', [table.schoolId, table.authorId], users),
@@ -60,12 +58,14 @@ export const reportPdfs = pgTable(
     schoolId: createSchoolIdColumn(),
     reportId: uuid().notNull(),
     language: text({ enum: LANGUAGES }).notNull(),
+    /** 0 at approval. A guardian's signature adds the PDFs with 1. */
+    minorVersion: integer().notNull().default(0),
     storageKey: text().notNull(),
     title: text().notNull(),
     pageCount: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.reportId, table.language] }),
+    unique('report_pdfs_version_key').on(table.reportId, table.language, table.minorVersion),
     createTenantForeignKey('report_pdfs_report_fk', [table.schoolId, table.reportId], reports).onDelete('cascade'),
   ],
 );

@@ -11,6 +11,42 @@ export const notifications = {
     title: '{{childName}} se verslag wag op goedkeuring',
     body: '{{templateNameAf}}, kwartaal {{term}}.',
   },
+  baby_report_approved: {
+    title: '{{childName}} se dagverslag is gereed',
+    body: 'Kyk hoe die dag op {{dateAf}} verloop het.',
+  },
+  baby_report_batch_submitted: {
+    title: 'Dagverslae wag op goedkeuring',
+    body: '{{authorName}} het {{reportCount}} ingedien.',
+  },
+  baby_report_returned: {
+    title: '{{childName}} se dagverslag is teruggestuur',
+    body: 'Maak die verslag van {{dateAf}} oop om te sien wat moet verander.',
+  },
+  baby_report_submitted: {
+    title: '{{childName}} se dagverslag wag op goedkeuring',
+    body: 'Die verslag is vir {{dateAf}}.',
+  },
+  incident_acknowledged: {
+    title: '{{childName}} se voorvalverslag is geteken',
+    body: '{{guardianName}} het ontvangs erken.',
+  },
+  incident_approved: {
+    title: 'Lees en teken asseblief ’n voorvalverslag oor {{childName}}',
+    body: 'Maak Dassie oop om te lees wat gebeur het. U handtekening bevestig net dat u ingelig is.',
+  },
+  incident_reminder: {
+    title: 'Onthou asseblief om {{childName}} se voorvalverslag te teken',
+    body: 'Die skool wag nog op u handtekening in Dassie.',
+  },
+  incident_returned: {
+    title: '{{childName}} se voorvalverslag is teruggestuur',
+    body: 'Maak dit oop om te sien wat moet verander, en teken dit dan weer.',
+  },
+  incident_submitted: {
+    title: '{{childName}} se voorvalverslag wag op goedkeuring',
+    body: 'Aangemeld deur {{authorName}}.',
+  },
   trial_ended: {
     title: 'Die gratis proeftydperk is verby',
     body: 'U skool is nou op Standaard, en al u rekords is steeds hier. U kan Professioneel in Skoolinstellings kies.',

@@ -12,6 +12,42 @@ export const notifications = {
     title: '{{childName}}’s report needs your approval',
     body: '{{templateNameEn}}, term {{term}}.',
   },
+  baby_report_approved: {
+    title: '{{childName}}’s daily report is ready',
+    body: 'See how the day went on {{dateEn}}.',
+  },
+  baby_report_batch_submitted: {
+    title: 'Daily reports need your approval',
+    body: '{{authorName}} sent {{reportCount}} for approval.',
+  },
+  baby_report_returned: {
+    title: '{{childName}}’s daily report was returned',
+    body: 'Open the report of {{dateEn}} to see what to change.',
+  },
+  baby_report_submitted: {
+    title: '{{childName}}’s daily report needs your approval',
+    body: 'The report is for {{dateEn}}.',
+  },
+  incident_acknowledged: {
+    title: '{{childName}}’s incident report was signed',
+    body: '{{guardianName}} confirmed that they were told.',
+  },
+  incident_approved: {
+    title: 'Please read and sign an incident report about {{childName}}',
+    body: 'Open Dassie to read what happened. Your signature only confirms that you were told.',
+  },
+  incident_reminder: {
+    title: 'Reminder: please sign {{childName}}’s incident report',
+    body: 'The school is still waiting for your signature in Dassie.',
+  },
+  incident_returned: {
+    title: '{{childName}}’s incident report was returned',
+    body: 'Open it to see what to change, then sign it again.',
+  },
+  incident_submitted: {
+    title: '{{childName}}’s incident report needs your approval',
+    body: 'Reported by {{authorName}}.',
+  },
   trial_ended: {
     title: 'Your free trial has ended',
     body: 'Your school is now on Standard, and all your records are still here. You can choose Professional in School settings.',

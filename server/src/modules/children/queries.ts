@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically } from '../../db/expressions.ts';
@@ -7,17 +7,30 @@ import { children, type ChildRow } from '../../db/tables/children.ts';
 import { classes } from '../../db/tables/classes.ts';
 import type { UserRow } from '../../db/tables/users.ts';
 import type { AgeBand } from '../../lib/enums.ts';
+import { buildThumbnailUrl } from '../media/storage.ts';
 import type { ChildFilter } from './schemas.ts';
 import { isChildVisibleTo, isGuardianOfChild } from './visibility.ts';
 
 export interface Child extends ChildRow {
   className: string;
   ageBand: AgeBand;
+  isInBabyClass: boolean;
+  photoUrl: string | null;
 }
+
+/** The thumbnail of the profile photo, for a query on `children`. It is null without photo consent. */
+export const childPhotoUrl: SQL<string | null> =
+  sql`case when ${children.hasPhotoConsent} then ${children.photoMediaId} end`.mapWith(buildThumbnailUrl);
 
 function selectVisibleChildren(database: Database, user: UserRow, condition: SQL | undefined): Promise<Child[]> {
   return database
-    .select({ ...getTableColumns(children), className: classes.name, ageBand: classes.ageBand })
+    .select({
+      ...getTableColumns(children),
+      className: classes.name,
+      ageBand: classes.ageBand,
+      isInBabyClass: classes.isBaby,
+      photoUrl: childPhotoUrl,
+    })
     .from(children)
     .innerJoin(classes, eq(classes.id, children.classId))
     .where(and(isChildVisibleTo(user), condition))
@@ -43,6 +56,16 @@ export function selectChildrenByIds(database: Database, user: UserRow, childIds:
 /** Returns the children of whom `user` is a guardian, whatever the user's role, archived ones last. */
 export function selectOwnChildren(database: Database, user: UserRow): Promise<Child[]> {
   return selectVisibleChildren(database, user, isGuardianOfChild(user.id, children.id));
+}
+
+/** Serialises, until the transaction ends, the changes that depend on a child's other records. */
+export function lockChildRows(database: Database, childIds: string[]): Promise<ChildRow[]> {
+  return database
+    .select()
+    .from(children)
+    .where(inArray(children.id, childIds))
+    .orderBy(children.id)
+    .for('no key update');
 }
 
 export async function insertChild(database: Database, values: typeof children.$inferInsert): Promise<ChildRow> {

@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { ApiRouter } from '../../http/api-router.ts';
 import { ALL_ROLES, STAFF_ROLES } from '../../lib/enums.ts';
+import { setProfilePhoto } from './photos.ts';
 import {
   childChangesSchema,
   childFilterSchema,
@@ -43,5 +44,10 @@ export function registerChildRoutes(router: ApiRouter, dependencies: Dependencie
       response: childSummarySchema,
     },
     ({ user, params, body }) => updateChild(dependencies, user, params.childId, body),
+  );
+  router.delete(
+    '/children/:childId/photo',
+    { operationId: 'removeProfilePhoto', roles: ALL_ROLES, params: childParamsSchema },
+    ({ user, params }) => setProfilePhoto(dependencies, user, params.childId, null),
   );
 }

@@ -6,7 +6,7 @@ import { children, guardianLinks } from '../../db/tables/children.ts';
 import type { UserRow } from '../../db/tables/users.ts';
 import { isStaff } from '../accounts/roles.ts';
 
-export function isGuardianOfChild(userId: string | AnyPgColumn, childId: AnyPgColumn): SQL {
+export function isGuardianOfChild(userId: string | AnyPgColumn, childId: AnyPgColumn): SQL<boolean> {
   return hasRow(guardianLinks, and(eq(guardianLinks.childId, childId), eq(guardianLinks.userId, userId)));
 }
 

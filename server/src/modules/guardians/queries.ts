@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically } from '../../db/expressions.ts';
-import { guardianLinks } from '../../db/tables/children.ts';
+import { children, guardianLinks } from '../../db/tables/children.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import type { GuardianRelation, Language } from '../../lib/enums.ts';
 import { hasOpenInvite } from '../invites/queries.ts';
@@ -24,6 +24,27 @@ export async function selectGuardianLanguages(database: Database, childId: strin
     .innerJoin(users, eq(users.id, guardianLinks.userId))
     .where(and(eq(guardianLinks.childId, childId), ne(users.status, 'deactivated')));
   return rows.map((row) => row.language);
+}
+
+/** Returns the guardians of the school's enrolled children. */
+export function selectGuardianContacts(
+  database: Database,
+  schoolId: string,
+): Promise<(Pick<UserRow, 'id' | 'name' | 'phone'> & { childId: string })[]> {
+  return database
+    .select({ id: users.id, name: users.name, phone: users.phone, childId: guardianLinks.childId })
+    .from(guardianLinks)
+    .innerJoin(users, eq(users.id, guardianLinks.userId))
+    .innerJoin(children, eq(children.id, guardianLinks.childId))
+    .where(and(eq(guardianLinks.schoolId, schoolId), eq(children.status, 'active')))
+    .orderBy(collateAlphabetically(users.name));
+}
+
+export async function isLinkedGuardian(database: Database, userId: string, childId: string): Promise<boolean> {
+  return (
+    (await database.$count(guardianLinks, and(eq(guardianLinks.userId, userId), eq(guardianLinks.childId, childId)))) >
+    0
+  );
 }
 
 export async function hasGuardianLinks(database: Database, userId: string): Promise<boolean> {

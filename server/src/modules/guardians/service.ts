@@ -7,6 +7,7 @@ import { findUser } from '../accounts/queries.ts';
 import { isStaff } from '../accounts/roles.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { getChild, getChildren } from '../children/service.ts';
+import { refreshPhotoConsent } from '../consents/queries.ts';
 import { withdrawInvitedAccount } from '../invites/withdrawal.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { deleteGuardianLink, hasGuardianLinks, selectGuardians, upsertGuardianLinks } from './queries.ts';
@@ -30,6 +31,7 @@ export async function linkGuardian(
 ): Promise<void> {
   const distinctChildIds = (await getChildren(transaction, user, childIds)).map((child) => child.id);
   await upsertGuardianLinks(transaction.database, guardian, distinctChildIds, relation);
+  await refreshPhotoConsent(transaction.database, distinctChildIds);
   await recordAuditEvents(
     transaction,
     user,
@@ -49,6 +51,7 @@ export function unlinkGuardian(
     const guardian = await findUser(database, user.schoolId, guardianId);
     if (!guardian || !(await deleteGuardianLink(database, childId, guardianId)))
       throw new NotFoundError('userId', guardianId);
+    await refreshPhotoConsent(database, [childId]);
     await recordAuditEvents(transaction, user, [{ action: 'guardian_unlinked', childId, refId: guardianId }]);
 
     if (guardian.status === 'invited' && !isStaff(guardian) && !(await hasGuardianLinks(database, guardianId))) {

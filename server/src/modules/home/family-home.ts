@@ -3,20 +3,23 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import { listFamilyAssessments } from '../assessments/list-service.ts';
 import { selectOwnChildren } from '../children/queries.ts';
 import { listClasses } from '../classes/service.ts';
+import { loadFamilyCare } from './care.ts';
 import type { FamilyHome } from './schemas.ts';
 
 const LATEST_ASSESSMENT_COUNT = 3;
 
 /** Covers the user's own children, so it also serves a staff member who is a guardian. */
 export async function getFamilyHome(dependencies: Dependencies, user: CurrentUser): Promise<FamilyHome> {
-  const [children, classes, assessments] = await Promise.all([
+  const [children, classes, assessments, getChildCare] = await Promise.all([
     selectOwnChildren(dependencies.database, user),
     listClasses(dependencies, user),
     listFamilyAssessments(dependencies, user),
+    loadFamilyCare(dependencies, user),
   ]);
   return {
     children: children.map((child) => ({
       ...child,
+      care: getChildCare(child.id),
       staffNames: classes.items.find((schoolClass) => schoolClass.id === child.classId)?.staffNames ?? [],
       latestAssessments: assessments
         .filter((assessment) => assessment.childId === child.id)

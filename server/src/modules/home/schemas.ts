@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { assessmentSummarySchema, classProgressSchema, reportCountsSchema } from '../assessments/schemas.ts';
 import { childSummarySchema } from '../children/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
+import { familyCareSchema, staffCareSchema } from './care.ts';
 
 const setupChecklistSchema = z
   .object({
@@ -25,6 +26,7 @@ export const staffHomeSchema = z
     /** Of a teacher's own class; of the whole school for a principal or a teacher without a class. */
     reportCounts: reportCountsSchema,
     approvalCount: z.int(),
+    care: staffCareSchema,
     returnedAssessments: z.array(assessmentSummarySchema),
     /** Null for a teacher, and once the school is set up. */
     setupChecklist: setupChecklistSchema.nullable(),
@@ -33,7 +35,11 @@ export const staffHomeSchema = z
 export type StaffHome = z.output<typeof staffHomeSchema>;
 
 const familyChildSchema = childSummarySchema
-  .extend({ staffNames: z.array(z.string()), latestAssessments: z.array(assessmentSummarySchema) })
+  .extend({
+    staffNames: z.array(z.string()),
+    latestAssessments: z.array(assessmentSummarySchema),
+    care: familyCareSchema,
+  })
   .meta({ id: 'FamilyChild' });
 
 export const familyHomeSchema = z.object({ children: z.array(familyChildSchema) }).meta({ id: 'FamilyHome' });

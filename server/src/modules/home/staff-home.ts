@@ -9,6 +9,7 @@ import { countGuardianLinks } from '../guardians/queries.ts';
 import { getPlanStatus } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
 import { countSubmittedReports } from '../reports/queries.ts';
+import { getStaffCare } from './care.ts';
 import type { SetupChecklist, StaffHome } from './schemas.ts';
 
 /** After this, a school that has no logo or no second staff member is no longer prompted for them. */
@@ -37,11 +38,12 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist] = await Promise.all([
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, care] = await Promise.all([
     getTermProgress(dependencies, user),
     listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
     isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
     getSetupChecklist(dependencies, user),
+    getStaffCare(dependencies, user),
   ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
@@ -51,6 +53,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     classes,
     reportCounts: ownClass?.reportCounts ?? sumReportCounts(classes.map((schoolClass) => schoolClass.reportCounts)),
     approvalCount,
+    care,
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
   };

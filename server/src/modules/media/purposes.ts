@@ -2,9 +2,18 @@ import type { MediaRow } from '../../db/tables/media.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
-import type { Role } from '../../lib/enums.ts';
+import { ALL_ROLES, type Role, STAFF_ROLES } from '../../lib/enums.ts';
+import { canReadAttachment } from '../reports/attachments.ts';
 import { setLogo } from '../schools/logo.ts';
-import { normalizeImage } from './images.ts';
+import {
+  acceptBabyPhoto,
+  acceptIncidentPhoto,
+  acceptSignature,
+  attachProfilePhoto,
+  canReadBabyPhoto,
+  canReadChildPhotos,
+} from './child-files.ts';
+import { normalizeImage, normalizePhoto, normalizeSignature } from './images.ts';
 
 interface MediaPurpose {
   uploadRoles: readonly Role[];
@@ -24,5 +33,29 @@ export const MEDIA_PURPOSE_RULES: Record<MediaRow['purpose'], MediaPurpose> = {
     processFile: (file) => normalizeImage(file, LOGO_MAX_DIMENSION),
     attachFile: (transaction, user, media) => setLogo(transaction, user.schoolId, media.id),
     canRead: () => true,
+  },
+  baby_photo: {
+    uploadRoles: STAFF_ROLES,
+    processFile: normalizePhoto,
+    attachFile: acceptBabyPhoto,
+    canRead: canReadBabyPhoto,
+  },
+  child_photo: {
+    uploadRoles: ALL_ROLES,
+    processFile: normalizePhoto,
+    attachFile: attachProfilePhoto,
+    canRead: canReadChildPhotos,
+  },
+  incident_photo: {
+    uploadRoles: STAFF_ROLES,
+    processFile: normalizePhoto,
+    attachFile: acceptIncidentPhoto,
+    canRead: canReadAttachment,
+  },
+  signature: {
+    uploadRoles: ALL_ROLES,
+    processFile: normalizeSignature,
+    attachFile: acceptSignature,
+    canRead: canReadAttachment,
   },
 };

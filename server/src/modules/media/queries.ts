@@ -11,6 +11,14 @@ export async function findMedia(database: Database, schoolId: string, mediaId: s
   return row;
 }
 
+export async function selectMedia(database: Database, schoolId: string, mediaIds: string[]): Promise<MediaRow[]> {
+  if (mediaIds.length === 0) return [];
+  return database
+    .select()
+    .from(media)
+    .where(and(eq(media.schoolId, schoolId), inArray(media.id, mediaIds)));
+}
+
 /** Returns undefined if `values.id` is in use. */
 export async function insertMedia(
   database: Database,

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { ApiRouter } from '../../http/api-router.ts';
 import { ALL_ROLES } from '../../lib/enums.ts';
-import { mediaParamsSchema, mediaSchema, uploadFieldsSchema } from './schemas.ts';
+import { mediaParamsSchema, mediaQuerySchema, mediaSchema, uploadFieldsSchema } from './schemas.ts';
 import { getMediaFile, uploadMedia } from './service.ts';
 
 const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
@@ -20,7 +20,7 @@ export function registerMediaRoutes(router: ApiRouter, dependencies: Dependencie
   );
   router.get(
     '/media/:mediaId',
-    { operationId: 'getMedia', roles: ALL_ROLES, params: mediaParamsSchema, response: 'file' },
-    ({ user, params }) => getMediaFile(dependencies, user, params.mediaId),
+    { operationId: 'getMedia', roles: ALL_ROLES, params: mediaParamsSchema, query: mediaQuerySchema, response: 'file' },
+    ({ user, params, query }) => getMediaFile(dependencies, user, params.mediaId, query),
   );
 }

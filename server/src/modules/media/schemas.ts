@@ -5,6 +5,9 @@ import { idSchema } from '../../http/schemas.ts';
 
 export const mediaParamsSchema = z.object({ mediaId: idSchema });
 
+export const mediaQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).optional() });
+export type MediaQuery = z.output<typeof mediaQuerySchema>;
+
 export const uploadFieldsSchema = z.object({
   purpose: z.enum(MEDIA_PURPOSES),
   clientId: idSchema.optional(),

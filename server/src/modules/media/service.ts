@@ -8,7 +8,8 @@ import type { FileResponse } from '../../http/route-definition.ts';
 import { getChild } from '../children/service.ts';
 import { MEDIA_PURPOSE_RULES } from './purposes.ts';
 import { findMedia, insertMedia } from './queries.ts';
-import type { Media, UploadFields } from './schemas.ts';
+import { readThumbnail } from './renditions.ts';
+import type { Media, MediaQuery, UploadFields } from './schemas.ts';
 import { buildMediaUrl, readMediaFile } from './storage.ts';
 
 export async function uploadMedia(
@@ -50,10 +51,11 @@ export async function getMediaFile(
   dependencies: Dependencies,
   user: CurrentUser,
   mediaId: string,
+  { size }: MediaQuery = {},
 ): Promise<FileResponse> {
   const media = await findMedia(dependencies.database, user.schoolId, mediaId);
   if (!media || !(await MEDIA_PURPOSE_RULES[media.purpose].canRead(dependencies, user, media))) {
     throw new NotFoundError('mediaId', mediaId);
   }
-  return readMediaFile(dependencies, media);
+  return size === 'thumbnail' ? readThumbnail(dependencies, media) : readMediaFile(dependencies, media);
 }

@@ -14,6 +14,10 @@ export function buildMediaUrl(mediaId: string): string {
   return `/media/${mediaId}`;
 }
 
+export function buildThumbnailUrl(mediaId: string): string {
+  return `${buildMediaUrl(mediaId)}?size=thumbnail`;
+}
+
 export async function readMediaFile(
   { mediaStore }: Dependencies,
   { storageKey, contentType }: MediaRow,

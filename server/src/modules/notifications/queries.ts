@@ -10,6 +10,7 @@ import { type SchoolRow, schools } from '../../db/tables/schools.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import { STAFF_ROLES } from '../../lib/enums.ts';
 import { isGuardianOfChild } from '../children/visibility.ts';
+import { isHiddenReportId } from '../reports/restriction.ts';
 import type { NotificationFilter } from './schemas.ts';
 
 export type NewNotification = typeof notifications.$inferInsert;
@@ -18,11 +19,13 @@ type NotificationWithChild = NotificationRow & { childName: string | null };
 const notificationColumns = { ...getTableColumns(notifications), childName: children.firstName };
 
 /** A condition on `notifications` joined to `users`: the recipient still has the role or guardian link. */
-const isRecipientInAudience = or(
+const hasAudienceRole = or(
   and(eq(notifications.audience, 'principal'), eq(users.role, 'principal')),
   and(eq(notifications.audience, 'staff'), inArray(users.role, STAFF_ROLES)),
   and(eq(notifications.audience, 'guardian'), isGuardianOfChild(notifications.userId, notifications.childId)),
 );
+
+const isRecipientInAudience = and(hasAudienceRole, not(isHiddenReportId(notifications.refId, users)));
 
 export function selectNotificationPage(
   database: Database,

@@ -2,14 +2,17 @@ import { LRUCache } from 'lru-cache';
 
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
+import { NotFoundError } from '../../http/errors.ts';
 import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
 import { type Language, LANGUAGES } from '../../lib/enums.ts';
 import { computeSha256 } from '../../lib/hash.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
 import { type RenderedPdf, renderPdf } from '../../pdf/page-frame.ts';
+import { readPdfImages } from '../media/renditions.ts';
 import { readLogo } from '../schools/logo.ts';
-import { insertReportPdf, type Report, selectReportPdf } from './queries.ts';
+import { insertReportPdf, type Report, selectReportPdfs } from './queries.ts';
 import type { PdfContent, ReportDefinition } from './report-definition.ts';
+import { PUBLISHED_STATUSES } from './state-machine.ts';
 
 export interface ReportPdf {
   /** Differs whenever the PDF does, so it can key a cache. */
@@ -24,7 +27,13 @@ interface PdfInput {
   content: PdfContent;
   language: Language;
   approvalText: string;
-  version: number;
+  version: string;
+}
+
+interface Approval {
+  approverName: string;
+  approvedAt: Date;
+  minorVersion: number;
 }
 
 const previewCache = new LRUCache<string, RenderedPdf>({
@@ -45,35 +54,33 @@ async function renderReportPdf(
     subtitle: content.subtitle,
     footer: `${approvalText} · ${getTranslator(language)('pdf.version', { version })}`,
   };
+  const images = await readPdfImages(dependencies, school.id, content.imageIds ?? []);
   return renderPdf(frame, (document) => {
-    definition.drawPdf(document, content);
+    definition.drawPdf(document, content, images);
   });
 }
 
 export async function freezePdfs(
   transaction: Dependencies,
-  approver: CurrentUser,
+  user: CurrentUser,
   definition: ReportDefinition,
   report: Report,
+  { approverName, approvedAt, minorVersion }: Approval,
 ): Promise<void> {
-  const { database, mediaStore, clock } = transaction;
-  const { school, name } = approver;
+  const { database, mediaStore } = transaction;
+  const { school } = user;
+  const version = minorVersion === 0 ? String(report.version) : `${report.version}.${minorVersion}`;
   for (const language of LANGUAGES) {
-    const date = formatLongDate(getSchoolDate(clock.getTime()), language);
-    const approvalText = getTranslator(language)('pdf.approvedBy', { name, date });
-    const content = await definition.loadPdfContent(transaction, approver, report, language);
-    const pdf = await renderReportPdf(transaction, definition, {
-      school,
-      content,
-      language,
-      approvalText,
-      version: report.version,
-    });
+    const date = formatLongDate(getSchoolDate(approvedAt), language);
+    const approvalText = getTranslator(language)('pdf.approvedBy', { name: approverName, date });
+    const content = await definition.loadPdfContent(transaction, user, report, language);
+    const pdf = await renderReportPdf(transaction, definition, { school, content, language, approvalText, version });
     const storageKey = await mediaStore.saveFile(school.id, pdf.content);
     await insertReportPdf(database, {
       schoolId: school.id,
       reportId: report.id,
       language,
+      minorVersion,
       storageKey,
       title: content.title,
       pageCount: pdf.pageCount,
@@ -81,16 +88,20 @@ export async function freezePdfs(
   }
 }
 
-/** Returns the frozen PDF of an approved report, or a preview of any other. */
+/** Returns the frozen PDF of an approved report, or a preview of any other. `minorVersion` defaults to the highest. */
 export async function loadReportPdf(
   dependencies: Dependencies,
   user: CurrentUser,
   definition: ReportDefinition,
   report: Report,
   language: Language,
+  minorVersion?: number,
 ): Promise<ReportPdf> {
-  if (report.status === 'approved') {
-    const { storageKey, title, pageCount } = await selectReportPdf(dependencies.database, report.id, language);
+  if (PUBLISHED_STATUSES.includes(report.status)) {
+    const frozenPdfs = await selectReportPdfs(dependencies.database, report.id, language);
+    const frozenPdf = frozenPdfs.find((row) => minorVersion === undefined || row.minorVersion === minorVersion);
+    if (!frozenPdf) throw new NotFoundError('minorVersion', minorVersion ?? 0);
+    const { storageKey, title, pageCount } = frozenPdf;
     return {
       revision: computeSha256(storageKey),
       title,
@@ -100,7 +111,7 @@ export async function loadReportPdf(
   }
   const content = await definition.loadPdfContent(dependencies, user, report, language);
   const approvalText = getTranslator(language)('pdf.notApproved');
-  const input = { school: user.school, content, language, approvalText, version: report.version };
+  const input = { school: user.school, content, language, approvalText, version: String(report.version) };
   const revision = computeSha256(JSON.stringify(input));
   const pdf = previewCache.get(revision) ?? (await renderReportPdf(dependencies, definition, input));
   previewCache.set(revision, pdf);

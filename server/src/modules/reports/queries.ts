@@ -1,4 +1,17 @@
-import { and, count, eq, getTableColumns, lt, not, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  arrayOverlaps,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  lt,
+  not,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { hasRow } from '../../db/expressions.ts';
@@ -9,13 +22,18 @@ import { type ReportPdfRow, reportPdfs, type ReportRow, reports } from '../../db
 import { type UserRow, users } from '../../db/tables/users.ts';
 import type { Language, ReportType } from '../../lib/enums.ts';
 import { isStaff } from '../accounts/roles.ts';
-import { isChildVisibleTo } from '../children/visibility.ts';
+import { isChildVisibleTo, isGuardianOfChild } from '../children/visibility.ts';
+import { isRestrictedFrom } from './restriction.ts';
+import type { ReportFilter } from './schemas.ts';
+import { PUBLISHED_STATUSES } from './state-machine.ts';
 
 export interface Report extends ReportRow {
   childName: string;
   childLanguage: Language;
   authorName: string;
   isUnread: boolean;
+  /** Whether the user is a guardian of the child. */
+  isOwnChild: boolean;
 }
 
 const REPORT_COLUMNS = {
@@ -26,12 +44,14 @@ const REPORT_COLUMNS = {
 };
 
 /** The columns of a `Report`, for a query that joins `reports` to `children` and to its author in `users`. */
-export function getReportColumns(user: UserRow): typeof REPORT_COLUMNS & { isUnread: SQL<boolean> } {
+export function getReportColumns(
+  user: UserRow,
+): typeof REPORT_COLUMNS & Record<'isUnread' | 'isOwnChild', SQL<boolean>> {
   const isUnread = hasRow(
     notifications,
     and(eq(notifications.userId, user.id), not(notifications.isRead), eq(notifications.refId, reports.id)),
   );
-  return { ...REPORT_COLUMNS, isUnread };
+  return { ...REPORT_COLUMNS, isUnread, isOwnChild: isGuardianOfChild(user.id, reports.childId) };
 }
 
 /** A condition on `reports` joined to `children`. Parents see approved reports only. */
@@ -39,7 +59,20 @@ export function isReportVisibleTo(user: UserRow): SQL | undefined {
   return and(
     eq(reports.schoolId, user.schoolId),
     isChildVisibleTo(user),
-    isStaff(user) ? undefined : eq(reports.status, 'approved'),
+    not(isRestrictedFrom(user)),
+    isStaff(user) ? undefined : inArray(reports.status, PUBLISHED_STATUSES),
+  );
+}
+
+/** The version that guardians see. */
+export const isPublishedVersion = and(inArray(reports.status, PUBLISHED_STATUSES), not(reports.isSuperseded));
+
+/** Selects one version of each report, from `cursor` on. A parent always gets the published one. */
+export function matchesReportFilter(user: UserRow, { childId, version, cursor }: ReportFilter): SQL | undefined {
+  return and(
+    isStaff(user) && version !== 'published' ? reports.isLatestVersion : isPublishedVersion,
+    childId ? eq(reports.childId, childId) : undefined,
+    cursor ? lt(reports.sequenceNumber, cursor) : undefined,
   );
 }
 
@@ -75,6 +108,46 @@ export async function countSubmittedReports(database: Database, user: UserRow): 
   return getSingleRow(rows).reportCount;
 }
 
+export async function isReportIdInUse(database: Database, reportId: string): Promise<boolean> {
+  return (await database.$count(reports, eq(reports.id, reportId))) > 0;
+}
+
+/** Returns those of `mediaIds` that any report about the child shows. */
+export async function selectAttachedMediaIds(
+  database: Database,
+  childId: string,
+  mediaIds: string[],
+): Promise<string[]> {
+  if (mediaIds.length === 0) return [];
+  const rows = await database
+    .select({ mediaIds: reports.mediaIds })
+    .from(reports)
+    .where(and(eq(reports.childId, childId), arrayOverlaps(reports.mediaIds, mediaIds)));
+  return mediaIds.filter((mediaId) => rows.some((row) => row.mediaIds.includes(mediaId)));
+}
+
+/** A parent loses a file that a correction removed. */
+export async function isMediaInVisibleReport(
+  database: Database,
+  user: UserRow,
+  childId: string,
+  mediaId: string,
+): Promise<boolean> {
+  const rows = await database
+    .select({ id: reports.id })
+    .from(reports)
+    .innerJoin(children, eq(children.id, reports.childId))
+    .where(
+      and(
+        eq(reports.childId, childId),
+        arrayContains(reports.mediaIds, [mediaId]),
+        isReportVisibleTo(user),
+        isStaff(user) ? undefined : isPublishedVersion,
+      ),
+    );
+  return rows.length > 0;
+}
+
 export async function insertReport(database: Database, values: typeof reports.$inferInsert): Promise<ReportRow> {
   return getSingleRow(await database.insert(reports).values(values).returning());
 }
@@ -87,10 +160,14 @@ export async function updateReportRow(
   return getSingleRow(await database.update(reports).set(changes).where(eq(reports.id, reportId)).returning());
 }
 
-export async function supersedeEarlierVersions(database: Database, { seriesId, version }: ReportRow): Promise<void> {
+/** A restriction extends to the earlier versions, and is never lifted from them. */
+export async function supersedeEarlierVersions(
+  database: Database,
+  { seriesId, version, isRestricted }: ReportRow,
+): Promise<void> {
   await database
     .update(reports)
-    .set({ isSuperseded: true })
+    .set({ isSuperseded: true, ...(isRestricted && { isRestricted }) })
     .where(and(eq(reports.seriesId, seriesId), lt(reports.version, version)));
 }
 
@@ -107,11 +184,11 @@ export async function insertReportPdf(database: Database, values: ReportPdfRow):
   await database.insert(reportPdfs).values(values);
 }
 
-export async function selectReportPdf(database: Database, reportId: string, language: Language): Promise<ReportPdfRow> {
-  return getSingleRow(
-    await database
-      .select()
-      .from(reportPdfs)
-      .where(and(eq(reportPdfs.reportId, reportId), eq(reportPdfs.language, language))),
-  );
+/** Returns the highest `minorVersion` first. */
+export function selectReportPdfs(database: Database, reportId: string, language: Language): Promise<ReportPdfRow[]> {
+  return database
+    .select()
+    .from(reportPdfs)
+    .where(and(eq(reportPdfs.reportId, reportId), eq(reportPdfs.language, language)))
+    .orderBy(desc(reportPdfs.minorVersion));
 }

@@ -1,14 +1,24 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
+import type { ApiError } from '../../http/errors.ts';
 import type { NotificationParams } from '../../i18n/notification-text.ts';
 import type { Language } from '../../lib/enums.ts';
 import type { Report } from './queries.ts';
 import type { Submission } from './schemas.ts';
+import type { ReportAction } from './state-machine.ts';
 
 export interface PdfContent {
   title: string;
   subtitle: string;
+  /** The media ids of the images that `drawPdf` needs. */
+  imageIds?: string[];
 }
+
+/** Image files by media id. */
+export type PdfImages = Map<string, Buffer>;
+
+/** Returns the reason for which `user` may not take an `action` that the state machine allows, if there is one. */
+export type ActionGuard = (user: CurrentUser, report: Report, action: ReportAction, now: Date) => ApiError | undefined;
 
 /** What a report type supplies to the shared approval workflow. */
 export interface ReportDefinition<Content extends PdfContent = PdfContent> {
@@ -17,6 +27,13 @@ export interface ReportDefinition<Content extends PdfContent = PdfContent> {
   path: string;
   /** The noun in operation ids, such as `Assessment` in `submitAssessment`. */
   operationNoun: string;
+  /** Keeps the creator as the author, whoever submits or revises the report. */
+  hasFixedAuthor?: boolean;
+  /** The status after a return. Defaults to `returned`. */
+  returnedStatus?: 'draft';
+  findActionError?: ActionGuard;
+  /** Called in the transaction that returns `report` to its author. */
+  handleReturn?(transaction: Dependencies, user: CurrentUser, report: Report): Promise<void>;
   /** Throws a 409 error if the report is incomplete. */
   validateSubmission(
     transaction: Dependencies,
@@ -29,5 +46,5 @@ export interface ReportDefinition<Content extends PdfContent = PdfContent> {
   copyContent(transaction: Dependencies, report: Report, nextVersionId: string): Promise<void>;
   /** Returns everything that `drawPdf` prints, as JSON-serialisable data. */
   loadPdfContent(dependencies: Dependencies, user: CurrentUser, report: Report, language: Language): Promise<Content>;
-  drawPdf(document: PDFKit.PDFDocument, content: Content): void;
+  drawPdf(document: PDFKit.PDFDocument, content: Content, images: PdfImages): void;
 }

@@ -2,9 +2,12 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { ApiRouter } from '../../http/api-router.ts';
 import { ALL_ROLES } from '../../lib/enums.ts';
 import { assessmentReportDefinition } from '../assessments/report-definition.ts';
+import { babyReportDefinition } from '../baby-reports/report-definition.ts';
+import { incidentReportDefinition } from '../incidents/report-definition.ts';
 import type { ReportDefinition } from './report-definition.ts';
 import {
   pageParamsSchema,
+  pdfDownloadQuerySchema,
   pdfQuerySchema,
   reportDocumentSchema,
   reportParamsSchema,
@@ -60,7 +63,7 @@ function registerViewerRoutes(router: ApiRouter, dependencies: Dependencies, def
   );
   router.get(
     `${path}/pdf`,
-    { ...access, operationId: `get${operationNoun}Pdf`, response: 'file' },
+    { ...access, operationId: `get${operationNoun}Pdf`, query: pdfDownloadQuerySchema, response: 'file' },
     ({ user, params, query }) => getReportPdf(dependencies, user, definition, { ...params, ...query }),
   );
   router.get(
@@ -70,7 +73,11 @@ function registerViewerRoutes(router: ApiRouter, dependencies: Dependencies, def
   );
 }
 
-const REPORT_DEFINITIONS: ReportDefinition[] = [assessmentReportDefinition];
+const REPORT_DEFINITIONS: ReportDefinition[] = [
+  assessmentReportDefinition,
+  babyReportDefinition,
+  incidentReportDefinition,
+];
 
 export function registerReportRoutes(router: ApiRouter, dependencies: Dependencies): void {
   for (const definition of REPORT_DEFINITIONS) {

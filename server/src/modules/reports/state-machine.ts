@@ -1,8 +1,11 @@
 import type { ReportRow } from '../../db/tables/reports.ts';
 import { ApiError } from '../../http/errors.ts';
-import { type ReportStatus, type Role, STAFF_ROLES } from '../../lib/enums.ts';
+import { ALL_ROLES, type ReportStatus, type Role, STAFF_ROLES } from '../../lib/enums.ts';
 
-export const REPORT_ACTIONS = ['edit', 'discard', 'submit', 'approve', 'return', 'revise'] as const;
+/** The statuses in which a report has frozen PDFs and can reach guardians. */
+export const PUBLISHED_STATUSES: ReportStatus[] = ['approved', 'acknowledged'];
+
+export const REPORT_ACTIONS = ['edit', 'discard', 'submit', 'approve', 'return', 'revise', 'acknowledge'] as const;
 export type ReportAction = (typeof REPORT_ACTIONS)[number];
 
 export const ACTION_RULES: Record<ReportAction, { statuses: ReportStatus[]; roles: readonly Role[] }> = {
@@ -11,11 +14,14 @@ export const ACTION_RULES: Record<ReportAction, { statuses: ReportStatus[]; role
   submit: { statuses: ['draft', 'returned'], roles: STAFF_ROLES },
   approve: { statuses: ['submitted'], roles: ['principal'] },
   return: { statuses: ['submitted'], roles: ['principal'] },
-  revise: { statuses: ['approved'], roles: STAFF_ROLES },
+  revise: { statuses: PUBLISHED_STATUSES, roles: STAFF_ROLES },
+  acknowledge: { statuses: ['approved'], roles: ALL_ROLES },
 };
 
 function isValidTransition(report: ReportRow, action: ReportAction): boolean {
-  return report.isLatestVersion && ACTION_RULES[action].statuses.includes(report.status);
+  if (!ACTION_RULES[action].statuses.includes(report.status)) return false;
+  // Guardians sign the version that they see, also while a correction is being drafted.
+  return action === 'acknowledge' ? report.reportType === 'incident' && !report.isSuperseded : report.isLatestVersion;
 }
 
 export function getAllowedActions(report: ReportRow, role: Role): ReportAction[] {

@@ -13,12 +13,12 @@ import { loadReportPdf, type ReportPdf } from './documents.ts';
 import type { Report } from './queries.ts';
 import type { ReportDefinition } from './report-definition.ts';
 import type { ReportDocument } from './schemas.ts';
-import { getReport } from './service.ts';
-import { getAllowedActions } from './state-machine.ts';
+import { getPermittedActions, getReport } from './service.ts';
 
 interface PdfRequest {
   reportId: string;
   language?: Language;
+  minorVersion?: number;
 }
 
 const pageImageCache = new LRUCache<string, Buffer>({
@@ -35,7 +35,8 @@ async function openReport(
   const report = await getReport(dependencies, user, definition.reportType, request.reportId);
   const language =
     request.language ?? (isStaff(user) ? getOutputLanguage(user.school, report.childLanguage) : user.language);
-  return { report, language, pdf: await loadReportPdf(dependencies, user, definition, report, language) };
+  const pdf = await loadReportPdf(dependencies, user, definition, report, language, request.minorVersion);
+  return { report, language, pdf };
 }
 
 export async function getReportDocument(
@@ -52,7 +53,7 @@ export async function getReportDocument(
   );
   return {
     ...report,
-    allowedActions: getAllowedActions(report, user.role),
+    allowedActions: getPermittedActions(dependencies, user, report, definition.findActionError),
     title: pdf.title,
     fileName: buildFileName(pdf.title, 'pdf'),
     language,

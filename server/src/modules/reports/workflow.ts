@@ -4,11 +4,16 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { type NotificationEvent, notifyGuardians, notifyPrincipals, notifyStaff } from '../notifications/delivery.ts';
 import { deleteNotificationsAbout } from '../notifications/queries.ts';
+import { deleteUnattachedMedia } from './attachments.ts';
 import { freezePdfs } from './documents.ts';
 import { deleteLatestVersion, type Report, supersedeEarlierVersions, updateReportRow } from './queries.ts';
 import type { ReportDefinition } from './report-definition.ts';
 import type { Submission } from './schemas.ts';
-import { createDraftReport, lockReportFor } from './service.ts';
+import { createDraftReport, lockReportWithGuard } from './service.ts';
+
+function getNextAuthorId(user: CurrentUser, definition: ReportDefinition, report: Report): string {
+  return definition.hasFixedAuthor ? report.authorId : user.id;
+}
 
 async function createNotificationEvent(
   transaction: Dependencies,
@@ -27,24 +32,27 @@ async function createNotificationEvent(
   };
 }
 
+/** With `isSilent`, notifying the principals is left to the caller. */
 export function submitReport(
   dependencies: Dependencies,
   user: CurrentUser,
   definition: ReportDefinition,
   reportId: string,
   submission: Submission,
+  { isSilent = false } = {},
 ): Promise<ReportRow> {
   return runInTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction;
-    const report = await lockReportFor(transaction, user, definition.reportType, reportId, 'submit');
+    const report = await lockReportWithGuard(transaction, user, definition, reportId, 'submit');
     await definition.validateSubmission(transaction, user, report, submission);
-    await notifyPrincipals(transaction, [
-      await createNotificationEvent(transaction, user, definition, report, 'submitted'),
-    ]);
+    if (!isSilent) {
+      const event = await createNotificationEvent(transaction, user, definition, report, 'submitted');
+      await notifyPrincipals(transaction, [event]);
+    }
     return updateReportRow(database, reportId, {
       status: 'submitted',
       submittedAt: clock.getTime(),
-      authorId: user.id,
+      authorId: getNextAuthorId(user, definition, report),
       returnReason: null,
     });
   });
@@ -58,10 +66,12 @@ export function returnReport(
   returnReason: string,
 ): Promise<ReportRow> {
   return runInTransaction(dependencies, async (transaction) => {
-    const report = await lockReportFor(transaction, user, definition.reportType, reportId, 'return');
+    const report = await lockReportWithGuard(transaction, user, definition, reportId, 'return');
     const event = await createNotificationEvent(transaction, user, definition, report, 'returned');
     await notifyStaff(transaction, [{ ...event, userId: report.authorId }]);
-    return updateReportRow(transaction.database, reportId, { status: 'returned', returnReason });
+    await definition.handleReturn?.(transaction, user, report);
+    const status = definition.returnedStatus ?? 'returned';
+    return updateReportRow(transaction.database, reportId, { status, returnReason });
   });
 }
 
@@ -74,8 +84,9 @@ export function approveReport(
 ): Promise<ReportRow> {
   return runInTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction;
-    const report = await lockReportFor(transaction, user, definition.reportType, reportId, 'approve');
-    await freezePdfs(transaction, user, definition, report);
+    const report = await lockReportWithGuard(transaction, user, definition, reportId, 'approve');
+    const approvedAt = clock.getTime();
+    await freezePdfs(transaction, user, definition, report, { approverName: user.name, approvedAt, minorVersion: 0 });
     await supersedeEarlierVersions(database, report);
     await recordAuditEvents(transaction, user, [
       { action: 'report_approved', childId: report.childId, refId: reportId },
@@ -83,12 +94,14 @@ export function approveReport(
     await notifyGuardians(transaction, [
       await createNotificationEvent(transaction, user, definition, report, 'approved'),
     ]);
-    return updateReportRow(database, reportId, {
-      status: 'approved',
-      approvedAt: clock.getTime(),
-      approverId: user.id,
-    });
+    return updateReportRow(database, reportId, { status: 'approved', approvedAt, approverId: user.id });
   });
+}
+
+/** Takes a submitted report, which the caller has locked, out of the approval queue. */
+export async function reopenReport({ database }: Dependencies, report: ReportRow): Promise<ReportRow> {
+  await deleteNotificationsAbout(database, report.childId, report.id);
+  return updateReportRow(database, report.id, { status: 'draft', submittedAt: null });
 }
 
 /** Starts the next version as a draft. Parents keep the approved version until that draft is approved. */
@@ -99,14 +112,17 @@ export function reviseReport(
   reportId: string,
 ): Promise<ReportRow> {
   return runInTransaction(dependencies, async (transaction) => {
-    const report = await lockReportFor(transaction, user, definition.reportType, reportId, 'revise');
-    const { reportType, childId, seriesId, version } = report;
+    const report = await lockReportWithGuard(transaction, user, definition, reportId, 'revise');
+    const { reportType, childId, seriesId, version, isRestricted, mediaIds } = report;
     await updateReportRow(transaction.database, reportId, { isLatestVersion: false });
     const nextVersion = await createDraftReport(transaction, user, {
       reportType,
       childId,
       seriesId,
+      isRestricted,
+      mediaIds,
       version: version + 1,
+      authorId: getNextAuthorId(user, definition, report),
     });
     await definition.copyContent(transaction, report, nextVersion.id);
     return nextVersion;
@@ -120,8 +136,9 @@ export function discardReport(
   reportId: string,
 ): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
-    const report = await lockReportFor(transaction, user, definition.reportType, reportId, 'discard');
+    const report = await lockReportWithGuard(transaction, user, definition, reportId, 'discard');
     await deleteNotificationsAbout(transaction.database, report.childId, reportId);
     await deleteLatestVersion(transaction.database, report);
+    await deleteUnattachedMedia(transaction, report.childId, report.mediaIds);
   });
 }

@@ -1,0 +1,21 @@
+export const babyReports = {
+  title: 'Dagverslag',
+  timeline: 'Tydlyn',
+  feeds: 'Voedings',
+  milk: 'Melk',
+  nappies: 'Doeke',
+  minutes: '{{minutes}} min.',
+  hoursAndMinutes: '{{hours}} u {{minutes}}',
+  entryTypes: { feed: 'Voeding', sleep: 'Slaap', nappy: 'Doek', health: 'Gesondheid', mood: 'Bui', photo: 'Foto' },
+  feedTypes: { formula: 'Formulemelk', breast_milk: 'Borsmelk', solids: 'Kos', water: 'Water' },
+  portions: { all: 'Alles gehad', most: 'Die meeste gehad', some: '’n Bietjie gehad', none: 'Geweier' },
+  conditions: { wet: 'Nat', soiled: 'Vuil', dry: 'Droog' },
+  moods: {
+    happy: 'Vrolik',
+    calm: 'Rustig',
+    playful: 'Speels',
+    tired: 'Moeg',
+    unsettled: 'Onrustig',
+    tearful: 'Huilerig',
+  },
+};

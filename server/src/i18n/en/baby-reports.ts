@@ -1,0 +1,21 @@
+export const babyReports = {
+  title: 'Daily report',
+  timeline: 'Timeline',
+  feeds: 'Feeds',
+  milk: 'Milk',
+  nappies: 'Nappies',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}}',
+  entryTypes: { feed: 'Feed', sleep: 'Sleep', nappy: 'Nappy', health: 'Health', mood: 'Mood', photo: 'Photo' },
+  feedTypes: { formula: 'Formula', breast_milk: 'Breast milk', solids: 'Food', water: 'Water' },
+  portions: { all: 'Had it all', most: 'Had most', some: 'Had a little', none: 'Refused' },
+  conditions: { wet: 'Wet', soiled: 'Soiled', dry: 'Dry' },
+  moods: {
+    happy: 'Happy',
+    calm: 'Calm',
+    playful: 'Playful',
+    tired: 'Tired',
+    unsettled: 'Unsettled',
+    tearful: 'Tearful',
+  },
+};

@@ -1,0 +1,31 @@
+import { ApiError } from '../../http/errors.ts';
+import { formatLongDate } from '../../i18n/translator.ts';
+import { getChild } from '../children/service.ts';
+import type { ReportDefinition } from '../reports/report-definition.ts';
+import { type BabyPdfContent, buildBabyPdfContent, drawBabyPdf } from './pdf.ts';
+import { findBabyReportActionError } from './permissions.ts';
+import { insertBabyReport, selectBabyReportRow } from './queries.ts';
+import { getBabyReport } from './service.ts';
+
+export const babyReportDefinition: ReportDefinition<BabyPdfContent> = {
+  reportType: 'baby_report',
+  path: '/baby-reports',
+  operationNoun: 'BabyReport',
+  findActionError: findBabyReportActionError,
+  drawPdf: drawBabyPdf,
+  async validateSubmission(transaction, user, { id }) {
+    const { entries } = await getBabyReport(transaction, user, id);
+    if (entries.length === 0) throw new ApiError('NO_ENTRIES', `reportId=${id} has no entries`);
+  },
+  async loadPdfContent(dependencies, user, { id, childId }, language) {
+    const report = await getBabyReport(dependencies, user, id);
+    return buildBabyPdfContent(report, await getChild(dependencies, user, childId), language);
+  },
+  async getNotificationParams({ database }, { id }) {
+    const { date } = await selectBabyReportRow(database, id);
+    return { dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
+  },
+  async copyContent({ database }, { id }, nextVersionId) {
+    await insertBabyReport(database, { ...(await selectBabyReportRow(database, id)), id: nextVersionId });
+  },
+};

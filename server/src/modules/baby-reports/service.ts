@@ -1,0 +1,90 @@
+import { createPage, type Page } from '../../db/pagination.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { CurrentUser } from '../../http/authentication.ts';
+import { NotFoundError } from '../../http/errors.ts';
+import { addDaysToDate, getSchoolDate } from '../../lib/school-time.ts';
+import { getChild } from '../children/service.ts';
+import type { ReportFilter } from '../reports/schemas.ts';
+import { getPermittedActions } from '../reports/service.ts';
+import { computeTotals, getPhotoIds } from './entries.ts';
+import { findBabyReportActionError } from './permissions.ts';
+import {
+  findBabyReport,
+  selectBabyReportPage,
+  selectFamilyBabyReports,
+  selectReportsOfDay,
+  selectReturnedBabyReports,
+  selectSubmittedBabyReports,
+  type StoredBabyReport,
+} from './queries.ts';
+import type { BabyReport } from './schemas.ts';
+
+const RECENT_DAY_COUNT = 7;
+
+/** Leaves the photo entries out while there is no photo consent, and from a superseded version. */
+export function presentBabyReport(dependencies: Dependencies, user: CurrentUser, report: StoredBabyReport): BabyReport {
+  const showsPhotos = report.hasPhotoConsent && !report.isSuperseded;
+  const entries = report.entries.filter((entry) => showsPhotos || entry.type !== 'photo');
+  return {
+    ...report,
+    entries,
+    totals: computeTotals(entries),
+    photoIds: getPhotoIds(entries),
+    allowedActions: getPermittedActions(dependencies, user, report, findBabyReportActionError),
+  };
+}
+
+function presentBabyReports(dependencies: Dependencies, user: CurrentUser, reports: StoredBabyReport[]): BabyReport[] {
+  return reports.map((report) => presentBabyReport(dependencies, user, report));
+}
+
+export async function getBabyReport(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  reportId: string,
+): Promise<BabyReport> {
+  const report = await findBabyReport(dependencies.database, user, reportId);
+  if (!report) throw new NotFoundError('reportId', reportId);
+  return presentBabyReport(dependencies, user, report);
+}
+
+export async function listBabyReports(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  filter: ReportFilter,
+): Promise<Page<BabyReport>> {
+  if (filter.childId) await getChild(dependencies, user, filter.childId);
+  const page = createPage(await selectBabyReportPage(dependencies.database, user, filter));
+  return { ...page, items: presentBabyReports(dependencies, user, page.items) };
+}
+
+export async function listReportsOfDay(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  date: string,
+): Promise<{ items: BabyReport[] }> {
+  return { items: presentBabyReports(dependencies, user, await selectReportsOfDay(dependencies.database, user, date)) };
+}
+
+/** Returns the earliest date first, and one date's reports in order of name. */
+export async function listSubmittedBabyReports(dependencies: Dependencies, user: CurrentUser): Promise<BabyReport[]> {
+  return presentBabyReports(dependencies, user, await selectSubmittedBabyReports(dependencies.database, user)).toSorted(
+    (first, second) => first.date.localeCompare(second.date) || first.childName.localeCompare(second.childName),
+  );
+}
+
+export async function listReturnedBabyReports(dependencies: Dependencies, user: CurrentUser): Promise<BabyReport[]> {
+  return presentBabyReports(dependencies, user, await selectReturnedBabyReports(dependencies.database, user));
+}
+
+/** Returns the past week's approved reports of the user's own children, latest date first. */
+export async function listRecentFamilyBabyReports(
+  dependencies: Dependencies,
+  user: CurrentUser,
+): Promise<BabyReport[]> {
+  const startDate = addDaysToDate(getSchoolDate(dependencies.clock.getTime()), -RECENT_DAY_COUNT);
+  const reports = await selectFamilyBabyReports(dependencies.database, user, startDate);
+  return presentBabyReports(dependencies, user, reports).toSorted((first, second) =>
+    second.date.localeCompare(first.date),
+  );
+}

@@ -1,0 +1,30 @@
+import { updateReportRow } from '../reports/queries.ts';
+import type { ReportDefinition } from '../reports/report-definition.ts';
+import { assertSectionsComplete } from './completeness.ts';
+import { buildIncidentPdfContent, drawIncidentPdf, type IncidentPdfContent } from './pdf.ts';
+import { findIncidentActionError } from './permissions.ts';
+import { insertIncident, selectIncidentRow } from './queries.ts';
+import { getFormattedIncident, getIncident, saveIncidentContent } from './service.ts';
+
+export const incidentReportDefinition: ReportDefinition<IncidentPdfContent> = {
+  reportType: 'incident',
+  path: '/incidents',
+  operationNoun: 'Incident',
+  hasFixedAuthor: true,
+  returnedStatus: 'draft',
+  findActionError: findIncidentActionError,
+  drawPdf: drawIncidentPdf,
+  handleReturn: (transaction, user, report) => saveIncidentContent(transaction, user, report, { signatures: [] }),
+  getNotificationParams: (_transaction, { authorName }) => Promise.resolve({ authorName }),
+  async validateSubmission(transaction, user, { id }) {
+    assertSectionsComplete(await getIncident(transaction, user, id));
+  },
+  async loadPdfContent(dependencies, user, { id }, language) {
+    return buildIncidentPdfContent(await getFormattedIncident(dependencies, user, id, language), language);
+  },
+  async copyContent({ database }, { id }, nextVersionId) {
+    const incident = await selectIncidentRow(database, id);
+    await insertIncident(database, { ...incident, id: nextVersionId, signatures: [], remindedAt: null });
+    await updateReportRow(database, nextVersionId, { mediaIds: incident.photos.map(({ mediaId }) => mediaId) });
+  },
+};

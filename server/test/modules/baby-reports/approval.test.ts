@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { formatError, listItems, readBody } from '../../support/api-client.ts';
+import {
+  addEntry,
+  buildEntryWrite,
+  createApprovedBabyReport,
+  createBabyDraft,
+  createBabySchool,
+  createSubmittedBabyReport,
+} from '../../support/baby-reports.ts';
+import { readPdfText } from '../../support/files.ts';
+import { listNotificationTypes } from '../../support/school.ts';
+
+const YESTERDAY = { date: '2027-03-01' };
+
+let school;
+beforeEach(async () => {
+  school = await createBabySchool();
+});
+
+it('hides a submitted report from the parent', async () => {
+  expect((await school.parent.get(`/baby-reports/${await createSubmittedBabyReport(school)}`)).status).toBe(404);
+});
+
+it('shows the parent the totals of the latest approved day', async () => {
+  await createApprovedBabyReport(school);
+  await createApprovedBabyReport(school, YESTERDAY);
+
+  const { children } = await readBody(school.parent.get('/home/family'));
+
+  expect(children[0].care.latestBabyReport).toMatchObject({ date: '2027-03-02', totals: { nappyCount: 1 } });
+});
+
+it('prints the timeline in the requested language', async () => {
+  const reportId = await createApprovedBabyReport(school, { type: 'health', value: { temperature: 37.9 } });
+
+  expect(await readPdfText(school.parent, `/baby-reports/${reportId}/pdf?language=af`)).toContain(
+    '07:30 Gesondheid · 37,9 °C',
+  );
+});
+
+it('refuses to submit a report without entries', async () => {
+  const clientId = randomUUID();
+  const reportId = await createBabyDraft(school, { clientId });
+  await school.teacher.delete(`/baby-reports/entries/${clientId}`).query(buildEntryWrite(school.childId));
+
+  expect(formatError(await school.teacher.post(`/baby-reports/${reportId}/submit`))).toBe('409 NO_ENTRIES');
+});
+
+describe('a late entry', () => {
+  it('reopens a submitted report', async () => {
+    const id = await createSubmittedBabyReport(school);
+
+    expect((await addEntry(school)).body.report).toMatchObject({ id, status: 'draft', totals: { nappyCount: 2 } });
+  });
+
+  it('does not reopen the report if it is a replay', async () => {
+    const clientId = randomUUID();
+    await createSubmittedBabyReport(school, { clientId });
+
+    expect((await addEntry(school, { clientId })).body.report.status).toBe('submitted');
+  });
+
+  it('starts a new version of an approved report', async () => {
+    await createApprovedBabyReport(school);
+
+    expect((await addEntry(school)).body.report).toMatchObject({
+      version: 2,
+      status: 'draft',
+      totals: { nappyCount: 2 },
+    });
+  });
+
+  it('leaves the parent with the approved version', async () => {
+    const id = await createApprovedBabyReport(school);
+
+    await readBody(addEntry(school));
+
+    expect(await listItems(school.parent, '/baby-reports')).toMatchObject([{ id, totals: { nappyCount: 1 } }]);
+  });
+});
+
+describe('several reports', () => {
+  it('are submitted with one notification', async () => {
+    const reportIds = [await createBabyDraft(school), await createBabyDraft(school, YESTERDAY)];
+
+    await school.teacher.post('/baby-reports/submit', { reportIds });
+
+    expect((await school.principal.get('/approval-queue')).body.babyReports).toHaveLength(2);
+    expect(await listNotificationTypes(school.principal)).toEqual(['baby_report_batch_submitted']);
+  });
+
+  it('are approved except for one that is no longer waiting', async () => {
+    const submittedId = await createSubmittedBabyReport(school);
+    const draftId = await createBabyDraft(school, YESTERDAY);
+
+    const { body } = await school.principal.post('/baby-reports/approve', { reportIds: [draftId, submittedId] });
+
+    expect(body).toEqual({ completedIds: [submittedId], skippedIds: [draftId] });
+  });
+
+  it('stay unapproved if one id is unknown', async () => {
+    const reportId = await createSubmittedBabyReport(school);
+
+    await school.principal.post('/baby-reports/approve', { reportIds: [reportId, randomUUID()] });
+
+    expect((await school.principal.get(`/baby-reports/${reportId}`)).body.status).toBe('submitted');
+  });
+});
