@@ -5,6 +5,7 @@ import type { DeviceServices, DownloadedFile } from '@/device/device-services';
 import { showToast } from '@/store/toast';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { BrowserSignaturePad } from './browser-signature-pad';
 
 const PHONE_INSETS = { top: 40, bottom: 20, left: 0, right: 0 };
 
@@ -31,6 +32,13 @@ export const browserDeviceServices: DeviceServices = {
   },
   InsetsProvider: PhoneInsetsProvider,
   DateTimePicker: BrowserDateTimePicker,
+  SignaturePad: BrowserSignaturePad,
+  async requestCameraPermission() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    return { granted: state !== 'denied', canAskAgain: true };
+  },
+  // A browser reads a data URL like a file, and has no cache directory.
+  cachedFiles: { saveDataUrl: (dataUrl) => dataUrl, deleteFile: () => undefined },
   async appendFile(formData, { uri }) {
     formData.append('file', await (await fetch(uri)).blob());
   },

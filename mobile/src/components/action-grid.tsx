@@ -9,16 +9,19 @@ import { Touchable } from './touchable';
 
 interface GridAction extends IconAppearance {
   label: string;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 export function ActionGrid({ actions }: { actions: GridAction[] }): ReactNode {
   return (
     <View style={styles.grid}>
-      {actions.map(({ label, icon, tone, onPress }) => (
-        <Touchable key={label} style={styles.action} onPress={onPress}>
-          <IconTile icon={icon} tone={tone} isLarge />
-          <Text variant="label" isCentered>
+      {actions.map(({ label, icon, tone, isDisabled, onPress }) => (
+        <Touchable key={label} disabled={isDisabled} style={styles.action} onPress={onPress}>
+          <View style={isDisabled && styles.disabled}>
+            <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} isLarge />
+          </View>
+          <Text variant="label" color={isDisabled ? 'textSecondary' : 'text'} isCentered>
             {label}
           </Text>
         </Touchable>
@@ -30,4 +33,5 @@ export function ActionGrid({ actions }: { actions: GridAction[] }): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.card },
   action: { width: '33.33%', alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  disabled: { opacity: 0.5 },
 });

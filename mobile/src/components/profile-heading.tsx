@@ -6,10 +6,18 @@ import { spacing } from '@/theme';
 import { Avatar } from './avatar';
 import { Text } from './text';
 
-export function ProfileHeading({ name, details }: { name: string; details: string }): ReactNode {
+export function ProfileHeading({
+  name,
+  details,
+  photoUrl,
+}: {
+  name: string;
+  details: string;
+  photoUrl?: string | null;
+}): ReactNode {
   return (
     <View style={styles.heading}>
-      <Avatar name={name} size="large" />
+      <Avatar name={name} photoUrl={photoUrl} size="large" />
       <Text role="heading" variant="title" isCentered>
         {name}
       </Text>

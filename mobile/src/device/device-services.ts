@@ -22,6 +22,17 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface SignaturePadProps {
+  /** Called after each stroke, with the whole drawing as a PNG data URL. */
+  onChange: (dataUrl: string) => void;
+}
+
+export interface PermissionResult {
+  granted: boolean;
+  /** False once the system no longer shows its prompt. */
+  canAskAgain: boolean;
+}
+
 /** The platform features that an entry point supplies. */
 export interface DeviceServices {
   secureStorage: {
@@ -32,6 +43,16 @@ export interface DeviceServices {
   InsetsProvider: ComponentType<{ children: ReactNode }>;
   /** Open for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent. */
+  SignaturePad: ComponentType<SignaturePadProps>;
+  requestCameraPermission: () => Promise<PermissionResult>;
+  /** Files in the app's private cache directory. */
+  cachedFiles: {
+    /** Returns the URI of the new file. */
+    saveDataUrl: (dataUrl: string) => string;
+    /** Leaves a file outside the cache directory alone. */
+    deleteFile: (uri: string) => void;
+  };
   /** Adds `file` to a multipart body as its `file` part. */
   appendFile: (formData: FormData, file: LocalFile) => Promise<void>;
   /** Files that wait in the outbox. Unlike files in the cache directory, the system never deletes them. */

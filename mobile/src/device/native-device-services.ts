@@ -1,10 +1,12 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { Share } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DeviceServices } from './device-services';
 import { NativeDateTimePicker } from './native-date-time-picker';
-import { appendFile, deleteDownloads, printPdf, retainedFiles, shareFile } from './native-files';
+import { appendFile, cachedFiles, deleteDownloads, printPdf, retainedFiles, shareFile } from './native-files';
+import { NativeSignaturePad } from './native-signature-pad';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {
@@ -14,6 +16,9 @@ export const nativeDeviceServices: DeviceServices = {
   },
   InsetsProvider: SafeAreaProvider,
   DateTimePicker: NativeDateTimePicker,
+  SignaturePad: NativeSignaturePad,
+  requestCameraPermission: requestCameraPermissionsAsync,
+  cachedFiles,
   async shareText(message) {
     await Share.share({ message });
   },

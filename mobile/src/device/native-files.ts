@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { printAsync } from 'expo-print';
@@ -47,6 +48,20 @@ export async function deleteDownloads(): Promise<void> {
   if (directory.exists) directory.delete();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
+
+export const cachedFiles: DeviceServices['cachedFiles'] = {
+  saveDataUrl(dataUrl) {
+    const file = new File(Paths.cache, randomUUID());
+    file.create();
+    file.write(dataUrl.slice(dataUrl.indexOf(',') + 1), { encoding: 'base64' });
+    return file.uri;
+  },
+  deleteFile(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};
 
 /** iOS moves the app's directories on an update, so a retained file is identified by its key and not its URI. */
 function getRetainedFile(key: string): File {

@@ -7,7 +7,7 @@ import { enZA } from 'date-fns/locale/en-ZA';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from '@/api/types';
-import { getCurrentTime, getSchoolDate } from '@/lib/clock';
+import { getCurrentTime, getSchoolDate, getSchoolTime } from '@/lib/clock';
 
 import { i18n } from './i18n';
 
@@ -24,6 +24,8 @@ const DATE_PATTERNS = {
 export interface Formatters {
   formatDate: (date: string, pattern?: keyof typeof DATE_PATTERNS) => string;
   formatAge: (dateOfBirth: string) => string;
+  /** Formats an instant as its South African date and time. */
+  formatInstant: (instant: string) => string;
   /** Formats a past instant as "12 min ago", "yesterday" or a date. */
   formatElapsedTime: (instant: string) => string;
 }
@@ -51,5 +53,9 @@ export function createFormatters(language: Language): Formatters {
     return dayCount === 1 ? t('common.yesterday') : formatDate(date, 'short');
   }
 
-  return { formatDate, formatAge, formatElapsedTime };
+  function formatInstant(instant: string): string {
+    return `${formatDate(getSchoolDate(new Date(instant)), 'short')}, ${getSchoolTime(new Date(instant))}`;
+  }
+
+  return { formatDate, formatAge, formatInstant, formatElapsedTime };
 }

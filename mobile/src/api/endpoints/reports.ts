@@ -1,7 +1,7 @@
 import { downloadFile, sendRequest } from '../request';
 import type { ApprovalQueue, Language, ReportDocument, Submission, TransitionResult } from '../types';
 
-export type ReportType = 'assessments';
+export type ReportType = 'assessments' | 'baby-reports' | 'incidents';
 
 export interface ReportReference {
   reportType: ReportType;

@@ -12,21 +12,21 @@ import { FieldFrame } from './field-frame';
 import { PickerButton } from './picker-button';
 import { type FieldProps, useField } from './use-field';
 
-type DateTimeFieldProps<Values extends FieldValues> = FieldProps<Values, string> &
-  Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'>;
+type PickerOptions = Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'>;
 
-/** The value is `YYYY-MM-DD` or `HH:mm`, or an empty string before one is chosen. */
-export function DateTimeField<Values extends FieldValues>({
-  mode,
-  minimumDate,
-  maximumDate,
-  ...fieldProps
-}: DateTimeFieldProps<Values>): ReactNode {
+interface DateTimeInputProps extends PickerOptions {
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`, or an empty string before one is chosen. */
+  value: string;
+  isInvalid: boolean;
+  onChange: (value: string) => void;
+}
+
+export function DateTimeInput({ label, value, isInvalid, onChange, ...pickerOptions }: DateTimeInputProps): ReactNode {
   const { DateTimePicker } = useDeviceServices();
   const { formatDate } = useFormatters();
-  const { value, onChange, isInvalid, frameProps } = useField(fieldProps);
   const [isOpen, setIsOpen] = useState(false);
-  const isDate = mode === 'date';
+  const isDate = pickerOptions.mode === 'date';
   const valueText = value && isDate ? formatDate(value, 'short') : value;
 
   function confirmValue(selectedValue: string): void {
@@ -35,9 +35,9 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...frameProps}>
+    <>
       <PickerButton
-        label={fieldProps.label}
+        label={label}
         valueText={valueText || undefined}
         icon={isDate ? Calendar : Clock}
         isInvalid={isInvalid}
@@ -45,15 +45,33 @@ export function DateTimeField<Values extends FieldValues>({
       />
       {isOpen && (
         <DateTimePicker
-          mode={mode}
-          title={fieldProps.label}
+          {...pickerOptions}
+          title={label}
           value={value || (isDate ? getSchoolDate() : getSchoolTime())}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
           onConfirm={confirmValue}
           onCancel={() => setIsOpen(false)}
         />
       )}
+    </>
+  );
+}
+
+export function DateTimeField<Values extends FieldValues>({
+  mode,
+  minimumDate,
+  maximumDate,
+  ...fieldProps
+}: FieldProps<Values, string> & PickerOptions): ReactNode {
+  const { frameProps, ...inputProps } = useField(fieldProps);
+  return (
+    <FieldFrame {...frameProps}>
+      <DateTimeInput
+        {...inputProps}
+        label={fieldProps.label}
+        mode={mode}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+      />
     </FieldFrame>
   );
 }

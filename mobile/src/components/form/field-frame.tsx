@@ -1,5 +1,4 @@
-import { type ReactNode, use, useImperativeHandle, useRef } from 'react';
-import type { RefCallBack } from 'react-hook-form';
+import { type ReactNode, type RefCallback, use, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScrollToViewContext } from '../screen/scroll-body';
@@ -10,7 +9,7 @@ export interface FieldFrameProps {
   hint?: string;
   errorMessage?: string;
   /** react-hook-form calls `focus` on this ref for the first invalid field. */
-  fieldRef: RefCallBack;
+  fieldRef?: RefCallback<{ focus: () => void }>;
   onFocusRequest?: () => void;
 }
 

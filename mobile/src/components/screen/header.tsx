@@ -35,14 +35,16 @@ export function Header({
   title,
   subtitle,
   action,
+  backButton = <BackButton />,
 }: {
   title?: string;
   subtitle?: string;
   action?: ReactNode;
+  backButton?: ReactNode;
 }): ReactNode {
   return (
     <SpaceBetween>
-      <BackButton />
+      {backButton}
       <View style={styles.titles}>
         {title ? (
           <Text role="heading" variant="header" isCentered numberOfLines={2}>

@@ -11,6 +11,9 @@ export const children = {
   tabs: {
     overview: 'Oorsig',
     reports: 'Verslae',
+    incidents: 'Voorvalle',
+    babyReports: 'Dagverslae',
+    consents: 'Toestemming',
   },
   details: 'Besonderhede',
   firstName: 'Voornaam',

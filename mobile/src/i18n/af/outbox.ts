@@ -17,6 +17,9 @@ export const outbox = {
   emptyMessage: 'Werk wat jy sonder sein doen, wag hier en stuur vanself.',
   operations: {
     editAssessment: 'Assessering',
+    createIncident: 'Nuwe voorval',
+    editIncident: 'Voorval',
+    writeBabyEntry: 'Dagverslag',
     uploadFile: 'Foto of opname',
   },
 };

@@ -9,6 +9,7 @@ export const tabs = {
   myChild: 'My kind',
   newTitle: 'Wat wil jy doen?',
   groups: {
+    care: 'Sorg',
     learning: 'Leer',
     school: 'Skool',
     you: 'Jy',

@@ -11,6 +11,9 @@ export const children = {
   tabs: {
     overview: 'Overview',
     reports: 'Reports',
+    incidents: 'Incidents',
+    babyReports: 'Daily reports',
+    consents: 'Consents',
   },
   details: 'Details',
   firstName: 'First name',

@@ -17,6 +17,9 @@ export const outbox = {
   emptyMessage: 'Work that you do without a signal waits here, and sends by itself.',
   operations: {
     editAssessment: 'Assessment',
+    createIncident: 'New incident',
+    editIncident: 'Incident',
+    writeBabyEntry: 'Baby report',
     uploadFile: 'Photo or recording',
   },
 };

@@ -9,6 +9,7 @@ export const tabs = {
   myChild: 'My child',
   newTitle: 'What would you like to do?',
   groups: {
+    care: 'Care',
     learning: 'Learning',
     school: 'School',
     you: 'You',

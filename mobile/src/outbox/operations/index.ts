@@ -1,4 +1,6 @@
 import { sendAssessmentChanges } from './assessments';
+import { sendBabyEntryWrite } from './baby-reports';
+import { sendIncidentWrite, sendNewIncident } from './incidents';
 import { sendUpload } from './uploads';
 
 /**
@@ -7,6 +9,9 @@ import { sendUpload } from './uploads';
  */
 export const OUTBOX_OPERATIONS = {
   editAssessment: sendAssessmentChanges,
+  createIncident: sendNewIncident,
+  editIncident: sendIncidentWrite,
+  writeBabyEntry: sendBabyEntryWrite,
   uploadFile: sendUpload,
 };
 

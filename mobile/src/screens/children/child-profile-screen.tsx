@@ -18,12 +18,16 @@ import { formatFullName } from '@/lib/names';
 import { joinDetails } from '@/lib/text';
 
 import { ChildReportsTab } from '../assessments/child-reports-tab';
+import { ChildConsentsTab } from '../consents/consent-tabs';
+import { ChildIncidentsTab } from '../incidents/child-incidents-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 
 const TABS = {
   overview: ChildOverviewTab,
   reports: ChildReportsTab,
+  incidents: ChildIncidentsTab,
+  consents: ChildConsentsTab,
 };
 
 type TabName = keyof typeof TABS;
@@ -43,6 +47,7 @@ export function ChildProfileScreen(): ReactNode {
           <ScrollBody onRefresh={refetchActiveQueries}>
             <ProfileHeading
               name={formatFullName(child)}
+              photoUrl={child.photoUrl}
               details={joinDetails(
                 child.className,
                 formatAge(child.dateOfBirth),

@@ -5,12 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/chips';
 import { TabHeader } from '@/components/screen/header';
 
+import { FamilyBabyReportsTab } from '../baby-reports/family-baby-reports-tab';
+import { FamilyConsentsTab } from '../consents/consent-tabs';
+import { FamilyIncidentsTab } from '../incidents/family-incidents-tab';
 import { FamilyReportsTab } from './family-reports-tab';
 import { FamilyScreen } from './family-screen';
 
 /** Each tab renders the screen's body. */
 const TABS = {
   reports: FamilyReportsTab,
+  incidents: FamilyIncidentsTab,
+  babyReports: FamilyBabyReportsTab,
+  consents: FamilyConsentsTab,
 };
 
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];

@@ -15,7 +15,9 @@ import { refetchActiveQueries } from '@/hooks/use-screen-query';
 import { formatFullName } from '@/lib/names';
 import { joinDetails } from '@/lib/text';
 
+import { LatestBabyReportCard } from '../baby-reports/latest-baby-report-card';
 import { GreetingHeader } from '../home/greeting-header';
+import { IncidentsToSignCard } from '../incidents/incidents-to-sign-card';
 import { FamilyAssessmentRow } from './family-assessment-row';
 import { FamilyScreen } from './family-screen';
 
@@ -53,6 +55,8 @@ export function TodayScreen(): ReactNode {
           <IllustratedCard label={joinDetails(child.className, child.staffNames[0])} title={formatFullName(child)}>
             <Tag tone="primary" label={formatAge(child.dateOfBirth)} />
           </IllustratedCard>
+          <IncidentsToSignCard child={child} />
+          <LatestBabyReportCard child={child} />
           <LatestAssessments child={child} />
         </ScrollBody>
       )}

@@ -14,6 +14,7 @@ import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useAccount } from '@/hooks/use-account';
 
+import { CareSection } from './care-section';
 import { ClassesSection } from './classes-section';
 import { ReportProgressCard } from './report-progress-card';
 import { ReturnedSection } from './returned-section';
@@ -61,6 +62,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
         />
       </Columns>
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
+      <CareSection home={home} />
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />
     </>

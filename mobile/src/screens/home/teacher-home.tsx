@@ -8,6 +8,7 @@ import type { StaffHome } from '@/api/types';
 import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 
+import { CareSection } from './care-section';
 import { ClassesSection } from './classes-section';
 import { ReportProgressCard } from './report-progress-card';
 import { ReturnedSection } from './returned-section';
@@ -36,6 +37,7 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
           onPress={openChildren}
         />
       </Columns>
+      <CareSection home={home} />
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />
     </>

@@ -16,6 +16,8 @@ import { ScrollBody } from '@/components/screen/scroll-body';
 import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
+import { CareLinks } from './care-links';
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount().data;
@@ -27,6 +29,8 @@ export function MoreScreen(): ReactNode {
         <RowCard>
           <Row icon={ClipboardList} title={t('assessments.title')} onPress={() => router.push('/assessments')} />
         </RowCard>
+
+        <CareLinks />
 
         {isPrincipal && (
           <>

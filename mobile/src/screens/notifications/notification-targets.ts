@@ -1,6 +1,9 @@
 import type { Href } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bandage from 'lucide-react-native/icons/bandage';
 import FileText from 'lucide-react-native/icons/file-text';
+import Milk from 'lucide-react-native/icons/milk';
+import Signature from 'lucide-react-native/icons/signature';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo from 'lucide-react-native/icons/undo-2';
 
@@ -19,6 +22,15 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   },
   assessment_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/assessments/${refId}` },
   assessment_submitted: { icon: BadgeCheck, tone: 'primary', getHref: ({ refId }) => `/reports/assessments/${refId}` },
+  baby_report_approved: { icon: Milk, tone: 'success', getHref: ({ refId }) => `/family/baby-reports/${refId}` },
+  baby_report_batch_submitted: { icon: Milk, tone: 'primary', getHref: () => '/approve' },
+  baby_report_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/baby-reports/${refId}` },
+  baby_report_submitted: { icon: Milk, tone: 'primary', getHref: ({ refId }) => `/baby-reports/${refId}` },
+  incident_acknowledged: { icon: Signature, tone: 'success', getHref: ({ refId }) => `/incidents/${refId}` },
+  incident_approved: { icon: Signature, tone: 'warning', getHref: ({ refId }) => `/family/incidents/${refId}` },
+  incident_reminder: { icon: Signature, tone: 'error', getHref: ({ refId }) => `/family/incidents/${refId}` },
+  incident_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/incidents/${refId}` },
+  incident_submitted: { icon: Bandage, tone: 'error', getHref: ({ refId }) => `/reports/incidents/${refId}` },
   trial_ended: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
   trial_ending: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
 };

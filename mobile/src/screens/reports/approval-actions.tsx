@@ -17,7 +17,7 @@ import { showToast } from '@/store/toast';
 
 interface ApprovalActionsProps {
   report: ReportReference;
-  document: ReportDocument;
+  document: Pick<ReportDocument, 'authorName' | 'allowedActions'>;
 }
 
 function ReturnSheet({ report, document, onClose }: ApprovalActionsProps & { onClose: () => void }): ReactNode {
@@ -63,7 +63,7 @@ export function ApprovalActions({ report, document }: ApprovalActionsProps): Rea
           variant="secondary"
           icon={Undo}
           label={t('reports.return')}
-          isDisabled={approveReport.isPending}
+          isDisabled={approveReport.isPending || !document.allowedActions.includes('return')}
           onPress={() => setIsReturning(true)}
         />
         <Button

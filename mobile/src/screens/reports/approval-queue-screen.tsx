@@ -1,52 +1,109 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import type { AssessmentSummary } from '@/api/types';
-import { Row } from '@/components/row';
+import type { ApprovalQueue, BatchResult } from '@/api/types';
+import { Button } from '@/components/button';
+import { Chips } from '@/components/chips';
 import { TabHeader } from '@/components/screen/header';
 import { ListBody } from '@/components/screen/list-body';
 import { Screen } from '@/components/screen/screen';
 import { MessageState } from '@/components/states/message-state';
 import { QueryContent } from '@/components/states/query-content';
-import { useFormatters } from '@/hooks/use-language';
+import { useApproveBabyReports } from '@/hooks/use-baby-reports';
 import { useApprovalQueue } from '@/hooks/use-reports';
-import { getFirstName } from '@/lib/names';
-import { joinDetails } from '@/lib/text';
+import { showErrorToast, showToast } from '@/store/toast';
+import { spacing } from '@/theme';
 
-function SubmittedAssessmentRow({ assessment }: { assessment: AssessmentSummary }): ReactNode {
+import { SubmittedAssessmentRow, SubmittedBabyReportRow, SubmittedIncidentRow } from './approval-queue-rows';
+
+type Group = keyof ApprovalQueue;
+type QueueItem = ApprovalQueue[Group][number];
+
+const GROUPS: Group[] = ['incidents', 'assessments', 'babyReports'];
+const GROUP_TITLE_KEYS = {
+  incidents: 'incidents.title',
+  assessments: 'assessments.progressReports',
+  babyReports: 'babyReports.title',
+} as const;
+const EMPTY_QUEUE: ApprovalQueue = { incidents: [], assessments: [], babyReports: [] };
+
+function ApproveSelectedButton({ reportIds, onApproved }: { reportIds: string[]; onApproved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { formatElapsedTime } = useFormatters();
-  const { id, childName, templateName, term, version, authorName, submittedAt } = assessment;
-  const details = joinDetails(
-    t('common.term', { term }),
-    version > 1 && t('reports.version', { version }),
-    t('reports.byAuthor', { name: getFirstName(authorName) }),
-    submittedAt && formatElapsedTime(submittedAt),
-  );
+  const approveReports = useApproveBabyReports();
+
+  function handleApproved({ completedIds, skippedIds }: BatchResult): void {
+    const counts = { count: completedIds.length, skippedCount: skippedIds.length };
+    showToast(t(skippedIds.length > 0 ? 'reports.approvedWithSkippedToast' : 'reports.approvedCountToast', counts));
+    onApproved();
+  }
+
   return (
-    <Row
-      icon={FileText}
-      title={childName}
-      subtitle={`${templateName}\n${details}`}
-      onPress={() => router.push(`/reports/assessments/${id}`)}
-    />
+    <View style={styles.footer}>
+      <Button
+        icon={Check}
+        label={t('reports.approveSelected', { count: reportIds.length })}
+        isLoading={approveReports.isPending}
+        onPress={() => approveReports.mutate(reportIds, { onSuccess: handleApproved, onError: showErrorToast })}
+      />
+    </View>
   );
 }
 
 export function ApprovalQueueScreen(): ReactNode {
   const { t } = useTranslation();
   const queueQuery = useApprovalQueue();
+  const [chosenFilter, setChosenFilter] = useState<Group | 'all'>('all');
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+
+  const queue = queueQuery.data ?? EMPTY_QUEUE;
+  const filledGroups = GROUPS.filter((group) => queue[group].length > 0);
+  const filter = filledGroups.find((group) => group === chosenFilter) ?? 'all';
+  const selectGroups = (value: Group | 'all'): Group[] => (value === 'all' ? filledGroups : [value]);
+  const filterOptions = (['all', ...filledGroups] as const).map((value) => ({
+    value,
+    label: `${t(`reports.queueFilters.${value}`)} ${selectGroups(value).reduce((sum, group) => sum + queue[group].length, 0)}`,
+  }));
+
+  const babyReportIds = queue.babyReports.map(({ id }) => id);
+  const selectedIds = babyReportIds.filter((id) => tickedIds.includes(id));
+  const selectionAction =
+    selectedIds.length < babyReportIds.length
+      ? { label: t('reports.selectAll'), onPress: () => setTickedIds(babyReportIds) }
+      : { label: t('reports.selectNone'), onPress: () => setTickedIds([]) };
+
+  function renderItem(item: QueueItem): ReactNode {
+    if ('severity' in item) return <SubmittedIncidentRow incident={item} />;
+    if ('templateName' in item) return <SubmittedAssessmentRow assessment={item} />;
+    const isSelected = selectedIds.includes(item.id);
+    const toggledIds = isSelected ? selectedIds.filter((id) => id !== item.id) : [...selectedIds, item.id];
+    return <SubmittedBabyReportRow report={item} isSelected={isSelected} onToggle={() => setTickedIds(toggledIds)} />;
+  }
+
   return (
-    <Screen header={<TabHeader title={t('tabs.approve')} />}>
+    <Screen
+      header={
+        <>
+          <TabHeader title={t('tabs.approve')} />
+          {filledGroups.length > 1 && <Chips options={filterOptions} value={filter} onChange={setChosenFilter} />}
+        </>
+      }
+      footer={
+        selectedIds.length > 0 && <ApproveSelectedButton reportIds={selectedIds} onApproved={() => setTickedIds([])} />
+      }
+    >
       <QueryContent query={queueQuery}>
-        {(queue) => (
-          <ListBody
-            sections={[{ title: t('assessments.progressReports'), items: queue.assessments }]}
-            getKey={(assessment) => assessment.id}
-            renderItem={(assessment) => <SubmittedAssessmentRow assessment={assessment} />}
+        {() => (
+          <ListBody<QueueItem>
+            key={filter}
+            sections={selectGroups(filter).map((group) => ({
+              title: t(GROUP_TITLE_KEYS[group]),
+              action: group === 'babyReports' ? selectionAction : undefined,
+              items: queue[group],
+            }))}
+            getKey={(item) => item.id}
+            renderItem={renderItem}
             empty={
               <MessageState
                 icon={Check}
@@ -62,3 +119,6 @@ export function ApprovalQueueScreen(): ReactNode {
     </Screen>
   );
 }
+
+// The margin clears the tab bar's raised button.
+const styles = StyleSheet.create({ footer: { marginBottom: spacing.gap } });

@@ -6,13 +6,18 @@ import { useTranslation } from 'react-i18next';
 import type { ReportDocument } from '@/api/types';
 import { Button } from '@/components/button';
 import { Columns } from '@/components/layout';
+import type { Mutation } from '@/hooks/types';
 import { type ReportReference, useExportReportPdf } from '@/hooks/use-reports';
 import { showErrorToast } from '@/store/toast';
 
-export function ExportActions({ report, document }: { report: ReportReference; document: ReportDocument }): ReactNode {
+interface ExportButtonsProps<Document> {
+  document: Document;
+  printPdf: Mutation<Document>;
+  sharePdf: Mutation<Document>;
+}
+
+export function ExportButtons<Document>({ document, printPdf, sharePdf }: ExportButtonsProps<Document>): ReactNode {
   const { t } = useTranslation();
-  const printPdf = useExportReportPdf(report, 'printPdf');
-  const sharePdf = useExportReportPdf(report, 'shareFile');
   return (
     <Columns>
       <Button
@@ -30,4 +35,10 @@ export function ExportActions({ report, document }: { report: ReportReference; d
       />
     </Columns>
   );
+}
+
+export function ExportActions({ report, document }: { report: ReportReference; document: ReportDocument }): ReactNode {
+  const printPdf = useExportReportPdf(report, 'printPdf');
+  const sharePdf = useExportReportPdf(report, 'shareFile');
+  return <ExportButtons document={document} printPdf={printPdf} sharePdf={sharePdf} />;
 }

@@ -10,6 +10,7 @@ import { type ReportReference, useReportDocument } from '@/hooks/use-reports';
 import { LANGUAGE_OPTIONS } from '@/i18n/i18n';
 import { joinDetails } from '@/lib/text';
 
+import { BabyReportPhotos } from '../baby-reports/baby-report-photos';
 import { ApprovalActions } from './approval-actions';
 import { ExportActions } from './export-actions';
 import { ReportViewer } from './report-viewer';
@@ -17,7 +18,7 @@ import { ReviseButton } from './revise-button';
 
 function renderActions(report: ReportReference, document: ReportDocument | undefined): ReactNode {
   if (document?.allowedActions.includes('approve')) return <ApprovalActions report={report} document={document} />;
-  return document?.status === 'approved' && <ExportActions report={report} document={document} />;
+  return document?.approvedAt ? <ExportActions report={report} document={document} /> : null;
 }
 
 /** A report as staff see it: a preview in either language, and the actions that its status allows. */
@@ -45,7 +46,10 @@ export function ReportScreen(): ReactNode {
   );
   return (
     <Screen header={header} footer={renderActions(report, document)}>
-      <ReportViewer query={query} />
+      <ReportViewer
+        query={query}
+        header={report.reportType === 'baby-reports' && <BabyReportPhotos reportId={report.reportId} />}
+      />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ export const REPORT_STATUS_APPEARANCES: Record<ReportStatus, IconAppearance> = {
   returned: { icon: Undo, tone: 'error' },
   submitted: { icon: Clock, tone: 'primary' },
   approved: { icon: Check, tone: 'success' },
+  acknowledged: { icon: Check, tone: 'success' },
 };
 
 export function ReportStatusTag({ status }: { status: ReportStatus }): ReactNode {

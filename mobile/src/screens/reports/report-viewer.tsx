@@ -9,16 +9,25 @@ import { QueryContent } from '@/components/states/query-content';
 import type { ScreenQuery } from '@/hooks/types';
 import { useMarkRecordRead } from '@/hooks/use-notifications';
 
-/** A screen's body: the pages of a report. */
-export function ReportViewer({ query }: { query: ScreenQuery<ReportDocument> }): ReactNode {
+export function SupersededBanner(): ReactNode {
   const { t } = useTranslation();
+  return <Banner tone="warning" icon={History} message={t('reports.superseded')} />;
+}
+
+/** A screen's body: the pages of a report. */
+export function ReportViewer({ query, header }: { query: ScreenQuery<ReportDocument>; header?: ReactNode }): ReactNode {
   useMarkRecordRead(query.data);
   return (
     <QueryContent query={query} skeleton="document">
       {({ pageUrls, isSuperseded }) => (
         <PdfPages
           pageUrls={pageUrls}
-          header={isSuperseded && <Banner tone="warning" icon={History} message={t('reports.superseded')} />}
+          header={
+            <>
+              {isSuperseded && <SupersededBanner />}
+              {header}
+            </>
+          }
         />
       )}
     </QueryContent>

@@ -1,6 +1,8 @@
 import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
+import Bandage from 'lucide-react-native/icons/bandage';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Milk from 'lucide-react-native/icons/milk';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionGrid } from '@/components/action-grid';
 import type { IconAppearance } from '@/components/icon-tile';
 import { Sheet } from '@/components/sheet';
-import { useIsPrincipal } from '@/hooks/use-account';
+import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 interface NewAction extends IconAppearance {
   label: string;
@@ -19,8 +21,17 @@ interface NewAction extends IconAppearance {
 export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const isPrincipal = useIsPrincipal();
+  const account = useAccount().data;
   const actions: NewAction[] = [
     { label: t('assessments.assessment'), icon: ClipboardList, tone: 'primary', href: '/assessments/new' },
+    {
+      label: t('babyReports.babyReport'),
+      icon: Milk,
+      tone: 'warning',
+      href: '/baby-reports',
+      isHidden: !account?.babyAddon,
+    },
+    { label: t('incidents.incident'), icon: Bandage, tone: 'error', href: '/incidents/new' },
     { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
     { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },
   ];

@@ -1,0 +1,1 @@
+export { FamilyBabyReportScreen as default } from '@/screens/baby-reports/baby-report-screens';

@@ -1,0 +1,1 @@
+export { FamilyIncidentScreen as default } from '@/screens/incidents/family-incident-screen';

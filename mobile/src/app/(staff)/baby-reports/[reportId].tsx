@@ -1,0 +1,1 @@
+export { StaffBabyReportScreen as default } from '@/screens/baby-reports/baby-report-screens';

@@ -1,0 +1,1 @@
+export { BabyClassScreen as default } from '@/screens/baby-reports/baby-class-screen';

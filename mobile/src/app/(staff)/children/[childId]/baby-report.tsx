@@ -1,0 +1,1 @@
+export { BabyTimelineScreen as default } from '@/screens/baby-reports/baby-timeline-screen';

@@ -1,0 +1,1 @@
+export { IncidentListScreen as default } from '@/screens/incidents/incident-list-screen';

@@ -1,0 +1,1 @@
+export { IncidentSummaryScreen as default } from '@/screens/incidents/incident-summary-screen';

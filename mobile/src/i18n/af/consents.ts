@@ -1,0 +1,28 @@
+export const consents = {
+  photosOf: 'Foto’s van {{name}}',
+  allowed: 'Toegelaat',
+  notAllowed: 'Nie toegelaat nie',
+  explanation:
+    'Met toestemming kan {{name}} ’n profielfoto en foto’s in dagverslae hê. Net die personeel en {{name}} se voogde sien dit. Foto’s van ’n besering vir ’n voorvalverslag het nie toestemming nodig nie.',
+  ownAnswer: 'Jou antwoord',
+  paperAnswer: 'Antwoord op die getekende papiervorm',
+  allow: 'Laat toe',
+  refuse: 'Weier',
+  readOnly: '’n Ouer antwoord op hul eie foon, of die skoolhoof teken ’n papiervorm aan.',
+  overruled: 'Foto’s bly af solank ’n ander antwoord nee is. Sien die geskiedenis hieronder.',
+  withdraw: 'Trek toestemming terug',
+  withdrawTitle: 'Trek fototoestemming terug?',
+  withdrawMessage:
+    '{{name}} se profielfoto en dagverslagfoto’s word dadelik versteek, en geen nuwes kan bygevoeg word nie.',
+  missing: '{{name}} se ouers het nie toestemming vir foto’s gegee nie.',
+  history: 'Geskiedenis',
+  granted: 'Toestemming gegee',
+  refused: 'Toestemming geweier',
+  onPaper: 'Op papier, aangeteken deur {{name}}',
+  noLongerApplies: 'Geld nie meer nie',
+  emptyTitle: 'Nog geen antwoord nie',
+  emptyMessage: 'Foto’s is af totdat toestemming gegee word.',
+  profilePhoto: 'Profielfoto',
+  profilePhotoHint: 'Personeel sien dit langs die naam in lyste.',
+  profilePhotoNeedsConsent: 'Hiervoor is fototoestemming nodig.',
+};
