@@ -9,13 +9,13 @@ import type { ChildSummary } from '@/api/types';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
+import { confirmPhotoRemoval } from '@/components/photos/confirm-photo-removal';
 import { PhotoSourceSheet } from '@/components/photos/photo-source-sheet';
 import { Row } from '@/components/row';
 import { useRemoveProfilePhoto, useSetProfilePhoto } from '@/hooks/use-consents';
 import { showErrorToast } from '@/store/toast';
 import { spacing } from '@/theme';
 
-import { confirmPhotoRemoval } from '@/components/photos/confirm-photo-removal';
 import { ChildThumbnail } from '../children/child-thumbnail';
 
 export function ProfilePhotoCard({ child, hasConsent }: { child: ChildSummary; hasConsent: boolean }): ReactNode {
