@@ -2,14 +2,15 @@ import type { QueryFunctionContext } from '@tanstack/react-query';
 
 import { getFamilyHome, getStaffHome } from '@/api/endpoints/home';
 import type { FamilyHome, StaffHome } from '@/api/types';
+import { STAFF_HOME_QUERY_KEY } from '@/lib/query-keys';
 import { cacheRegisters } from '@/lib/register-cache';
+
 
 import type { ScreenQuery } from './types';
 import { useChildren } from './use-children';
 import { useClasses } from './use-classes';
 import { useScreenQuery } from './use-screen-query';
 
-export const STAFF_HOME_QUERY_KEY = ['staff-home'];
 
 const POLL_INTERVAL_MS = 60_000;
 

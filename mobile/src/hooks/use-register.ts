@@ -13,7 +13,7 @@ import type { QueuedMark } from '@/outbox/operations/attendance';
 import { enqueueWrites } from '@/outbox/outbox';
 
 import type { ScreenQuery } from './types';
-import { STAFF_HOME_QUERY_KEY } from './use-home';
+import { STAFF_HOME_QUERY_KEY } from '@/lib/query-keys';
 import { usePendingWrites } from './use-outbox';
 import { useScreenQuery } from './use-screen-query';
 

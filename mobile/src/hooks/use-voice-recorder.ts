@@ -36,12 +36,12 @@ export interface VoiceRecorder {
 
 /** The recorded file is deleted when it is discarded or the component unmounts, unless it was moved before. */
 export function useVoiceRecorder(): VoiceRecorder {
-  const { deleteLocalFile } = useDeviceServices();
+  const { cachedFiles } = useDeviceServices();
   const audioRecorder = useAudioRecorder(SPEECH_OPTIONS);
   const [phase, setPhase] = useState<RecorderPhase>({ name: 'idle' });
   const [fileUri, setFileUri] = useState<string | null>(null);
 
-  useEffect(() => (fileUri ? () => deleteLocalFile(fileUri) : undefined), [fileUri, deleteLocalFile]);
+  useEffect(() => (fileUri ? () => cachedFiles.deleteFile(fileUri) : undefined), [fileUri, cachedFiles]);
 
   /** For example, a phone call holds the microphone. */
   function handleFailure(): undefined {

@@ -59,9 +59,9 @@ export function deriveRegister(
   if (!className) return undefined;
   const items = activeChildren
     .filter((child) => child.classId === classId && child.enrolmentDate <= date)
-    .map(({ id: childId, firstName, lastName, allergies }) => {
+    .map(({ id: childId, firstName, lastName, photoUrl, allergies }) => {
       const attendance = reportedAbsences.find((absence) => absence.childId === childId && absence.date === date);
-      return { ...(attendance ?? UNMARKED), childId, firstName, lastName, allergies };
+      return { ...(attendance ?? UNMARKED), childId, firstName, lastName, photoUrl, allergies };
     });
   return { classId, className, date, closedDay: closedDays.find((day) => day.date === date) ?? null, items };
 }

@@ -5,6 +5,9 @@ import { selectActiveAccounts } from '../../src/modules/accounts/queries.ts';
 import type { DevDependencies } from '../dependencies.ts';
 import { seedAssessments } from './assessments.ts';
 import { seedAttendance } from './attendance.ts';
+import { seedBabyReports } from './baby-reports.ts';
+import { seedPhotoConsents } from './consents.ts';
+import { seedIncidents } from './incidents.ts';
 import { seedOpenInvites } from './invites.ts';
 import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
@@ -18,6 +21,9 @@ const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, no
   seedAttendance,
   seedLearningRecords,
   seedAssessments,
+  seedPhotoConsents,
+  seedIncidents,
+  seedBabyReports,
 ];
 
 export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {

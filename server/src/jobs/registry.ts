@@ -1,6 +1,7 @@
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredRateLimits } from '../modules/accounts/jobs.ts';
 import { processAbsenceCutoffs } from '../modules/attendance/jobs.ts';
+import { sendIncidentReminders } from '../modules/incidents/jobs.ts';
 import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
@@ -28,4 +29,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'process_absence_cutoffs', schedule: '* * * * *', run: processAbsenceCutoffs },
   { name: 'delete_unattached_audio', schedule: '0 23 * * *', run: deleteUnattachedAudio },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
+  { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },
 ];

@@ -24,6 +24,9 @@ export const outbox = {
     editAssessment: 'Assessering',
     createObservation: 'Waarneming',
     editObservation: 'Gewysigde waarneming',
+    createIncident: 'Nuwe voorval',
+    editIncident: 'Voorval',
+    writeBabyEntry: 'Dagverslag',
     uploadFile: 'Foto of opname',
   },
 };

@@ -24,6 +24,9 @@ export const outbox = {
     editAssessment: 'Assessment',
     createObservation: 'Observation',
     editObservation: 'Edited observation',
+    createIncident: 'New incident',
+    editIncident: 'Incident',
+    writeBabyEntry: 'Baby report',
     uploadFile: 'Photo or recording',
   },
 };

@@ -1,6 +1,8 @@
 import { sendAssessmentChanges } from './assessments';
 import { sendMarks } from './attendance';
 import { sendNewObservation, sendObservationEdit } from './observations';
+import { sendBabyEntryWrite } from './baby-reports';
+import { sendIncidentWrite, sendNewIncident } from './incidents';
 import { sendUpload } from './uploads';
 
 /**
@@ -11,6 +13,9 @@ export const OUTBOX_OPERATIONS = {
   editAssessment: sendAssessmentChanges,
   createObservation: sendNewObservation,
   editObservation: sendObservationEdit,
+  createIncident: sendNewIncident,
+  editIncident: sendIncidentWrite,
+  writeBabyEntry: sendBabyEntryWrite,
   uploadFile: sendUpload,
 };
 

@@ -21,6 +21,8 @@ import { ChildReportsTab } from '../assessments/child-reports-tab';
 import { ChildAttendanceTab } from '../attendance/child-attendance-tab';
 import { ChildObservationsTab } from '../observations/child-observations-tab';
 import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
+import { ChildConsentsTab } from '../consents/consent-tabs';
+import { ChildIncidentsTab } from '../incidents/child-incidents-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 
@@ -30,6 +32,8 @@ const TABS = {
   attendance: ChildAttendanceTab,
   observations: ChildObservationsTab,
   redFlags: ChildRedFlagsTab,
+  incidents: ChildIncidentsTab,
+  consents: ChildConsentsTab,
 };
 
 type TabName = keyof typeof TABS;
@@ -49,6 +53,7 @@ export function ChildProfileScreen(): ReactNode {
           <ScrollBody onRefresh={refetchActiveQueries}>
             <ProfileHeading
               name={formatFullName(child)}
+              photoUrl={child.photoUrl}
               details={joinDetails(
                 child.className,
                 formatAge(child.dateOfBirth),

@@ -6,6 +6,9 @@ import { Chips } from '@/components/chips';
 import { TabHeader } from '@/components/screen/header';
 
 import { FamilyAttendanceTab } from '../attendance/family-attendance';
+import { FamilyBabyReportsTab } from '../baby-reports/family-baby-reports-tab';
+import { FamilyConsentsTab } from '../consents/consent-tabs';
+import { FamilyIncidentsTab } from '../incidents/family-incidents-tab';
 import { FamilyReportsTab } from './family-reports-tab';
 import { FamilyScreen } from './family-screen';
 
@@ -13,6 +16,9 @@ import { FamilyScreen } from './family-screen';
 const TABS = {
   reports: FamilyReportsTab,
   attendance: FamilyAttendanceTab,
+  incidents: FamilyIncidentsTab,
+  babyReports: FamilyBabyReportsTab,
+  consents: FamilyConsentsTab,
 };
 
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];

@@ -11,7 +11,9 @@ import { SectionHeading } from '@/components/section-heading';
 import { refetchActiveQueries } from '@/hooks/use-screen-query';
 
 import { ReportAbsenceCard } from '../attendance/report-absence-card';
+import { LatestBabyReportCard } from '../baby-reports/latest-baby-report-card';
 import { GreetingHeader } from '../home/greeting-header';
+import { IncidentsToSignCard } from '../incidents/incidents-to-sign-card';
 import { FamilyAssessmentRow } from './family-assessment-row';
 import { FamilyScreen } from './family-screen';
 import { TodayCard } from './today-card';
@@ -47,6 +49,8 @@ export function TodayScreen(): ReactNode {
       {(child) => (
         <ScrollBody onRefresh={refetchActiveQueries}>
           <TodayCard child={child} />
+          <IncidentsToSignCard child={child} />
+          <LatestBabyReportCard child={child} />
           <ReportAbsenceCard child={child} />
           <LatestAssessments child={child} />
         </ScrollBody>

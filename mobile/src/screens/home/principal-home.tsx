@@ -15,6 +15,7 @@ import { Text } from '@/components/text';
 import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { RedFlagTile } from '../red-flags/red-flag-tile';
+import { CareSection } from './care-section';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -73,6 +74,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
       </Columns>
       <RedFlagTile redFlagCount={home.redFlagCount} />
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
+      <CareSection home={home} />
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />
     </>

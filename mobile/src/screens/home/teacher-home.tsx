@@ -10,6 +10,7 @@ import { StatTile } from '@/components/stat-tile';
 import { useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { RedFlagTile } from '../red-flags/red-flag-tile';
+import { CareSection } from './care-section';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -50,6 +51,7 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
         )}
       </Columns>
       <RedFlagTile redFlagCount={home.redFlagCount} />
+      <CareSection home={home} />
       <ReturnedSection home={home} />
       <ClassesSection classes={home.classes} />
     </>

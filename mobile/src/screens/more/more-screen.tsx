@@ -19,6 +19,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 import { LearningRows } from '../assessments/learning-rows';
+import { CareLinks } from './care-links';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +44,8 @@ export function MoreScreen(): ReactNode {
           <Row icon={ClipboardList} title={t('assessments.title')} onPress={() => router.push('/assessments')} />
           <LearningRows />
         </RowCard>
+
+        <CareLinks />
 
         {isPrincipal && (
           <>

@@ -3,7 +3,10 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Bandage from 'lucide-react-native/icons/bandage';
 import FileText from 'lucide-react-native/icons/file-text';
+import Milk from 'lucide-react-native/icons/milk';
+import Signature from 'lucide-react-native/icons/signature';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo from 'lucide-react-native/icons/undo-2';
 
@@ -26,6 +29,15 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   attendance_absent: { icon: CalendarX, tone: 'error', getHref: ({ refId }) => `/family/attendance/${refId}` },
   attendance_corrected: { icon: CalendarCheck, tone: 'success', getHref: ({ refId }) => `/family/attendance/${refId}` },
   register_reminder: { icon: AlarmClock, tone: 'warning', getHref: ({ refId }) => `/classes/${refId}/register` },
+  baby_report_approved: { icon: Milk, tone: 'success', getHref: ({ refId }) => `/family/baby-reports/${refId}` },
+  baby_report_batch_submitted: { icon: Milk, tone: 'primary', getHref: () => '/approve' },
+  baby_report_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/baby-reports/${refId}` },
+  baby_report_submitted: { icon: Milk, tone: 'primary', getHref: ({ refId }) => `/baby-reports/${refId}` },
+  incident_acknowledged: { icon: Signature, tone: 'success', getHref: ({ refId }) => `/incidents/${refId}` },
+  incident_approved: { icon: Signature, tone: 'warning', getHref: ({ refId }) => `/family/incidents/${refId}` },
+  incident_reminder: { icon: Signature, tone: 'error', getHref: ({ refId }) => `/family/incidents/${refId}` },
+  incident_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/incidents/${refId}` },
+  incident_submitted: { icon: Bandage, tone: 'error', getHref: ({ refId }) => `/reports/incidents/${refId}` },
   trial_ended: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
   trial_ending: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
 };

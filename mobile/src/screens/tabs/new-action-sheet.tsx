@@ -1,8 +1,10 @@
 import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
+import Bandage from 'lucide-react-native/icons/bandage';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Mic from 'lucide-react-native/icons/mic';
+import Milk from 'lucide-react-native/icons/milk';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionGrid } from '@/components/action-grid';
 import type { IconAppearance } from '@/components/icon-tile';
 import { Sheet } from '@/components/sheet';
-import { useIsPrincipal } from '@/hooks/use-account';
+import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 interface NewAction extends IconAppearance {
   label: string;
@@ -21,10 +23,19 @@ interface NewAction extends IconAppearance {
 export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const isPrincipal = useIsPrincipal();
+  const account = useAccount().data;
   const actions: NewAction[] = [
     { label: t('register.title'), icon: CalendarCheck, tone: 'success', href: '/registers' },
     { label: t('observations.observation'), icon: Mic, tone: 'accent', href: '/observations/new' },
     { label: t('assessments.assessment'), icon: ClipboardList, tone: 'primary', href: '/assessments/new' },
+    {
+      label: t('babyReports.babyReport'),
+      icon: Milk,
+      tone: 'warning',
+      href: '/baby-reports',
+      isHidden: !account?.babyAddon,
+    },
+    { label: t('incidents.incident'), icon: Bandage, tone: 'error', href: '/incidents/new' },
     { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
     { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },
   ];

@@ -7,6 +7,9 @@ const AUDIT_ACTIONS = [
   'child_identity_read',
   'guardian_linked',
   'guardian_unlinked',
+  'photo_consent_granted',
+  'photo_consent_refused',
+
   'report_approved',
 ] as const;
 

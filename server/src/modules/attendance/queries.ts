@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically, isAnyOf } from '../../db/expressions.ts';
@@ -7,7 +7,10 @@ import { attendanceMarks, type MarkRow } from '../../db/tables/attendance.ts';
 import { children, type ChildRow } from '../../db/tables/children.ts';
 import { classes, type ClassRow } from '../../db/tables/classes.ts';
 import type { DateRange } from '../../lib/school-time.ts';
+import { childPhotoUrl } from '../children/queries.ts';
 import { isEnrolledBetween } from './enrolment.ts';
+
+export type EnrolledChild = ChildRow & { photoUrl: string | null };
 
 export interface AttendanceScope extends DateRange {
   schoolId: string;
@@ -68,9 +71,9 @@ export function selectEnrolledChildren(
   database: Database,
   schoolId: string,
   { startDate, endDate }: DateRange,
-): Promise<ChildRow[]> {
+): Promise<EnrolledChild[]> {
   return database
-    .select()
+    .select({ ...getTableColumns(children), photoUrl: childPhotoUrl })
     .from(children)
     .where(and(eq(children.schoolId, schoolId), isEnrolledBetween(startDate, endDate)))
     .orderBy(collateAlphabetically(children.firstName), collateAlphabetically(children.lastName), children.id);

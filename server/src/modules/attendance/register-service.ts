@@ -6,7 +6,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import { addDaysToDate, getSchoolDate, listDates } from '../../lib/school-time.ts';
 import { findClass, selectOpenClasses } from '../classes/queries.ts';
 import { type AttendancePeriod, type ChildDay, loadAttendancePeriod } from './period.ts';
-import { selectEnrolledChildren } from './queries.ts';
+import { type EnrolledChild, selectEnrolledChildren } from './queries.ts';
 import type { ClassRegister, RegisterOverview } from './schemas.ts';
 
 /** How many days after today a phone that stays offline knows the closed days and reported absences. */
@@ -14,7 +14,7 @@ const OFFLINE_DAY_COUNT = 14;
 
 /** An attendance period with every child who was enrolled during it. */
 export interface SchoolAttendance extends AttendancePeriod {
-  children: ChildRow[];
+  children: EnrolledChild[];
 }
 
 export async function loadSchoolAttendance(

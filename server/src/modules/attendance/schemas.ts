@@ -59,10 +59,10 @@ const attendanceSchema = z.object({
 });
 export type Attendance = z.output<typeof attendanceSchema>;
 
-const { firstName, lastName, allergies } = childSummarySchema.shape;
+const { firstName, lastName, photoUrl, allergies } = childSummarySchema.shape;
 
 const registerItemSchema = attendanceSchema
-  .extend({ childId: idSchema, firstName, lastName, allergies })
+  .extend({ childId: idSchema, firstName, lastName, photoUrl, allergies })
   .meta({ id: 'RegisterItem' });
 
 export const registerQuerySchema = z.object({ date: dateSchema.optional() });
@@ -138,7 +138,7 @@ export const childAttendanceSchema = z
 export type ChildAttendance = z.output<typeof childAttendanceSchema>;
 
 const absenteeSchema = z
-  .object({ childId: idSchema, firstName, lastName, className: z.string(), absentCount: z.int() })
+  .object({ childId: idSchema, firstName, lastName, photoUrl, className: z.string(), absentCount: z.int() })
   .meta({ id: 'Absentee' });
 export type Absentee = z.output<typeof absenteeSchema>;
 

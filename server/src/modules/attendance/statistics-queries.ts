@@ -5,6 +5,7 @@ import { collateAlphabetically } from '../../db/expressions.ts';
 import { attendanceMarks, type MarkRow } from '../../db/tables/attendance.ts';
 import { children } from '../../db/tables/children.ts';
 import { classes } from '../../db/tables/classes.ts';
+import { childPhotoUrl } from '../children/queries.ts';
 import { isEnrolledBetween } from './enrolment.ts';
 import { type AttendanceScope, isMarkInScope } from './queries.ts';
 import type { Absentee, StatusCounts } from './schemas.ts';
@@ -44,7 +45,7 @@ export function selectDailyCounts(database: Database, scope: AttendanceScope): P
 export function selectAbsentees(database: Database, scope: AttendanceScope, classId?: string): Promise<Absentee[]> {
   const { id: childId, firstName, lastName } = children;
   return database
-    .select({ childId, firstName, lastName, className: classes.name, absentCount: count() })
+    .select({ childId, firstName, lastName, photoUrl: childPhotoUrl, className: classes.name, absentCount: count() })
     .from(attendanceMarks)
     .innerJoin(children, eq(childId, attendanceMarks.childId))
     .innerJoin(classes, eq(classes.id, children.classId))

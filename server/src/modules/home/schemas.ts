@@ -4,6 +4,7 @@ import { assessmentSummarySchema, classProgressSchema, reportCountsSchema } from
 import { attendanceDaySchema, registerOverviewSchema } from '../attendance/schemas.ts';
 import { childSummarySchema } from '../children/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
+import { familyCareSchema, staffCareSchema } from './care.ts';
 
 const setupChecklistSchema = z
   .object({
@@ -28,6 +29,7 @@ export const staffHomeSchema = z
     attendance: registerOverviewSchema,
     approvalCount: z.int(),
     redFlagCount: z.int(),
+    care: staffCareSchema,
     returnedAssessments: z.array(assessmentSummarySchema),
     /** Null for a teacher, and once the school is set up. */
     setupChecklist: setupChecklistSchema.nullable(),
@@ -40,6 +42,7 @@ const familyChildSchema = childSummarySchema
     attendance: attendanceDaySchema,
     staffNames: z.array(z.string()),
     latestAssessments: z.array(assessmentSummarySchema),
+    care: familyCareSchema,
   })
   .meta({ id: 'FamilyChild' });
 

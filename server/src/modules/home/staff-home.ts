@@ -11,6 +11,7 @@ import { getPlanStatus } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
 import { countUnresolvedRedFlags } from '../red-flags/queries.ts';
 import { countSubmittedReports } from '../reports/queries.ts';
+import { getStaffCare } from './care.ts';
 import type { SetupChecklist, StaffHome } from './schemas.ts';
 
 /** After this, a school that has no logo or no second staff member is no longer prompted for them. */
@@ -39,7 +40,7 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance, redFlagCount] =
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance, redFlagCount, care] =
     await Promise.all([
       getTermProgress(dependencies, user),
       listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
@@ -47,6 +48,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
       getSetupChecklist(dependencies, user),
       getRegisterOverview(dependencies, user),
       countUnresolvedRedFlags(dependencies.database, user.schoolId),
+      getStaffCare(dependencies, user),
     ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
@@ -57,6 +59,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     reportCounts: ownClass?.reportCounts ?? sumReportCounts(classes.map((schoolClass) => schoolClass.reportCounts)),
     approvalCount,
     redFlagCount,
+    care,
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
     attendance,
