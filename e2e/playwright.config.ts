@@ -27,7 +27,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none', '--use-fake-device-for-media-stream'],
     },
   },
   webServer: [

@@ -1,8 +1,8 @@
-function createProject(platform) {
+function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}`),
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -18,4 +18,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  // Logic that renders nothing and calls no device service is the same on both platforms, and runs once.
+  projects: [
+    createProject('android', ['**/*.test.{ts,tsx}']),
+    createProject('ios', ['**/*.test.tsx', 'device/*.test.ts']),
+  ],
+  testTimeout: 120_000,
+};

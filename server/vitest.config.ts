@@ -7,6 +7,9 @@ export default defineConfig({
     setupFiles: 'test/support/setup.ts',
     // Far from South Africa, so a date taken from the process time zone fails a test.
     env: { TZ: 'America/Los_Angeles' },
+    // Loading the server takes longer than most test files. Each file still gets a database of its own.
+    isolate: false,
+    maxWorkers: '100%',
     restoreMocks: true,
     slowTestThreshold: 5000,
     testTimeout: 30_000,

@@ -47,8 +47,12 @@ export function reconnectApi(page) {
   return page.unroute(`${API_URL}/**`);
 }
 
-/** Reloads the page once the app's writes to its local database have finished. */
+/** Waits until the app has no request in flight and no write to its local database pending. */
+export function waitUntilIdle(page) {
+  return page.waitForFunction(() => window.pendingOperationCount === 0);
+}
+
 export async function restartApp(page) {
-  await page.waitForFunction(() => window.pendingWorkerMessageCount === 0);
+  await waitUntilIdle(page);
   await page.reload();
 }

@@ -3,17 +3,24 @@ import { expect, test as baseTest } from '@playwright/test';
 import { API_URL, APP_URL } from './addresses';
 import { anonymous } from './api';
 
-/** The browser's SQLite runs in a worker that answers each message once, so a count of 0 means that it is idle. */
-function countPendingWorkerMessages() {
-  window.pendingWorkerMessageCount = 0;
+/** Counts open requests and unanswered messages to the worker in which the browser runs SQLite. */
+function countPendingOperations() {
+  window.pendingOperationCount = 0;
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    send(body) {
+      window.pendingOperationCount++;
+      this.addEventListener('loadend', () => setTimeout(() => window.pendingOperationCount--));
+      super.send(body);
+    }
+  };
   window.Worker = class extends Worker {
     constructor(...parameters) {
       super(...parameters);
-      this.addEventListener('message', () => window.pendingWorkerMessageCount--);
+      this.addEventListener('message', () => window.pendingOperationCount--);
     }
 
     postMessage(...parameters) {
-      window.pendingWorkerMessageCount++;
+      window.pendingOperationCount++;
       super.postMessage(...parameters);
     }
   };
@@ -34,7 +41,7 @@ export const test = baseTest.extend({
         ...contextOptions,
       });
       contexts.push(context);
-      await context.addInitScript(countPendingWorkerMessages);
+      await context.addInitScript(countPendingOperations);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.message));
       page.on('console', (message) => {

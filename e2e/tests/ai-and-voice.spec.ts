@@ -7,6 +7,7 @@ import {
   findButton,
   findText,
   reconnectApi,
+  restartApp,
   tapButton,
 } from '../support/actions';
 import { createRatedAssessment, createTestSchool } from '../support/api';
@@ -105,7 +106,7 @@ test('a recording made offline survives a restart, and is played and transcribed
   await tapButton(page, 'Save');
   await findText(page, 'Observation saved').waitFor();
 
-  await page.reload();
+  await restartApp(page);
   await expect(findText(page, 'Saved on phone')).toBeVisible();
   await reconnectApi(page);
   await expect(findText(page, 'Saved on phone')).toBeHidden();

@@ -8,16 +8,15 @@ import {
   findText,
   pickDateTime,
   reconnectApi,
+  restartApp,
   tapButton,
+  waitUntilIdle,
 } from '../support/actions';
 import { getEmails } from '../support/api';
 import { createMorningSchool, findMarkButton, SCHOOL_DATE, setSchoolTime } from '../support/attendance';
 import { test } from '../support/fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Responses are written to SQLite in the background, with no sign on screen. */
-const CACHE_WRITE_DELAY_MS = 3000;
 
 /** Longer than the register's poll interval. */
 const SYNC_OPTIONS = { timeout: 25_000 };
@@ -77,12 +76,12 @@ test('a teacher who only opened Home takes the register offline after a restart 
   await school.principal.patch(`/children/${school.childId}`, { allergies: 'Peanuts' });
   const page = await openApp(school.teacher, '/home');
   await findButton(page, 'Finish Sunbirds').waitFor();
-  await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+  await waitUntilIdle(page);
   await disconnectApi(page);
   await setSchoolTime('07:35', '2027-03-03');
   await page.clock.setSystemTime(Date.now() + DAY_MS);
 
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Finish Sunbirds');
   await expect(findText(page, 'Today, 3 March')).toBeVisible();
   await expect(findText(page, 'Peanuts')).toBeVisible();

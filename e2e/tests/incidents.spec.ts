@@ -9,6 +9,7 @@ import {
   findButton,
   findText,
   reconnectApi,
+  restartApp,
   tapButton,
   tapTab,
 } from '../support/actions';
@@ -154,7 +155,7 @@ test('a draft started without a signal survives a restart and is sent on reconne
   await findText(page, '2 changes are saved on this phone').waitFor();
   await tapButton(page, 'Save and close');
 
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Carli Botha');
   await expect(findText(page, '4 of 15')).toBeVisible();
   await reconnectApi(page);

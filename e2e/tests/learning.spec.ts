@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { chooseOption, confirmDialog, fillFields, findButton, findText, tapButton } from '../support/actions';
+import {
+  chooseOption,
+  confirmDialog,
+  fillFields,
+  findButton,
+  findText,
+  restartApp,
+  tapButton,
+} from '../support/actions';
 import { createChild, createRatedAssessment, createTestSchool } from '../support/api';
 import { test } from '../support/fixtures';
 
@@ -33,12 +41,9 @@ test('the library is downloaded once, and revalidated after a restart', async ({
   const page = await openApp(teacher, '/templates/new');
   await page.getByRole('checkbox').first().waitFor();
 
-  // The library is shown before it is stored, so a restart that comes too soon downloads it again.
-  await expect(async () => {
-    const [response] = await Promise.all([page.waitForResponse('**/skills'), page.reload()]);
-    expect(response.status()).toBe(304);
-  }).toPass({ intervals: [2000, 6000] });
+  const [response] = await Promise.all([page.waitForResponse('**/skills'), restartApp(page)]);
 
+  expect(response.status()).toBe(304);
   await expect(page.getByRole('checkbox').first()).toBeVisible();
 });
 

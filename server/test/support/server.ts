@@ -31,9 +31,11 @@ export async function startTestServer(templateUrl?) {
 }
 
 export async function stopTestServer() {
-  httpServer.close();
-  await dependencies.pool.end();
-  await rm(mediaDirectory, { recursive: true });
+  httpServer.closeAllConnections();
+  await once(httpServer.close(), 'close');
+  await rm(mediaDirectory, { recursive: true, force: true });
+  // Dropping the database closes the pool's connections and leaves the pool usable for the next test file.
+  await dropDatabase(databaseUrl);
 }
 
 /** Runs every scheduled job once and drains the queue. */
