@@ -12,14 +12,20 @@ import { registerGuardianRoutes } from './modules/guardians/routes.ts';
 import { registerHealthRoutes } from './modules/health/routes.ts';
 import { registerHomeRoutes } from './modules/home/routes.ts';
 import { registerInviteRoutes } from './modules/invites/routes.ts';
+import { registerKioskRoutes } from './modules/kiosks/routes.ts';
+import { registerLeaveRoutes } from './modules/leave/routes.ts';
 import { registerLinkRoutes } from './modules/links/routes.ts';
 import { registerMediaRoutes } from './modules/media/routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/routes.ts';
+import { registerQualificationRoutes } from './modules/qualifications/routes.ts';
+import { registerRatioRoutes } from './modules/ratios/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
+import { registerScheduleRoutes } from './modules/schedule/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
 import { registerSkillRoutes } from './modules/skills/routes.ts';
 import { registerStaffRoutes } from './modules/staff/routes.ts';
 import { registerTemplateRoutes } from './modules/templates/routes.ts';
+import { registerTimekeepingRoutes } from './modules/timekeeping/routes.ts';
 
 const ROUTE_REGISTRARS = [
   registerAccountRoutes,
@@ -33,14 +39,20 @@ const ROUTE_REGISTRARS = [
   registerHealthRoutes,
   registerHomeRoutes,
   registerInviteRoutes,
+  registerKioskRoutes,
+  registerLeaveRoutes,
   registerLinkRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,
+  registerQualificationRoutes,
+  registerRatioRoutes,
   registerReportRoutes,
+  registerScheduleRoutes,
   registerSchoolRoutes,
   registerSkillRoutes,
   registerStaffRoutes,
   registerTemplateRoutes,
+  registerTimekeepingRoutes,
 ];
 
 export function createApiRouter(dependencies: Dependencies): ApiRouter {

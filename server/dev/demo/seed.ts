@@ -8,6 +8,7 @@ import { seedAttendance } from './attendance.ts';
 import { seedOpenInvites } from './invites.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
+import { seedStaff } from './staff.ts';
 
 const HISTORY_DAYS = 170;
 
@@ -16,6 +17,7 @@ const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, no
   seedOpenInvites,
   seedAttendance,
   seedAssessments,
+  seedStaff,
 ];
 
 export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {

@@ -7,23 +7,32 @@ import { ApiError } from './errors.ts';
 
 const TOKEN_LIFETIME_DAYS = 30;
 
-interface AccessTokenClaims {
+export interface AccessTokenClaims {
+  /** The id of a kiosk if `isKiosk` is set, and otherwise of a user. */
   sub: string;
-  tokenVersion: number;
+  isKiosk?: true;
+  tokenVersion?: number;
 }
 
-export async function issueAccessToken(
-  { clock, settings }: Dependencies,
-  user: Pick<UserRow, 'id' | 'tokenVersion'>,
-): Promise<{ token: string }> {
+async function signToken({ clock, settings }: Dependencies, claims: AccessTokenClaims): Promise<{ token: string }> {
   const now = clock.getTime();
-  const token = await new SignJWT({ tokenVersion: user.tokenVersion })
+  const token = await new SignJWT({ ...claims })
     .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(user.id)
     .setIssuedAt(now)
     .setExpirationTime(addDays(now, TOKEN_LIFETIME_DAYS))
     .sign(Buffer.from(settings.jwtSecret));
   return { token };
+}
+
+export function issueAccessToken(
+  dependencies: Dependencies,
+  user: Pick<UserRow, 'id' | 'tokenVersion'>,
+): Promise<{ token: string }> {
+  return signToken(dependencies, { sub: user.id, tokenVersion: user.tokenVersion });
+}
+
+export function issueKioskToken(dependencies: Dependencies, kioskId: string): Promise<{ token: string }> {
+  return signToken(dependencies, { sub: kioskId, isKiosk: true });
 }
 
 export async function verifyAccessToken({ clock, settings }: Dependencies, token: string): Promise<AccessTokenClaims> {

@@ -2,7 +2,7 @@ import { type Request, type Response, Router } from 'express';
 
 import type { Clock } from '../adapters/clock.ts';
 import { assertProfessionalFeatures } from '../modules/plans/plan.ts';
-import type { Authenticator, CurrentUser } from './authentication.ts';
+import type { Authenticator, Caller } from './authentication.ts';
 import { ApiError } from './errors.ts';
 import type {
   FileResponse,
@@ -33,7 +33,7 @@ export class ApiRouter {
   readonly delete = this.createRegistrar('delete');
 
   constructor(
-    private readonly authenticateUser: Authenticator,
+    private readonly authenticateCaller: Authenticator,
     private readonly clock: Clock,
   ) {}
 
@@ -41,10 +41,11 @@ export class ApiRouter {
     return (path, definition, handler) => {
       this.operations.push({ ...definition, method, path });
       this.expressRouter[method](path, async (request, response) => {
-        const user = await this.authorizeRequest(request, definition);
+        const caller = await this.authorizeRequest(request, definition);
         const file = definition.maxUploadBytes && (await readUpload(request, response, definition.maxUploadBytes));
         const context = {
-          user,
+          user: caller?.user,
+          kiosk: caller?.kiosk,
           file,
           params: definition.params && parseInput(definition.params, request.params),
           query: definition.query && parseInput(definition.query, request.query),
@@ -60,14 +61,14 @@ export class ApiRouter {
   private async authorizeRequest(
     request: Request,
     { roles, operationId, isProfessional }: RouteDefinition,
-  ): Promise<CurrentUser | undefined> {
+  ): Promise<Caller | undefined> {
     if (roles === 'public') return undefined;
-    const user = await this.authenticateUser(request.headers.authorization);
-    if (!roles.includes(user.role)) {
-      throw new ApiError('FORBIDDEN', `role=${user.role} may not call operationId=${operationId}`);
+    const caller = await this.authenticateCaller(request.headers.authorization);
+    if (![roles].flat().includes(caller.role)) {
+      throw new ApiError('FORBIDDEN', `role=${caller.role} may not call operationId=${operationId}`);
     }
-    if (isProfessional) assertProfessionalFeatures(user.school, this.clock.getTime());
-    return user;
+    if (isProfessional) assertProfessionalFeatures(caller.school, this.clock.getTime());
+    return caller;
   }
 }
 

@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   UNAUTHENTICATED: 401,
 
   FORBIDDEN: 403,
+  INVALID_PIN: 403,
   PLAN_LIMIT: 403,
   PLAN_UPGRADE_REQUIRED: 403,
 
@@ -21,15 +22,22 @@ export const ERROR_STATUSES = {
   DATE_IN_FUTURE: 409,
   EMAIL_IN_USE: 409,
   INVALID_TRANSITION: 409,
+  INVITE_NOT_ACCEPTED: 409,
   INVITE_NOT_OPEN: 409,
   LAST_PRINCIPAL: 409,
+  LEAVE_BALANCE_EXCEEDED: 409,
+  LEAVE_OVERLAP: 409,
+  NO_LEAVE_DAYS: 409,
   NO_RATINGS: 409,
   NO_SCHOOL_DAYS: 409,
+  PIN_REQUIRED: 409,
   REPORT_READ_ONLY: 409,
   SCHOOL_CHOICE_REQUIRED: 409,
+  STAFF_ON_LEAVE: 409,
 
   PAYLOAD_TOO_LARGE: 413,
 
+  KIOSK_LOCKED: 429,
   RATE_LIMITED: 429,
 
   INTERNAL_ERROR: 500,
@@ -39,6 +47,7 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 /** The reasons for which one field of a request is invalid. The app shows their translation at that field. */
 export const FIELD_ERROR_CODES = [
+  'already_used',
   'date_before_birth',
   'date_in_future',
   'date_in_past',
@@ -49,8 +58,13 @@ export const FIELD_ERROR_CODES = [
   'invalid_email',
   'invalid_id_number',
   'invalid_phone',
+  'invalid_pin',
   'password_too_short',
+  'pin_mismatch',
   'required',
+  'time_in_future',
+  'time_order',
+  'time_recorded',
   'too_long',
   'wrong_password',
 ] as const;

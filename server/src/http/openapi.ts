@@ -46,7 +46,7 @@ function describeSuccessResponse({ response }: Operation): ZodOpenApiResponsesOb
 function describeOperation(operation: Operation): ZodOpenApiOperationObject {
   return {
     operationId: operation.operationId,
-    ...(operation.roles === 'public' ? { security: [] } : { 'x-roles': operation.roles }),
+    ...(operation.roles === 'public' ? { security: [] } : { 'x-roles': [operation.roles].flat() }),
     'x-professional': operation.isProfessional,
     requestParams: { path: operation.params ?? z.object(), query: operation.query ?? z.object() },
     requestBody: describeRequestBody(operation),

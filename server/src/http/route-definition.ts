@@ -1,13 +1,14 @@
 import type { z } from 'zod';
 
 import type { Role } from '../lib/enums.ts';
-import type { CurrentUser } from './authentication.ts';
+import type { CurrentKiosk, CurrentUser } from './authentication.ts';
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 export interface RouteDefinition {
   operationId: string;
-  roles: readonly Role[] | 'public';
+  /** A `'kiosk'` route takes only a kiosk's token, and every other route refuses one. */
+  roles: readonly Role[] | 'kiosk' | 'public';
   /** For a write to a Professional feature: a school on Standard gets 403 `PLAN_UPGRADE_REQUIRED`. */
   isProfessional?: boolean;
   params?: z.ZodObject;
@@ -33,7 +34,8 @@ export interface FileResponse {
 type ParsedInput<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
 export interface RouteContext<Definition extends RouteDefinition> {
-  user: Definition['roles'] extends 'public' ? undefined : CurrentUser;
+  user: Definition['roles'] extends readonly Role[] ? CurrentUser : undefined;
+  kiosk: Definition['roles'] extends 'kiosk' ? CurrentKiosk : undefined;
   params: ParsedInput<Definition['params']>;
   query: ParsedInput<Definition['query']>;
   body: ParsedInput<Definition['body']>;

@@ -1,6 +1,6 @@
 import type { Language } from '../lib/enums.ts';
 import { notifications } from './en/notifications.ts';
-import { getTranslator } from './translator.ts';
+import { formatLongDate, getTranslator } from './translator.ts';
 
 export type NotificationType = keyof typeof notifications;
 export const NOTIFICATION_TYPES = Object.keys(notifications) as NotificationType[];
@@ -12,6 +12,10 @@ interface NotificationContent {
   notificationType: NotificationType;
   params: NotificationParams;
   childName: string | null;
+}
+
+export function createDateParams(date: string): NotificationParams {
+  return { dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
 }
 
 /** The bell, e-mail and push share this text. */

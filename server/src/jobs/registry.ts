@@ -5,6 +5,7 @@ import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
+import { sendExpiryAlerts } from '../modules/qualifications/jobs.ts';
 import type { QueuedJob } from './queue.ts';
 
 interface ScheduledJob {
@@ -26,4 +27,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
   { name: 'process_absence_cutoffs', schedule: '* * * * *', run: processAbsenceCutoffs },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
+  { name: 'send_expiry_alerts', schedule: '0 4 * * *', run: sendExpiryAlerts },
 ];

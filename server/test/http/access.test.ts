@@ -4,6 +4,7 @@ import { anonymous, formatError, readBody } from '../support/api-client.ts';
 import { createApprovedAssessment, createSubmittedAssessment } from '../support/assessments.ts';
 import { OPERATIONS, REQUEST_EXAMPLES, sendRequest } from '../support/operations.ts';
 import { createChild, createParent, createTestSchool, registerPrincipal } from '../support/school.ts';
+import { startKiosk } from '../support/staff.ts';
 
 const RANDOM_ID_PATTERN = /[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-/;
 
@@ -23,6 +24,12 @@ it('requires a token everywhere but on the sign-in, link and health routes', () 
   const publicPaths = OPERATIONS.filter((operation) => !operation.roles).map((operation) => operation.path);
 
   expect(publicPaths.filter((path) => !/^\/(auth\/|links\/|health$)/.test(path))).toEqual([]);
+});
+
+it('admits a kiosk to exactly the routes under /kiosk', () => {
+  const kioskOperations = OPERATIONS.filter(({ roles }) => roles?.includes('kiosk'));
+
+  expect(kioskOperations).toEqual(OPERATIONS.filter(({ path }) => /^\/kiosk(\/|$)/.test(path)));
 });
 
 describe.each(OPERATIONS.filter((operation) => operation.roles))('$operationId', (operation) => {
@@ -60,10 +67,20 @@ describe.each(OPERATIONS.filter((operation) => operation.roles))('$operationId',
     },
   );
 
+  if (!operation.roles.includes('kiosk')) {
+    it('refuses a kiosk', async () => {
+      const kiosk = await startKiosk(school.principal);
+
+      expect(formatError(await sendRequest(kiosk, operation, request))).toBe('403 FORBIDDEN');
+    });
+  }
+
   it('is isolated from another school', async () => {
     const { childId, classId, principal, teacher, parent } = school;
+    const otherPrincipal = await registerPrincipal();
+    const outsider = operation.roles.includes('kiosk') ? await startKiosk(otherPrincipal) : otherPrincipal;
 
-    await expectIsolation(await registerPrincipal(), [childId, classId, principal.id, teacher.id, parent.id]);
+    await expectIsolation(outsider, [childId, classId, principal.id, teacher.id, parent.id]);
   });
 
   if (operation.roles.includes('parent')) {

@@ -5,8 +5,10 @@ import { createSchoolIdColumn } from '../tenancy.ts';
 const AUDIT_ACTIONS = [
   'attendance_exported',
   'child_identity_read',
+  'clock_event_corrected',
   'guardian_linked',
   'guardian_unlinked',
+  'payroll_exported',
   'report_approved',
 ] as const;
 

@@ -1,6 +1,6 @@
 import { boolean, date, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-import { LANGUAGE_POLICIES, PLANS } from '../../lib/enums.ts';
+import { type AgeBand, LANGUAGE_POLICIES, PLANS } from '../../lib/enums.ts';
 
 export interface TermDates {
   startDate: string;
@@ -22,6 +22,11 @@ export const schools = pgTable('schools', {
   absenceCutoff: text().notNull().default('09:00'),
   /** The latest date whose cut-off the auto-absent job has processed. */
   autoAbsentDate: date(),
+  /** The most children per staff member. */
+  ratioRules: jsonb()
+    .$type<Record<AgeBand, number>>()
+    .notNull()
+    .default({ '0-18m': 6, '18-36m': 12, '3-4y': 20, '4-5y': 30, '5-6y': 30, grade_r: 30 }),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 

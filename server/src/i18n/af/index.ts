@@ -4,3 +4,4 @@ export { calendar } from './calendar.ts';
 export { links } from './links.ts';
 export { notifications } from './notifications.ts';
 export { pdf } from './pdf.ts';
+export { staff } from './staff.ts';

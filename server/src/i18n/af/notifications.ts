@@ -27,6 +27,30 @@ export const notifications = {
     title: '{{childName}} se verslag wag op goedkeuring',
     body: '{{templateNameAf}}, kwartaal {{term}}.',
   },
+  leave_requested: {
+    title: '{{userName}} het verlof aangevra',
+    body: 'Vanaf {{dateAf}}. Werksdae: {{dayCount}}.',
+  },
+  leave_approved: {
+    title: 'U verlof is goedgekeur',
+    body: 'Vanaf {{dateAf}}. Werksdae: {{dayCount}}.',
+  },
+  leave_declined: {
+    title: 'U verlof is afgekeur',
+    body: 'U aansoek om verlof vanaf {{dateAf}} is nie goedgekeur nie.',
+  },
+  leave_cancelled: {
+    title: '{{userName}} se verlof is gekanselleer',
+    body: 'Die verlof vanaf {{dateAf}} geld nie meer nie.',
+  },
+  qualification_expiring: {
+    title: '{{userName}} se kwalifikasie verval binnekort',
+    body: '{{name}} verval op {{dateAf}}.',
+  },
+  qualification_expired: {
+    title: '{{userName}} se kwalifikasie het verval',
+    body: '{{name}} het op {{dateAf}} verval.',
+  },
   trial_ended: {
     title: 'Die gratis proeftydperk is verby',
     body: 'U skool is nou op Standaard, en al u rekords is steeds hier. U kan Professioneel in Skoolinstellings kies.',

@@ -28,6 +28,30 @@ export const notifications = {
     title: '{{childName}}’s report needs your approval',
     body: '{{templateNameEn}}, term {{term}}.',
   },
+  leave_requested: {
+    title: '{{userName}} asked for leave',
+    body: 'From {{dateEn}}. Working days: {{dayCount}}.',
+  },
+  leave_approved: {
+    title: 'Your leave is approved',
+    body: 'From {{dateEn}}. Working days: {{dayCount}}.',
+  },
+  leave_declined: {
+    title: 'Your leave was declined',
+    body: 'Your request for leave from {{dateEn}} was not approved.',
+  },
+  leave_cancelled: {
+    title: '{{userName}}’s leave was cancelled',
+    body: 'The leave from {{dateEn}} no longer applies.',
+  },
+  qualification_expiring: {
+    title: '{{userName}}’s qualification expires soon',
+    body: '{{name}} expires on {{dateEn}}.',
+  },
+  qualification_expired: {
+    title: '{{userName}}’s qualification has expired',
+    body: '{{name}} reached its expiry date on {{dateEn}}.',
+  },
   trial_ended: {
     title: 'Your free trial has ended',
     body: 'Your school is now on Standard, and all your records are still here. You can choose Professional in School settings.',

@@ -1,13 +1,8 @@
 import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import type { NotificationParams } from '../../i18n/notification-text.ts';
-import { formatLongDate } from '../../i18n/translator.ts';
+import { createDateParams } from '../../i18n/notification-text.ts';
 import { notifyClassStaff, notifyGuardians, notifyGuardiansOfCorrection } from '../notifications/delivery.ts';
 import type { UnfinishedClass, UnreportedAbsence } from './auto-absent-queries.ts';
-
-function createDateParams(date: string): NotificationParams {
-  return { dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
-}
 
 function buildAbsenceKey(childId: string, date: string): string {
   return `attendance_absent:${childId}:${date}`;

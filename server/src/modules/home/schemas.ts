@@ -4,6 +4,7 @@ import { assessmentSummarySchema, classProgressSchema, reportCountsSchema } from
 import { attendanceDaySchema, registerOverviewSchema } from '../attendance/schemas.ts';
 import { childSummarySchema } from '../children/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
+import { staffingOverviewSchema } from '../staffing/schemas.ts';
 
 const setupChecklistSchema = z
   .object({
@@ -26,6 +27,7 @@ export const staffHomeSchema = z
     /** Of a teacher's own class; of the whole school for a principal or a teacher without a class. */
     reportCounts: reportCountsSchema,
     attendance: registerOverviewSchema,
+    staffing: staffingOverviewSchema.nullable(),
     approvalCount: z.int(),
     returnedAssessments: z.array(assessmentSummarySchema),
     /** Null for a teacher, and once the school is set up. */

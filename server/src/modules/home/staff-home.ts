@@ -10,6 +10,7 @@ import { countGuardianLinks } from '../guardians/queries.ts';
 import { getPlanStatus } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
 import { countSubmittedReports } from '../reports/queries.ts';
+import { getStaffingOverview } from '../staffing/service.ts';
 import type { SetupChecklist, StaffHome } from './schemas.ts';
 
 /** After this, a school that has no logo or no second staff member is no longer prompted for them. */
@@ -38,13 +39,14 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance] =
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance, staffing] =
     await Promise.all([
       getTermProgress(dependencies, user),
       listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
       isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
       getSetupChecklist(dependencies, user),
       getRegisterOverview(dependencies, user),
+      getStaffingOverview(dependencies, user),
     ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
@@ -57,5 +59,6 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
     attendance,
+    staffing,
   };
 }

@@ -2,6 +2,7 @@ import type { UserRow } from '../../db/tables/users.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
+import { getSchoolDate } from '../../lib/school-time.ts';
 import { findUser, findUserByEmail, insertUser, updateUserRow } from '../accounts/queries.ts';
 import { isStaff } from '../accounts/roles.ts';
 import { getOpenClass } from '../classes/service.ts';
@@ -10,6 +11,7 @@ import { linkGuardian } from '../guardians/service.ts';
 import { getLinkRecipient, sendLink } from '../links/service.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
 import { lockSchool } from '../schools/queries.ts';
+import { upsertStaffProfile } from '../staff/profile-queries.ts';
 import type { Invite, InvitePreview, NewInvite } from './schemas.ts';
 import { withdrawInvitedAccount } from './withdrawal.ts';
 
@@ -31,6 +33,8 @@ async function saveInvitee(
     const invitee = await insertUser(database, { ...profile, schoolId, status: 'invited', createdAt: clock.getTime() });
     return { invitee, needsLink: true };
   }
+  // The account predates this employment, so its creation date cannot serve as the start date.
+  if (isStaff(profile)) await upsertStaffProfile(database, account, { startDate: getSchoolDate(clock.getTime()) });
   if (account.status === 'deactivated') {
     const invitee = await updateUserRow(database, account.id, { classId: null, ...profile, status: 'invited' });
     return { invitee, needsLink: true };

@@ -13,7 +13,7 @@ export function registerSchoolRoutes(router: ApiRouter, dependencies: Dependenci
   router.patch(
     '/school',
     { operationId: 'updateSchool', roles: ['principal'], body: schoolChangesSchema, response: schoolSchema },
-    ({ user, body }) => updateSchool(dependencies, user.schoolId, body),
+    ({ user, body }) => updateSchool(dependencies, user.school, body),
   );
   router.delete('/school/logo', { operationId: 'removeLogo', roles: ['principal'] }, ({ user }) =>
     setLogo(dependencies, user.schoolId, null),

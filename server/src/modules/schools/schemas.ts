@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createPatchSchema, dateSchema, idSchema, nameSchema, timeSchema, yearSchema } from '../../http/schemas.ts';
 import { LANGUAGE_POLICIES, PLANS } from '../../lib/enums.ts';
+import { ratioRulesSchema } from '../ratios/schemas.ts';
 
 export const planSchema = z.enum(PLANS).meta({ id: 'Plan' });
 const languagePolicySchema = z.enum(LANGUAGE_POLICIES).meta({ id: 'LanguagePolicy' });
@@ -20,6 +21,7 @@ export const schoolSchema = z
     babyAddon: z.boolean(),
     openWeekdays: z.array(z.int()),
     absenceCutoff: z.string(),
+    ratioRules: ratioRulesSchema,
     usage: planUsageSchema,
     planLimits: z.object({ trial: planUsageSchema, standard: planUsageSchema, professional: planUsageSchema }),
     currentTerm: schoolTermSchema,
@@ -37,6 +39,7 @@ export const schoolChangesSchema = createPatchSchema({
     .min(1, 'required')
     .overwrite((weekdays) => [...new Set(weekdays)].sort()),
   absenceCutoff: timeSchema,
+  ratioRules: ratioRulesSchema.partial(),
 }).meta({ id: 'SchoolChanges' });
 export type SchoolChanges = z.output<typeof schoolChangesSchema>;
 

@@ -2,7 +2,7 @@ import type { SchoolRow, TermDates } from '../../db/tables/schools.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import { FieldError } from '../../http/errors.ts';
 import { addDaysToDate, getSchoolDate, getYearOfDate } from '../../lib/school-time.ts';
-import { getPlanStatus, PLAN_LIMITS, TRIAL_DAY_COUNT } from '../plans/plan.ts';
+import { assertProfessionalFeatures, getPlanStatus, PLAN_LIMITS, TRIAL_DAY_COUNT } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
 import { getLogoUrl } from './logo.ts';
 import { insertSchool, lockSchool, updateSchoolRow } from './queries.ts';
@@ -32,10 +32,12 @@ export async function getSchool(dependencies: Dependencies, school: SchoolRow): 
 
 export async function updateSchool(
   dependencies: Dependencies,
-  schoolId: string,
+  school: SchoolRow,
   changes: SchoolChanges,
 ): Promise<School> {
-  return getSchool(dependencies, await updateSchoolRow(dependencies.database, schoolId, changes));
+  const ratioRules = changes.ratioRules && { ...school.ratioRules, ...changes.ratioRules };
+  if (ratioRules) assertProfessionalFeatures(school, dependencies.clock.getTime());
+  return getSchool(dependencies, await updateSchoolRow(dependencies.database, school.id, { ...changes, ratioRules }));
 }
 
 function validateTermDates(year: number, terms: TermDates[]): void {

@@ -7,6 +7,7 @@ import { isStaff } from '../accounts/roles.ts';
 import { getOpenClass } from '../classes/service.ts';
 import { deleteLinkTokens } from '../links/queries.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
+import { insertStaffProfileIfMissing } from './profile-queries.ts';
 import { countActivePrincipals, selectStaff } from './queries.ts';
 import type { StaffChanges, StaffMember } from './schemas.ts';
 
@@ -42,6 +43,7 @@ export function updateStaffMember(
       await deleteLinkTokens(database, userId);
       await updateUserRow(database, userId, { tokenVersion: NEXT_TOKEN_VERSION });
     }
+    if (changes.role === 'parent') await insertStaffProfileIfMissing(database, staffMember);
     await updateUserRow(database, userId, changes.role === 'parent' ? { ...changes, classId: null } : changes);
     if ((await countActivePrincipals(database, user.schoolId)) === 0) {
       throw new ApiError('LAST_PRINCIPAL', `userId=${userId} is the school's only active principal`);
