@@ -5,6 +5,7 @@ import type { DeviceServices, DownloadedFile } from '@/device/device-services';
 import { showToast } from '@/store/toast';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserScanner } from './browser-scanner';
 
 const PHONE_INSETS = { top: 40, bottom: 20, left: 0, right: 0 };
 
@@ -40,6 +41,9 @@ export const browserDeviceServices: DeviceServices = {
     getUri: (key) => localStorage.getItem(key) ?? 'data:,',
     deleteFile: (key) => localStorage.removeItem(key),
   },
+  scanner: browserScanner,
+  // A preview should not keep the developer's screen on.
+  keepScreenAwake: () => () => undefined,
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     showToast('Copied to the clipboard');

@@ -22,6 +22,20 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export interface ScannerPermission {
+  granted: boolean;
+  /** False once the system no longer shows its prompt. */
+  canAskAgain: boolean;
+}
+
+export interface ViewfinderProps {
+  barcodeTypes: ('code128' | 'qr')[];
+  facing: 'front' | 'back';
+  onScan: (code: string) => void;
+  /** Called if the camera cannot start. */
+  onError: () => void;
+}
+
 /** The platform features that an entry point supplies. */
 export interface DeviceServices {
   secureStorage: {
@@ -42,6 +56,14 @@ export interface DeviceServices {
     getUri: (key: string) => string;
     deleteFile: (key: string) => void;
   };
+  scanner: {
+    getPermission: () => Promise<ScannerPermission>;
+    requestPermission: () => Promise<ScannerPermission>;
+    /** Fills its parent, and may report one code many times. Screens use it through `CodeScanner`. */
+    Viewfinder: ComponentType<ViewfinderProps>;
+  };
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake: () => () => void;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: DownloadedFile) => Promise<void>;
   printPdf: (file: DownloadedFile) => Promise<void>;

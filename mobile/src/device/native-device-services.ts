@@ -5,6 +5,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { DeviceServices } from './device-services';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { appendFile, deleteDownloads, printPdf, retainedFiles, shareFile } from './native-files';
+import { keepScreenAwake } from './native-keep-awake';
+import { nativeScanner } from './native-scanner';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {
@@ -14,6 +16,8 @@ export const nativeDeviceServices: DeviceServices = {
   },
   InsetsProvider: SafeAreaProvider,
   DateTimePicker: NativeDateTimePicker,
+  scanner: nativeScanner,
+  keepScreenAwake,
   async shareText(message) {
     await Share.share({ message });
   },

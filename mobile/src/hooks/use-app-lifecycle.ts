@@ -8,8 +8,11 @@ import { i18n } from '@/i18n/i18n';
 import { outbox } from '@/outbox/outbox';
 import { endSession, renewTokenIfDue } from '@/session/session';
 import { useConnectionStore, useIsOnline } from '@/store/connection';
-import { useIsSignedIn, useSessionStore } from '@/store/session';
+import { useSessionStore } from '@/store/session';
 import { showToast } from '@/store/toast';
+
+/** A kiosk stays in the foreground for weeks, so its renewal cannot wait for a change of app state. */
+const RENEWAL_CHECK_INTERVAL_MS = 60 * 60_000;
 
 // NetInfo's own reachability test calls a third party's server. The app's requests show reachability instead.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -30,7 +33,7 @@ export function useAppLifecycle(): void {
   const deviceServices = useDeviceServices();
   const isForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
   const isOnline = useIsOnline();
-  const isSignedIn = useIsSignedIn();
+  const hasToken = useSessionStore((state) => state.token !== null);
   const isTokenRejected = useSessionStore((state) => state.isTokenRejected);
 
   useEffect(subscribeToNetwork, []);
@@ -38,11 +41,14 @@ export function useAppLifecycle(): void {
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
 
   useEffect(() => {
-    if (!isSignedIn || !isOnline || !isForeground) return;
+    if (!hasToken || !isOnline || !isForeground) return;
     void outbox.flush();
-    // A failed renewal is tried again the next time that this effect runs.
-    renewTokenIfDue(deviceServices).catch(() => undefined);
-  }, [isSignedIn, isOnline, isForeground, deviceServices]);
+    // A failed renewal is tried again at the next check.
+    const checkRenewal = (): void => void renewTokenIfDue(deviceServices).catch(() => undefined);
+    checkRenewal();
+    const timer = setInterval(checkRenewal, RENEWAL_CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [hasToken, isOnline, isForeground, deviceServices]);
 
   useEffect(() => {
     if (!isTokenRejected) return;

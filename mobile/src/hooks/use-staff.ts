@@ -4,8 +4,15 @@ import { listStaff, updateStaffMember } from '@/api/endpoints/staff';
 import type { StaffChanges, StaffMember } from '@/api/types';
 
 import type { Mutation, ScreenQuery } from './types';
-import { invalidateAccount } from './use-account';
+import { invalidateAccount, useIsPrincipal, useIsReadOnlyPlan } from './use-account';
 import { selectListItem, useScreenQuery } from './use-screen-query';
+
+/** Whether the user may change staff profiles, shifts, hours and ratios: a principal on Professional. */
+export function useCanManageStaff(): boolean {
+  const isPrincipal = useIsPrincipal();
+  const isReadOnlyPlan = useIsReadOnlyPlan();
+  return isPrincipal && !isReadOnlyPlan;
+}
 
 export function useStaff(): ScreenQuery<StaffMember[]> {
   return useScreenQuery({ queryKey: ['staff'], queryFn: listStaff });

@@ -18,6 +18,7 @@ const DATE_PATTERNS = {
   dayMonth: 'd MMMM',
   longWeekday: 'EEEE',
   shortWeekday: 'EEE',
+  weekdayAndDay: 'EEE d',
   month: 'MMMM yyyy',
   shortMonth: 'MMM',
 };
@@ -25,6 +26,8 @@ const DATE_PATTERNS = {
 export interface Formatters {
   formatDate: (date: string, pattern?: keyof typeof DATE_PATTERNS) => string;
   formatDateRange: (range: { startDate: string; endDate: string }) => string;
+  formatDecimal: (value: number) => string;
+  formatHours: (hours: number) => string;
   formatAge: (dateOfBirth: string) => string;
   /** Formats a past instant as "12 min ago", "yesterday" or a date. */
   formatElapsedTime: (instant: string) => string;
@@ -39,6 +42,9 @@ export function createFormatters(language: Language): Formatters {
     startDate === endDate
       ? formatDate(startDate, 'weekday')
       : `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
+
+  const formatDecimal = (value: number): string => String(value).replace('.', language === 'af' ? ',' : '.');
+  const formatHours = (hours: number): string => t('payroll.hours', { hours: formatDecimal(hours) });
 
   function formatAge(dateOfBirth: string): string {
     const monthCount = differenceInMonths(parseISO(getSchoolDate()), parseISO(dateOfBirth));
@@ -58,5 +64,5 @@ export function createFormatters(language: Language): Formatters {
     return dayCount === 1 ? t('common.yesterday') : formatDate(date, 'short');
   }
 
-  return { formatDate, formatDateRange, formatAge, formatElapsedTime };
+  return { formatDate, formatDateRange, formatDecimal, formatHours, formatAge, formatElapsedTime };
 }

@@ -2,6 +2,7 @@ import { jwtDecode } from 'jwt-decode';
 
 import { getAccount } from '@/api/endpoints/account';
 import { renewAccessToken } from '@/api/endpoints/auth';
+import { renewKioskToken } from '@/api/endpoints/kiosks';
 import type { DeviceServices } from '@/device/device-services';
 import { getCurrentTime } from '@/lib/clock';
 import { ACCOUNT_QUERY_KEY, queryClient } from '@/lib/query-client';
@@ -12,7 +13,7 @@ import { useSessionStore } from '@/store/session';
 const TOKEN_STORAGE_KEY = 'accessToken';
 const RENEWAL_AGE_SECONDS = 24 * 60 * 60;
 
-function decodeToken(token: string): { sub: string; iat: number } {
+function decodeToken(token: string): { sub: string; iat: number; isKiosk?: true } {
   return jwtDecode(token);
 }
 
@@ -31,6 +32,10 @@ export async function saveToken({ secureStorage }: DeviceServices, token: string
 export async function restoreSession({ secureStorage }: DeviceServices): Promise<void> {
   const token = await secureStorage.getItem(TOKEN_STORAGE_KEY);
   if (!token) return;
+  if (decodeToken(token).isKiosk) {
+    useSessionStore.setState({ token, isKiosk: true });
+    return;
+  }
   await openUserData(token);
   useSessionStore.setState({ token });
   // The account's role decides which routes exist, so a link can be opened only once it is known.
@@ -42,7 +47,7 @@ export async function restoreSession({ secureStorage }: DeviceServices): Promise
 /** Deletes the token and all cached data. Unsent outbox entries stay for the same user's next sign-in. */
 export async function endSession(deviceServices: DeviceServices): Promise<void> {
   outbox.close();
-  useSessionStore.setState({ token: null, isTokenRejected: false });
+  useSessionStore.setState({ token: null, isKiosk: false, isTokenRejected: false });
   await Promise.all([
     deviceServices.secureStorage.deleteItem(TOKEN_STORAGE_KEY),
     deviceServices.deleteDownloads(),
@@ -59,10 +64,19 @@ export async function startSession(deviceServices: DeviceServices, token: string
   await saveToken(deviceServices, token);
 }
 
+/** Replaces the principal's token with a kiosk's and deletes their cached data. A kiosk stores no data of its own. */
+export async function startKioskSession(deviceServices: DeviceServices, token: string): Promise<void> {
+  // Stored before the kiosk is shown, so that a restart can never resume the principal's session.
+  await deviceServices.secureStorage.setItem(TOKEN_STORAGE_KEY, token);
+  outbox.close();
+  useSessionStore.setState({ token, isKiosk: true });
+  await Promise.all([deviceServices.deleteDownloads(), clearQueryCache()]);
+}
+
 /** Renews daily, so that a phone has nearly the token's whole lifetime left when it goes offline. */
 export async function renewTokenIfDue(deviceServices: DeviceServices): Promise<void> {
-  const { token } = useSessionStore.getState();
+  const { token, isKiosk } = useSessionStore.getState();
   if (!token || getCurrentTime().getTime() / 1000 - decodeToken(token).iat < RENEWAL_AGE_SECONDS) return;
-  const renewed = await renewAccessToken();
+  const renewed = await (isKiosk ? renewKioskToken() : renewAccessToken());
   if (useSessionStore.getState().token === token) await saveToken(deviceServices, renewed.token);
 }

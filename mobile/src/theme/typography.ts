@@ -8,6 +8,7 @@ import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 export const fontAssets = { 'Inter-Regular': interRegular, 'Inter-SemiBold': interSemiBold, 'Inter-Bold': interBold };
 
 export const typography = {
+  clock: { fontFamily: 'Inter-Bold', fontSize: 112, lineHeight: 124, letterSpacing: -4, fontVariant: ['tabular-nums'] },
   figure: { fontFamily: 'Inter-Bold', fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   title: { fontFamily: 'Inter-Bold', fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   header: { fontFamily: 'Inter-Bold', fontSize: 20, lineHeight: 25, letterSpacing: -0.3 },

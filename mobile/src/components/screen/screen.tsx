@@ -1,11 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { gradients, sizes, spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { BodyInsetContext, TabBarHeightContext } from './insets';
+import { PageBackground } from './page-background';
 import { SyncBanner } from './sync-banner';
 
 interface ScreenProps {
@@ -15,17 +15,16 @@ interface ScreenProps {
   footer?: ReactNode;
   /** A `ScrollBody`, a `ListBody`, or a `QueryContent` that renders one. */
   children: ReactNode;
+  /** Uses the whole width of a tablet instead of a centred column. */
+  isFullWidth?: boolean;
 }
 
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, children, isFullWidth = false }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = insets.bottom + use(TabBarHeightContext);
   return (
-    <LinearGradient
-      colors={gradients.page}
-      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      <View style={styles.column}>
+    <PageBackground>
+      <View style={[styles.content, !isFullWidth && styles.column]}>
         <View style={styles.header}>
           {header}
           <SyncBanner />
@@ -35,13 +34,13 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
         </View>
         {footer ? <View style={[styles.footer, { paddingBottom: bottomInset + spacing.gap }]}>{footer}</View> : null}
       </View>
-    </LinearGradient>
+    </PageBackground>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
-  column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  content: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   header: { gap: spacing.gap, paddingHorizontal: spacing.page, paddingTop: spacing.gap, paddingBottom: spacing.small },
   body: { flex: 1 },
   footer: { gap: spacing.small, paddingHorizontal: spacing.page, paddingTop: spacing.small },

@@ -14,6 +14,8 @@ import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
+import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
+import { StaffAlertsSection } from '../staff/staff-alerts-section';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -31,6 +33,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
   return (
     <>
       {hasRegister && <RegisterCard home={home} />}
+      <HomeBreachBanner home={home} />
       {hasChildren && isReadOnlyPlan && <ReportProgressCard home={home} onOpen={openReports} />}
       {!hasChildren && (
         <IllustratedCard label={schoolName} title={t('home.welcome')}>
@@ -72,7 +75,8 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
       </Columns>
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
       <ReturnedSection home={home} />
-      <ClassesSection classes={home.classes} />
+      <HomeRatiosSection home={home} fallback={<ClassesSection classes={home.classes} />} />
+      <StaffAlertsSection home={home} />
     </>
   );
 }

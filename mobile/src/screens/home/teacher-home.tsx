@@ -9,6 +9,9 @@ import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 import { useIsReadOnlyPlan } from '@/hooks/use-account';
 
+import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
+import { StaffAlertsSection } from '../staff/staff-alerts-section';
+import { WorkdayCard } from '../staff/workday-card';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -28,6 +31,8 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
       ) : (
         <ReportProgressCard home={home} className={ownClass?.name} onOpen={openReports} />
       )}
+      <HomeBreachBanner home={home} />
+      <WorkdayCard home={home} />
       <Columns>
         <StatTile
           icon={PencilLine}
@@ -49,7 +54,8 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
         )}
       </Columns>
       <ReturnedSection home={home} />
-      <ClassesSection classes={home.classes} />
+      <HomeRatiosSection home={home} fallback={<ClassesSection classes={home.classes} />} />
+      <StaffAlertsSection home={home} />
     </>
   );
 }

@@ -18,6 +18,8 @@ import { ScrollBody } from '@/components/screen/scroll-body';
 import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
+import { TeamMenuSection } from '../staff/team-menu-section';
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount().data;
@@ -40,6 +42,8 @@ export function MoreScreen(): ReactNode {
         <RowCard>
           <Row icon={ClipboardList} title={t('assessments.title')} onPress={() => router.push('/assessments')} />
         </RowCard>
+
+        <TeamMenuSection />
 
         {isPrincipal && (
           <>

@@ -1,10 +1,12 @@
 import type { Href } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Award from 'lucide-react-native/icons/award';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Undo from 'lucide-react-native/icons/undo-2';
 
 import type { NotificationType, UserNotification } from '@/api/types';
@@ -26,6 +28,12 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   attendance_absent: { icon: CalendarX, tone: 'error', getHref: ({ refId }) => `/family/attendance/${refId}` },
   attendance_corrected: { icon: CalendarCheck, tone: 'success', getHref: ({ refId }) => `/family/attendance/${refId}` },
   register_reminder: { icon: AlarmClock, tone: 'warning', getHref: ({ refId }) => `/classes/${refId}/register` },
+  leave_requested: { icon: TreePalm, tone: 'warning', getHref: ({ refId }) => `/leave/${refId}` },
+  leave_approved: { icon: TreePalm, tone: 'success', getHref: ({ refId }) => `/leave/${refId}` },
+  leave_declined: { icon: TreePalm, tone: 'error', getHref: ({ refId }) => `/leave/${refId}` },
+  leave_cancelled: { icon: TreePalm, tone: 'neutral', getHref: ({ refId }) => `/leave/${refId}` },
+  qualification_expiring: { icon: Award, tone: 'warning', getHref: ({ refId }) => `/profile/${refId}` },
+  qualification_expired: { icon: Award, tone: 'error', getHref: ({ refId }) => `/profile/${refId}` },
   trial_ended: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
   trial_ending: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
 };

@@ -5,12 +5,13 @@ import { useAccount } from '@/hooks/use-account';
 import { useAppLifecycle } from '@/hooks/use-app-lifecycle';
 import { setInterfaceLanguage } from '@/hooks/use-language';
 import { useNotificationPolling } from '@/hooks/use-notifications';
-import { useIsSignedIn } from '@/store/session';
+import { useIsKiosk, useIsSignedIn } from '@/store/session';
 
 import { STACK_OPTIONS } from './stack-layout';
 
 export function RootNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
+  const isKiosk = useIsKiosk();
   const { role, language, isGuardian = false } = useAccount().data ?? {};
   useAppLifecycle();
   useNotificationPolling();
@@ -22,7 +23,14 @@ export function RootNavigator(): ReactNode {
   return (
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="index" />
-      <Stack.Protected guard={!isSignedIn}>
+      <Stack.Protected guard={isKiosk}>
+        <Stack.Screen name="kiosk" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isKiosk}>
+        <Stack.Screen name="invite" />
+        <Stack.Screen name="reset-password" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn && !isKiosk}>
         <Stack.Screen name="(signed-out)" />
       </Stack.Protected>
       <Stack.Protected guard={isSignedIn}>

@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/screen/screen';
 import { QueryContent } from '@/components/states/query-content';
 import { useAccount } from '@/hooks/use-account';
-import { useIsSignedIn } from '@/store/session';
+import { useIsKiosk, useIsSignedIn } from '@/store/session';
 
 export function StartScreen(): ReactNode {
   const isSignedIn = useIsSignedIn();
+  const isKiosk = useIsKiosk();
   const account = useAccount();
+  if (isKiosk) return <Redirect href="/kiosk" />;
   if (!isSignedIn) return <Redirect href="/sign-in" />;
   return (
     <Screen>

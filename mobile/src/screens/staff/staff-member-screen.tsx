@@ -13,15 +13,17 @@ import { Header } from '@/components/screen/header';
 import { Screen } from '@/components/screen/screen';
 import { ScrollBody } from '@/components/screen/scroll-body';
 import { SelectRow } from '@/components/select-row';
-import { QueryContent } from '@/components/states/query-content';
+import { QueryContent, QuerySection } from '@/components/states/query-content';
 import { useClasses } from '@/hooks/use-classes';
-import { combineQueries } from '@/hooks/use-screen-query';
+import { combineQueries, refetchActiveQueries } from '@/hooks/use-screen-query';
 import { useStaffMember, useUpdateStaffMember } from '@/hooks/use-staff';
+import { useStaffProfile } from '@/hooks/use-staff-profile';
 import { navigateBack } from '@/lib/navigation';
 import { requestConfirmation } from '@/store/confirmation';
 
 import { createStaffClassOptions } from '../classes/class-options';
 import { describeAccountStatus } from '../invites/account-status';
+import { ProfileSections } from './profile-sections';
 import { createRoleOptions } from './role-options';
 import { StaffAccessActions } from './staff-access-actions';
 
@@ -29,6 +31,7 @@ export function StaffMemberScreen(): ReactNode {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const query = combineQueries(useStaffMember(userId), useClasses());
+  const profileQuery = useStaffProfile(userId);
   const updateMember = useUpdateStaffMember(userId);
   const pendingChanges = updateMember.isPending ? updateMember.variables : {};
 
@@ -45,7 +48,7 @@ export function StaffMemberScreen(): ReactNode {
     <Screen header={<Header />}>
       <QueryContent query={query} skeleton="profile">
         {([member, classes]) => (
-          <ScrollBody onRefresh={query.refetch}>
+          <ScrollBody onRefresh={refetchActiveQueries}>
             <ProfileHeading name={member.name} details={describeAccountStatus(t, member)} />
             <ErrorBanner error={updateMember.error} />
             <RowCard>
@@ -71,6 +74,7 @@ export function StaffMemberScreen(): ReactNode {
                 onChange={(classId) => updateMember.mutate({ classId })}
               />
             </RowCard>
+            <QuerySection query={profileQuery}>{(profile) => <ProfileSections profile={profile} />}</QuerySection>
             <RowCard>
               <ContactRows person={member} />
             </RowCard>

@@ -1,0 +1,10 @@
+import { sendRequest } from '../request';
+import type { Ratios } from '../types';
+
+export function getRatios(): Promise<Ratios> {
+  return sendRequest('get', '/ratios', {});
+}
+
+export function assignClassForToday(userId: string, classId: string | null): Promise<void> {
+  return sendRequest('put', '/staff/{userId}/class-today', { path: { userId }, body: { classId } });
+}

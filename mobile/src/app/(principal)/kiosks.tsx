@@ -1,0 +1,1 @@
+export { KioskListScreen as default } from '@/screens/kiosk/kiosk-list-screen';

@@ -1,0 +1,1 @@
+export { RatioRulesScreen as default } from '@/screens/ratios/ratio-rules-screen';

@@ -1,0 +1,1 @@
+export { LeaveListScreen as default } from '@/screens/leave/leave-list-screen';

@@ -1,0 +1,1 @@
+export { RatiosScreen as default } from '@/screens/ratios/ratios-screen';
