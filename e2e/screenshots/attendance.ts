@@ -1,20 +1,7 @@
 import { disconnectApi, findText, tapButton } from '../support/actions';
-import { anonymous, registerPrincipal, signInToDemoSchool } from '../support/api';
-import { createMorningSchool, findMarkButton, setSchoolTime } from '../support/attendance';
+import { anonymous, registerPrincipal } from '../support/api';
+import { createMorningSchool, findMarkButton, prepareDemoMorning, setSchoolTime } from '../support/attendance';
 import { defineRouteScene, defineScene, findDemoId } from '../support/scenes';
-
-/** Sets the clock to the morning of the demo school's latest register, and returns the path of the unfinished one. */
-async function prepareDemoMorning() {
-  const teacher = await signInToDemoSchool('teacher');
-  const path = `/classes/${teacher.classId}/register`;
-  let register = await teacher.get(path);
-  while (!register.items.some((item) => item.source === 'staff')) {
-    const previousDate = new Date(Date.parse(register.date) - 1).toISOString().slice(0, 10);
-    register = await teacher.get(`${path}?date=${previousDate}`);
-  }
-  await setSchoolTime('08:42', register.date);
-  return path;
-}
 
 for (const [name, role, path] of [
   ['register-home-principal', 'principal', '/home'],

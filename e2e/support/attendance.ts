@@ -1,4 +1,4 @@
-import { anonymous, createChild, createTestSchool } from './api';
+import { anonymous, createChild, createTestSchool, signInToDemoSchool } from './api';
 
 /** A Tuesday that is a school day. */
 export const SCHOOL_DATE = '2027-03-02';
@@ -17,4 +17,17 @@ export async function createMorningSchool(firstNames = []) {
 
 export function findMarkButton(page, status, firstName) {
   return page.getByRole('radio', { name: `${status}: ${firstName}` });
+}
+
+/** Sets the clock to the morning of the demo school's latest register, and returns the path of the unfinished one. */
+export async function prepareDemoMorning() {
+  const teacher = await signInToDemoSchool('teacher');
+  const path = `/classes/${teacher.classId}/register`;
+  let register = await teacher.get(path);
+  while (!register.items.some((item) => item.source === 'staff')) {
+    const previousDate = new Date(Date.parse(register.date) - 1).toISOString().slice(0, 10);
+    register = await teacher.get(`${path}?date=${previousDate}`);
+  }
+  await setSchoolTime('08:42', register.date);
+  return path;
 }
