@@ -16,16 +16,22 @@ import { registerHealthRoutes } from './modules/health/routes.ts';
 import { registerHomeRoutes } from './modules/home/routes.ts';
 import { registerIncidentRoutes } from './modules/incidents/routes.ts';
 import { registerInviteRoutes } from './modules/invites/routes.ts';
+import { registerKioskRoutes } from './modules/kiosks/routes.ts';
+import { registerLeaveRoutes } from './modules/leave/routes.ts';
 import { registerLinkRoutes } from './modules/links/routes.ts';
 import { registerMediaRoutes } from './modules/media/routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/routes.ts';
 import { registerObservationRoutes } from './modules/observations/routes.ts';
 import { registerRedFlagRoutes } from './modules/red-flags/routes.ts';
+import { registerQualificationRoutes } from './modules/qualifications/routes.ts';
+import { registerRatioRoutes } from './modules/ratios/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
+import { registerScheduleRoutes } from './modules/schedule/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
 import { registerSkillRoutes } from './modules/skills/routes.ts';
 import { registerStaffRoutes } from './modules/staff/routes.ts';
 import { registerTemplateRoutes } from './modules/templates/routes.ts';
+import { registerTimekeepingRoutes } from './modules/timekeeping/routes.ts';
 
 const ROUTE_REGISTRARS = [
   registerAccountRoutes,
@@ -43,16 +49,22 @@ const ROUTE_REGISTRARS = [
   registerHomeRoutes,
   registerIncidentRoutes,
   registerInviteRoutes,
+  registerKioskRoutes,
+  registerLeaveRoutes,
   registerLinkRoutes,
   registerMediaRoutes,
   registerNotificationRoutes,
   registerObservationRoutes,
   registerRedFlagRoutes,
+  registerQualificationRoutes,
+  registerRatioRoutes,
   registerReportRoutes,
+  registerScheduleRoutes,
   registerSchoolRoutes,
   registerSkillRoutes,
   registerStaffRoutes,
   registerTemplateRoutes,
+  registerTimekeepingRoutes,
 ];
 
 export function createApiRouter(dependencies: Dependencies): ApiRouter {

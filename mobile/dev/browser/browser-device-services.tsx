@@ -6,6 +6,7 @@ import { showToast } from '@/store/toast';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { BrowserSignaturePad } from './browser-signature-pad';
+import { browserScanner } from './browser-scanner';
 
 const PHONE_INSETS = { top: 40, bottom: 20, left: 0, right: 0 };
 
@@ -49,6 +50,9 @@ export const browserDeviceServices: DeviceServices = {
     deleteFile: (key) => localStorage.removeItem(key),
   },
   saveDownload: createObjectUrl,
+  scanner: browserScanner,
+  // A preview should not keep the developer's screen on.
+  keepScreenAwake: () => () => undefined,
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     showToast('Copied to the clipboard');

@@ -33,6 +33,14 @@ export interface PermissionResult {
   canAskAgain: boolean;
 }
 
+export interface ViewfinderProps {
+  barcodeTypes: ('code128' | 'qr')[];
+  facing: 'front' | 'back';
+  onScan: (code: string) => void;
+  /** Called if the camera cannot start. */
+  onError: () => void;
+}
+
 /** The platform features that an entry point supplies. */
 export interface DeviceServices {
   secureStorage: {
@@ -65,6 +73,14 @@ export interface DeviceServices {
   };
   /** Stores `file` until `deleteDownloads`, and returns its URI. */
   saveDownload: (file: DownloadedFile) => string;
+  scanner: {
+    getPermission: () => Promise<ScannerPermission>;
+    requestPermission: () => Promise<ScannerPermission>;
+    /** Fills its parent, and may report one code many times. Screens use it through `CodeScanner`. */
+    Viewfinder: ComponentType<ViewfinderProps>;
+  };
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake: () => () => void;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: DownloadedFile) => Promise<void>;
   printPdf: (file: DownloadedFile) => Promise<void>;

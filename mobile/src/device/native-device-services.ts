@@ -7,6 +7,8 @@ import type { DeviceServices } from './device-services';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { appendFile, cachedFiles, deleteDownloads, printPdf, retainedFiles, shareFile, writeDownload } from './native-files';
 import { NativeSignaturePad } from './native-signature-pad';
+import { keepScreenAwake } from './native-keep-awake';
+import { nativeScanner } from './native-scanner';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {
@@ -19,6 +21,8 @@ export const nativeDeviceServices: DeviceServices = {
   SignaturePad: NativeSignaturePad,
   requestCameraPermission: requestCameraPermissionsAsync,
   cachedFiles,
+  scanner: nativeScanner,
+  keepScreenAwake,
   async shareText(message) {
     await Share.share({ message });
   },

@@ -12,6 +12,7 @@ import { seedOpenInvites } from './invites.ts';
 import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
+import { seedStaff } from './staff.ts';
 
 const HISTORY_DAYS = 170;
 
@@ -24,6 +25,7 @@ const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, no
   seedPhotoConsents,
   seedIncidents,
   seedBabyReports,
+  seedStaff,
 ];
 
 export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {

@@ -7,6 +7,7 @@ import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
 import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
+import { sendExpiryAlerts } from '../modules/qualifications/jobs.ts';
 import type { QueuedJob } from './queue.ts';
 
 interface ScheduledJob {
@@ -30,4 +31,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_unattached_audio', schedule: '0 23 * * *', run: deleteUnattachedAudio },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
   { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },
+  { name: 'send_expiry_alerts', schedule: '0 4 * * *', run: sendExpiryAlerts },
 ];

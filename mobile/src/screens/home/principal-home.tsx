@@ -16,6 +16,8 @@ import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { CareSection } from './care-section';
+import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
+import { StaffAlertsSection } from '../staff/staff-alerts-section';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -33,6 +35,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
   return (
     <>
       {hasRegister && <RegisterCard home={home} />}
+      <HomeBreachBanner home={home} />
       {hasChildren && isReadOnlyPlan && <ReportProgressCard home={home} onOpen={openReports} />}
       {!hasChildren && (
         <IllustratedCard label={schoolName} title={t('home.welcome')}>
@@ -76,7 +79,8 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
       <CareSection home={home} />
       <ReturnedSection home={home} />
-      <ClassesSection classes={home.classes} />
+      <HomeRatiosSection home={home} fallback={<ClassesSection classes={home.classes} />} />
+      <StaffAlertsSection home={home} />
     </>
   );
 }

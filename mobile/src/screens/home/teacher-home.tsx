@@ -11,6 +11,9 @@ import { useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { CareSection } from './care-section';
+import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
+import { StaffAlertsSection } from '../staff/staff-alerts-section';
+import { WorkdayCard } from '../staff/workday-card';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -30,6 +33,8 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
       ) : (
         <ReportProgressCard home={home} className={ownClass?.name} onOpen={openReports} />
       )}
+      <HomeBreachBanner home={home} />
+      <WorkdayCard home={home} />
       <Columns>
         <StatTile
           icon={PencilLine}
@@ -53,7 +58,8 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
       <RedFlagTile redFlagCount={home.redFlagCount} />
       <CareSection home={home} />
       <ReturnedSection home={home} />
-      <ClassesSection classes={home.classes} />
+      <HomeRatiosSection home={home} fallback={<ClassesSection classes={home.classes} />} />
+      <StaffAlertsSection home={home} />
     </>
   );
 }

@@ -20,6 +20,7 @@ import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 import { LearningRows } from '../assessments/learning-rows';
 import { CareLinks } from './care-links';
+import { TeamMenuSection } from '../staff/team-menu-section';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function MoreScreen(): ReactNode {
         </RowCard>
 
         <CareLinks />
+        <TeamMenuSection />
 
         {isPrincipal && (
           <>

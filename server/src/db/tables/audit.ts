@@ -5,11 +5,13 @@ import { createSchoolIdColumn } from '../tenancy.ts';
 const AUDIT_ACTIONS = [
   'attendance_exported',
   'child_identity_read',
+  'clock_event_corrected',
   'guardian_linked',
   'guardian_unlinked',
   'photo_consent_granted',
   'photo_consent_refused',
 
+  'payroll_exported',
   'report_approved',
 ] as const;
 

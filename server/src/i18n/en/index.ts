@@ -7,3 +7,4 @@ export { incidents } from './incidents.ts';
 export { links } from './links.ts';
 export { notifications } from './notifications.ts';
 export { pdf } from './pdf.ts';
+export { staff } from './staff.ts';

@@ -5,6 +5,7 @@ import { attendanceDaySchema, registerOverviewSchema } from '../attendance/schem
 import { childSummarySchema } from '../children/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
 import { familyCareSchema, staffCareSchema } from './care.ts';
+import { staffingOverviewSchema } from '../staffing/schemas.ts';
 
 const setupChecklistSchema = z
   .object({
@@ -27,6 +28,7 @@ export const staffHomeSchema = z
     /** Of a teacher's own class; of the whole school for a principal or a teacher without a class. */
     reportCounts: reportCountsSchema,
     attendance: registerOverviewSchema,
+    staffing: staffingOverviewSchema.nullable(),
     approvalCount: z.int(),
     redFlagCount: z.int(),
     care: staffCareSchema,

@@ -11,7 +11,9 @@ import { getPlanStatus } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
 import { countUnresolvedRedFlags } from '../red-flags/queries.ts';
 import { countSubmittedReports } from '../reports/queries.ts';
+import { getStaffingOverview } from '../staffing/service.ts';
 import { getStaffCare } from './care.ts';
+
 import type { SetupChecklist, StaffHome } from './schemas.ts';
 
 /** After this, a school that has no logo or no second staff member is no longer prompted for them. */
@@ -40,7 +42,7 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance, redFlagCount, care] =
+  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance, redFlagCount, care, staffing] =
     await Promise.all([
       getTermProgress(dependencies, user),
       listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
@@ -49,6 +51,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
       getRegisterOverview(dependencies, user),
       countUnresolvedRedFlags(dependencies.database, user.schoolId),
       getStaffCare(dependencies, user),
+      getStaffingOverview(dependencies, user),
     ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
@@ -63,5 +66,6 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
     attendance,
+    staffing,
   };
 }
