@@ -11,6 +11,7 @@ import { registerBabyReportRoutes } from './modules/baby-reports/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';
 import { registerConsentRoutes } from './modules/consents/routes.ts';
+import { registerEmergencyRoutes } from './modules/emergency/routes.ts';
 import { registerGuardianRoutes } from './modules/guardians/routes.ts';
 import { registerHealthRoutes } from './modules/health/routes.ts';
 import { registerHomeRoutes } from './modules/home/routes.ts';
@@ -20,6 +21,8 @@ import { registerLinkRoutes } from './modules/links/routes.ts';
 import { registerMediaRoutes } from './modules/media/routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/routes.ts';
 import { registerObservationRoutes } from './modules/observations/routes.ts';
+import { registerPickupPeopleRoutes } from './modules/pickup-people/routes.ts';
+import { registerPickupRoutes } from './modules/pickups/routes.ts';
 import { registerRedFlagRoutes } from './modules/red-flags/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
@@ -38,6 +41,7 @@ const ROUTE_REGISTRARS = [
   registerChildRoutes,
   registerClassRoutes,
   registerConsentRoutes,
+  registerEmergencyRoutes,
   registerGuardianRoutes,
   registerHealthRoutes,
   registerHomeRoutes,
@@ -47,6 +51,8 @@ const ROUTE_REGISTRARS = [
   registerMediaRoutes,
   registerNotificationRoutes,
   registerObservationRoutes,
+  registerPickupPeopleRoutes,
+  registerPickupRoutes,
   registerRedFlagRoutes,
   registerReportRoutes,
   registerSchoolRoutes,

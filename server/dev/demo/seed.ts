@@ -7,10 +7,12 @@ import { seedAssessments } from './assessments.ts';
 import { seedAttendance } from './attendance.ts';
 import { seedBabyReports } from './baby-reports.ts';
 import { seedPhotoConsents } from './consents.ts';
+import { seedEmergencyDetails } from './emergency.ts';
 import { seedIncidents } from './incidents.ts';
 import { seedOpenInvites } from './invites.ts';
 import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
+import { seedPickups } from './pickup.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
 
 const HISTORY_DAYS = 170;
@@ -24,6 +26,8 @@ const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, no
   seedPhotoConsents,
   seedIncidents,
   seedBabyReports,
+  seedEmergencyDetails,
+  seedPickups,
 ];
 
 export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {

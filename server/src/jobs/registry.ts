@@ -6,6 +6,7 @@ import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
 import { notificationEmailJob, notificationPushJob } from '../modules/notifications/jobs.ts';
 import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
+import { deleteUnattachedPickupPhotos } from '../modules/pickup-people/photos.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
 import type { QueuedJob } from './queue.ts';
 
@@ -28,6 +29,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
   { name: 'process_absence_cutoffs', schedule: '* * * * *', run: processAbsenceCutoffs },
   { name: 'delete_unattached_audio', schedule: '0 23 * * *', run: deleteUnattachedAudio },
+  { name: 'delete_unattached_pickup_photos', schedule: '0 23 * * *', run: deleteUnattachedPickupPhotos },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
   { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },
 ];

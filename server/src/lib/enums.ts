@@ -20,6 +20,19 @@ export const CHILD_STATUSES = ['active', 'archived'] as const;
 export const GUARDIAN_RELATIONS = ['mother', 'father', 'grandparent', 'guardian'] as const;
 export type GuardianRelation = (typeof GUARDIAN_RELATIONS)[number];
 
+/** Of a pickup person or an emergency contact. */
+export const CONTACT_RELATIONS = [
+  ...GUARDIAN_RELATIONS,
+  'aunt_or_uncle',
+  'sibling',
+  'nanny',
+  'driver',
+  'friend',
+  'other',
+] as const;
+export const PICKUP_METHODS = ['scan', 'lookup'] as const;
+export const PICKUP_REFUSAL_REASONS = ['unknown_code', 'inactive_code', 'child_archived', 'staff_required'] as const;
+
 export const FRAMEWORKS = ['elda', 'grade_r', 'custom'] as const;
 
 export const RATINGS = ['not_yet', 'emerging', 'achieved'] as const;

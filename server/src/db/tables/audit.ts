@@ -5,11 +5,16 @@ import { createSchoolIdColumn } from '../tenancy.ts';
 const AUDIT_ACTIONS = [
   'attendance_exported',
   'child_identity_read',
+  'custody_note_changed',
+  'emergency_list_exported',
   'guardian_linked',
   'guardian_unlinked',
   'photo_consent_granted',
   'photo_consent_refused',
-
+  'pickup_person_activated',
+  'pickup_person_deactivated',
+  'pickup_right_restored',
+  'pickup_right_withdrawn',
   'report_approved',
 ] as const;
 

@@ -18,6 +18,9 @@ export const children = pgTable(
     idNumber: text(),
     medicalAid: text(),
     allergies: text(),
+    conditions: text(),
+    doctorName: text(),
+    doctorPhone: text(),
     /** Derived from `photoConsents` and `guardianLinks` by `refreshPhotoConsent`. */
     hasPhotoConsent: boolean().notNull().default(false),
     photoMediaId: uuid(),

@@ -4,7 +4,15 @@ import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
 import { children } from './children.ts';
 import { users } from './users.ts';
 
-export const MEDIA_PURPOSES = ['logo', 'baby_photo', 'child_photo', 'incident_photo', 'observation_audio', 'signature'] as const;
+export const MEDIA_PURPOSES = [
+  'logo',
+  'baby_photo',
+  'child_photo',
+  'incident_photo',
+  'observation_audio',
+  'pickup_photo',
+  'signature',
+] as const;
 
 export const media = pgTable(
   'media',

@@ -63,6 +63,22 @@ export const notifications = {
     title: '{{childName}} se voorvalverslag wag op goedkeuring',
     body: 'Aangemeld deur {{authorName}}.',
   },
+  allergies_changed: {
+    title: '{{childName}} se gesondheidsinligting het verander',
+    body: '’n Ouer het dit bygewerk. Lees dit asseblief voor die volgende ete in Dassie.',
+  },
+  pickup_alert: {
+    title: 'Afhaalwaarskuwing: iemand anders wou {{childName}} afhaal',
+    body: 'Die persoon wat om {{time}} gekom het, was nie {{personName}} nie. Die afhaal is gekanselleer en die ouers is ingelig.',
+  },
+  pickup_logged: {
+    title: '{{childName}} is afgehaal',
+    body: '{{personName}} het {{childName}} om {{time}} afgehaal. Bel die skool dadelik as u dit nie verwag het nie.',
+  },
+  pickup_voided: {
+    title: 'Iemand anders wou {{childName}} afhaal',
+    body: 'Die persoon wat om {{time}} gekom het, was nie {{personName}} nie, en die afhaal is gekanselleer. Bel asseblief die skool en laat daardie kode vervang.',
+  },
   trial_ended: {
     title: 'Die gratis proeftydperk is verby',
     body: 'U skool is nou op Standaard, en al u rekords is steeds hier. U kan Professioneel in Skoolinstellings kies.',

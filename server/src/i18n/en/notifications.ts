@@ -64,6 +64,22 @@ export const notifications = {
     title: '{{childName}}’s incident report needs your approval',
     body: 'Reported by {{authorName}}.',
   },
+  allergies_changed: {
+    title: '{{childName}}’s health details have changed',
+    body: 'A parent updated them. Please read them in Dassie before the next meal.',
+  },
+  pickup_alert: {
+    title: 'Pickup alert: someone else came for {{childName}}',
+    body: 'The person who came at {{time}} was not {{personName}}. The pickup was cancelled and the parents were told.',
+  },
+  pickup_logged: {
+    title: '{{childName}} was collected',
+    body: '{{personName}} collected {{childName}} at {{time}}. If you did not expect this, phone the school now.',
+  },
+  pickup_voided: {
+    title: 'Someone else came to collect {{childName}}',
+    body: 'The person who came at {{time}} was not {{personName}}, so the pickup was cancelled. Please phone the school, and have that code replaced.',
+  },
   trial_ended: {
     title: 'Your free trial has ended',
     body: 'Your school is now on Standard, and all your records are still here. You can choose Professional in School settings.',

@@ -1,5 +1,6 @@
 import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
 import type { ChildRow } from '../../db/tables/children.ts';
+import type { PickupRow } from '../../db/tables/pickups.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { groupBy } from '../../lib/group-by.ts';
@@ -7,6 +8,7 @@ import { isDateInRange } from '../../lib/school-time.ts';
 import type { ClosedDay } from '../calendar/schemas.ts';
 import { listClosedDays } from '../calendar/school-days.ts';
 import { loadSchoolCalendar } from '../calendar/service.ts';
+import { selectPickups } from '../pickups/queries.ts';
 import { selectAbsenceReports } from './absence-report-queries.ts';
 import { isEnrolledOn } from './enrolment.ts';
 import { type AttendanceScope, selectMarks } from './queries.ts';
@@ -18,7 +20,7 @@ export interface ChildDay extends AttendanceDay {
   classId: string;
 }
 
-/** The marks, absence reports and closed days of a date range. */
+/** The marks, absence reports, pickups and closed days of a date range. */
 export interface AttendancePeriod {
   closedDays: ClosedDay[];
   getDay(child: ChildRow, date: string): ChildDay;
@@ -32,6 +34,7 @@ const UNMARKED: Attendance = {
   reason: null,
   note: null,
   markedAt: null,
+  pickup: null,
 };
 
 /** A staff member's mark takes precedence over a guardian's report, and a report over an automatic mark. */
@@ -48,20 +51,29 @@ function resolveAttendance(mark: MarkRow | undefined, report: AbsenceReportRow |
   return mark ? { ...UNMARKED, source: 'automatic', status: mark.status, isAutomatic: true } : UNMARKED;
 }
 
+/** A present or late mark that was made after the pickup means that the child is back. */
+function resolvePickup(mark: MarkRow | undefined, latestPickup: PickupRow | undefined): Attendance['pickup'] {
+  if (!latestPickup) return null;
+  const hasReturned = mark !== undefined && mark.status !== 'absent' && mark.markedAt > latestPickup.occurredAt;
+  return hasReturned ? null : latestPickup;
+}
+
 export async function loadAttendancePeriod(
   dependencies: Dependencies,
   { school, language }: Pick<CurrentUser, 'school' | 'language'>,
   range: Omit<AttendanceScope, 'schoolId'>,
 ): Promise<AttendancePeriod> {
   const scope = { ...range, schoolId: school.id };
-  const [calendar, marks, reports] = await Promise.all([
+  const [calendar, marks, reports, pickups] = await Promise.all([
     loadSchoolCalendar(dependencies, school),
     selectMarks(dependencies.database, scope),
     selectAbsenceReports(dependencies.database, scope),
+    selectPickups(dependencies.database, scope),
   ]);
   const closedDays = listClosedDays(calendar, range, language);
   const marksByChild = groupBy(marks, (mark) => mark.childId);
   const reportsByChild = groupBy(reports, (report) => report.childId);
+  const pickupsByChild = groupBy(pickups, (pickup) => pickup.childId);
 
   function getDay(child: ChildRow, date: string): ChildDay {
     const isEnrolled = isEnrolledOn(child, date);
@@ -69,7 +81,12 @@ export async function loadAttendancePeriod(
     const mark = marksByChild.get(child.id)?.find((candidate) => candidate.date === date);
     const report = reportsByChild.get(child.id)?.findLast((candidate) => isDateInRange(date, candidate));
     const attendance = isEnrolled ? resolveAttendance(mark, closedDay ? undefined : report) : UNMARKED;
-    return { childId: child.id, classId: mark?.classId ?? child.classId, date, isEnrolled, closedDay, ...attendance };
+    const latestPickup = pickupsByChild
+      .get(child.id)
+      ?.find((candidate) => candidate.date === date && !candidate.voidedAt);
+    const pickup = resolvePickup(mark, latestPickup);
+    const classId = mark?.classId ?? child.classId;
+    return { childId: child.id, classId, date, isEnrolled, closedDay, ...attendance, pickup };
   }
 
   return { closedDays, getDay };

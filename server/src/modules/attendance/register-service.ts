@@ -75,7 +75,7 @@ export async function getRegisterOverview(dependencies: Dependencies, user: Curr
   };
 }
 
-/** Returns the children who are marked present or late on `date`, each with the class and time of the mark. */
+/** Returns the children marked present or late on `date` and not collected, each with the class and time of the mark. */
 export async function listPresentChildren(
   dependencies: Dependencies,
   reader: Pick<CurrentUser, 'school' | 'language'>,
@@ -84,5 +84,5 @@ export async function listPresentChildren(
   const attendance = await loadSchoolAttendance(dependencies, reader, { startDate: date });
   return attendance.children
     .map((child) => attendance.getDay(child, date))
-    .filter(({ status }) => status === 'present' || status === 'late');
+    .filter(({ status, pickup }) => (status === 'present' || status === 'late') && pickup === null);
 }

@@ -12,6 +12,7 @@ import {
 import { ABSENCE_REASONS, ATTENDANCE_STATUSES } from '../../lib/enums.ts';
 import { closedDaySchema } from '../calendar/schemas.ts';
 import { childSummarySchema } from '../children/schemas.ts';
+import { pickupSummarySchema } from '../pickups/schemas.ts';
 
 const MAX_MARK_COUNT = 1000;
 
@@ -56,6 +57,8 @@ const attendanceSchema = z.object({
   note: z.string().nullable(),
   /** Of a staff member's mark. */
   markedAt: instantSchema.nullable(),
+  /** Set while the child counts as collected. */
+  pickup: pickupSummarySchema.nullable(),
 });
 export type Attendance = z.output<typeof attendanceSchema>;
 

@@ -5,6 +5,7 @@ import { NotFoundError } from '../../http/errors.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { getOpenClass } from '../classes/service.ts';
+import { notifyOfAllergyChange } from '../emergency/notifications.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
 import { resolveEnrolment } from './enrolment.ts';
 import { type Child, insertChild, selectChildren, selectChildrenByIds, updateChildRow } from './queries.ts';
@@ -65,6 +66,7 @@ export function updateChild(
       await getOpenClass(transaction, user, changedChild.classId);
     }
     await updateChildRow(transaction.database, childId, { ...changes, ...resolveEnrolment(changedChild, today) });
+    await notifyOfAllergyChange(transaction, user, child, changes);
     return getChild(transaction, user, childId);
   });
 }

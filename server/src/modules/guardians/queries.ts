@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { collateAlphabetically } from '../../db/expressions.ts';
+import { collateAlphabetically, isAnyOf } from '../../db/expressions.ts';
 import { children, guardianLinks } from '../../db/tables/children.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import type { GuardianRelation, Language } from '../../lib/enums.ts';
@@ -26,18 +26,29 @@ export async function selectGuardianLanguages(database: Database, childId: strin
   return rows.map((row) => row.language);
 }
 
-/** Returns the guardians of the school's enrolled children. */
-export function selectGuardianContacts(
-  database: Database,
-  schoolId: string,
-): Promise<(Pick<UserRow, 'id' | 'name' | 'phone'> & { childId: string })[]> {
+export interface GuardianContact extends Pick<UserRow, 'id' | 'name' | 'phone'> {
+  childId: string;
+  relation: GuardianRelation;
+}
+
+function selectContactsWhere(database: Database, condition: SQL | undefined): Promise<GuardianContact[]> {
+  const { childId, relation } = guardianLinks;
   return database
-    .select({ id: users.id, name: users.name, phone: users.phone, childId: guardianLinks.childId })
+    .select({ id: users.id, name: users.name, phone: users.phone, childId, relation })
     .from(guardianLinks)
     .innerJoin(users, eq(users.id, guardianLinks.userId))
-    .innerJoin(children, eq(children.id, guardianLinks.childId))
-    .where(and(eq(guardianLinks.schoolId, schoolId), eq(children.status, 'active')))
+    .innerJoin(children, eq(children.id, childId))
+    .where(condition)
     .orderBy(collateAlphabetically(users.name));
+}
+
+/** Returns the guardians of the school's enrolled children. */
+export function selectGuardianContacts(database: Database, schoolId: string): Promise<GuardianContact[]> {
+  return selectContactsWhere(database, and(eq(guardianLinks.schoolId, schoolId), eq(children.status, 'active')));
+}
+
+export function selectGuardiansOfChildren(database: Database, childIds: string[]): Promise<GuardianContact[]> {
+  return selectContactsWhere(database, isAnyOf(guardianLinks.childId, childIds));
 }
 
 export async function isLinkedGuardian(database: Database, userId: string, childId: string): Promise<boolean> {

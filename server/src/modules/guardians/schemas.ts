@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { createListSchema, idSchema, languageSchema, relationSchema, userStatusSchema } from '../../http/schemas.ts';
+import { CONTACT_RELATIONS } from '../../lib/enums.ts';
+
+export const contactRelationSchema = z.enum(CONTACT_RELATIONS).meta({ id: 'ContactRelation' });
 
 export const guardianParamsSchema = z.object({ childId: idSchema, userId: idSchema });
 

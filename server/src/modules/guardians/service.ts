@@ -9,6 +9,8 @@ import { recordAuditEvents } from '../audit/service.ts';
 import { getChild, getChildren } from '../children/service.ts';
 import { refreshPhotoConsent } from '../consents/queries.ts';
 import { withdrawInvitedAccount } from '../invites/withdrawal.ts';
+import { issueGuardianCodes } from '../pickup-people/guardian-codes.ts';
+import { deactivateGuardianCodes } from '../pickup-people/queries.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { deleteGuardianLink, hasGuardianLinks, selectGuardians, upsertGuardianLinks } from './queries.ts';
 import type { Guardian } from './schemas.ts';
@@ -32,6 +34,7 @@ export async function linkGuardian(
   const distinctChildIds = (await getChildren(transaction, user, childIds)).map((child) => child.id);
   await upsertGuardianLinks(transaction.database, guardian, distinctChildIds, relation);
   await refreshPhotoConsent(transaction.database, distinctChildIds);
+  await issueGuardianCodes(transaction, guardian, distinctChildIds);
   await recordAuditEvents(
     transaction,
     user,
@@ -52,6 +55,8 @@ export function unlinkGuardian(
     if (!guardian || !(await deleteGuardianLink(database, childId, guardianId)))
       throw new NotFoundError('userId', guardianId);
     await refreshPhotoConsent(database, [childId]);
+    // `refreshPhotoConsent` took the child's row lock, so a person who was added concurrently is deactivated too.
+    await deactivateGuardianCodes(database, { childId, guardianId }, 'unlinked');
     await recordAuditEvents(transaction, user, [{ action: 'guardian_unlinked', childId, refId: guardianId }]);
 
     if (guardian.status === 'invited' && !isStaff(guardian) && !(await hasGuardianLinks(database, guardianId))) {

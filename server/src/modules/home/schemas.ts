@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { assessmentSummarySchema, classProgressSchema, reportCountsSchema } from '../assessments/schemas.ts';
 import { attendanceDaySchema, registerOverviewSchema } from '../attendance/schemas.ts';
 import { childSummarySchema } from '../children/schemas.ts';
+import { personSummarySchema } from '../pickup-people/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
 import { familyCareSchema, staffCareSchema } from './care.ts';
 
@@ -43,6 +44,7 @@ const familyChildSchema = childSummarySchema
     staffNames: z.array(z.string()),
     latestAssessments: z.array(assessmentSummarySchema),
     care: familyCareSchema,
+    ownPickupPerson: personSummarySchema.nullable(),
   })
   .meta({ id: 'FamilyChild' });
 

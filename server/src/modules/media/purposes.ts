@@ -4,6 +4,7 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
 import { ALL_ROLES, type Role, STAFF_ROLES } from '../../lib/enums.ts';
 import { observationAudioRules } from '../observations/audio.ts';
+import { pickupPhotoRules } from '../pickup-people/photos.ts';
 import { canReadAttachment } from '../reports/attachments.ts';
 import { setLogo } from '../schools/logo.ts';
 import {
@@ -36,6 +37,7 @@ export const MEDIA_PURPOSE_RULES: Record<MediaRow['purpose'], MediaPurpose> = {
     canRead: () => true,
   },
   observation_audio: observationAudioRules,
+  pickup_photo: pickupPhotoRules,
   baby_photo: {
     uploadRoles: STAFF_ROLES,
     processFile: normalizePhoto,

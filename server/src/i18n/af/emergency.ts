@@ -1,0 +1,21 @@
+export const emergency = {
+  title: 'Noodlys, {{className}}',
+  footer: '{{className}} · Vertroulik: slegs vir personeel · Gedruk op {{date}}',
+  allergies: 'Allergieë',
+  conditions: 'Toestande',
+  doctor: 'Dokter',
+  noPhone: 'Geen telefoonnommer op rekord nie',
+  noChildren: 'Hierdie klas het geen kinders nie.',
+  relations: {
+    mother: 'Ma',
+    father: 'Pa',
+    grandparent: 'Grootouer',
+    guardian: 'Voog',
+    aunt_or_uncle: 'Tannie of oom',
+    sibling: 'Broer of suster',
+    nanny: 'Kinderoppasser',
+    driver: 'Bestuurder',
+    friend: 'Vriend of buur',
+    other: 'Ander',
+  },
+};

@@ -1,0 +1,21 @@
+export const emergency = {
+  title: 'Emergency list, {{className}}',
+  footer: '{{className}} · Confidential: for staff only · Printed on {{date}}',
+  allergies: 'Allergies',
+  conditions: 'Conditions',
+  doctor: 'Doctor',
+  noPhone: 'No phone number on file',
+  noChildren: 'This class has no children.',
+  relations: {
+    mother: 'Mother',
+    father: 'Father',
+    grandparent: 'Grandparent',
+    guardian: 'Guardian',
+    aunt_or_uncle: 'Aunt or uncle',
+    sibling: 'Brother or sister',
+    nanny: 'Nanny',
+    driver: 'Driver',
+    friend: 'Friend or neighbour',
+    other: 'Other',
+  },
+};
