@@ -7,7 +7,7 @@ import type { SeededSchool } from './school.ts';
 
 const DOCTOR = { doctorName: 'Dr Farah Khan', doctorPhone: '+27215550100' };
 const GRANDMOTHER: NewContact = { name: 'Hester Botha', relation: 'grandparent', phone: '+27835550101' };
-const CUSTODY_NOTE = 'Court order on file: Ben’s father may not collect him. Phone the principal if he asks.';
+const CUSTODY_NOTE = 'Court order on file: Ben’s father collects him on Fridays only.';
 
 const RECORDS: Record<string, { details: EmergencyChanges; contact: NewContact }> = {
   Carli: {

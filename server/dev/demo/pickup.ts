@@ -1,11 +1,11 @@
 import { addMinutes, subDays } from 'date-fns';
 
 import { addDaysToDate, getSchoolDate, parseSchoolDateTime } from '../../src/lib/school-time.ts';
-import { listPresentChildren } from '../../src/modules/attendance/register-service.ts';
+import { selectMarks } from '../../src/modules/attendance/queries.ts';
 import { listSchoolDays } from '../../src/modules/calendar/school-days.ts';
 import { loadSchoolCalendar } from '../../src/modules/calendar/service.ts';
 import { uploadMedia } from '../../src/modules/media/service.ts';
-import { selectPeopleOfChild } from '../../src/modules/pickup-people/queries.ts';
+import { type Person, selectPeopleOfChild } from '../../src/modules/pickup-people/queries.ts';
 import type { NewPerson } from '../../src/modules/pickup-people/schemas.ts';
 import { createPerson } from '../../src/modules/pickup-people/service.ts';
 import { scanPickupCode } from '../../src/modules/pickups/scan-service.ts';
@@ -58,9 +58,10 @@ function getPickupTime(date: string, index: number): Date {
 async function seedPickupLog(dependencies: DevDependencies, school: SeededSchool, date: string): Promise<void> {
   const { database, clock } = dependencies;
   const { child, teacher } = getDemoChild(school, 'Carli');
-  const presentChildren = await listPresentChildren(dependencies, teacher, date);
-  const people = [];
-  for (const { childId } of presentChildren.slice(0, PICKUP_COUNT)) {
+  const marks = await selectMarks(database, { schoolId: child.schoolId, startDate: date, endDate: date });
+  const presentMarks = marks.filter(({ classId, status }) => classId === child.classId && status !== 'absent');
+  const people: (Person | undefined)[] = [];
+  for (const { childId } of presentMarks.slice(0, PICKUP_COUNT)) {
     people.push((await selectPeopleOfChild(database, childId)).findLast((person) => person.isActive));
   }
   people.push((await selectPeopleOfChild(database, child.id)).find((person) => !person.isActive));

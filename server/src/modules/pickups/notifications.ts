@@ -13,7 +13,7 @@ function buildEvent(
     schoolId,
     childId,
     notificationType,
-    refId: id,
+    refId: childId,
     params: { personName, time: getSchoolTime(occurredAt) },
     deduplicationKey: `${notificationType}:${id}`,
   };
