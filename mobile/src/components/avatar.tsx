@@ -8,7 +8,7 @@ import { AuthenticatedImage } from './authenticated-image';
 import { Text } from './text';
 
 const AVATAR_TONES: Tone[] = ['accent', 'primary', 'warning', 'success', 'error'];
-const TEXT_VARIANTS = { small: 'control', medium: 'rowTitle', large: 'figure' } as const;
+const TEXT_VARIANTS = { small: 'control', medium: 'rowTitle', large: 'figure', extraLarge: 'figure' } as const;
 
 /** A name always gets the same tone. */
 function getNameTone(name: string): Tone {
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
   small: { width: 42, height: 42 },
   medium: { width: 48, height: 48, borderWidth: 2 },
   large: { width: 100, height: 100, borderWidth: 3, boxShadow: shadows.control },
+  extraLarge: { width: 168, height: 168, borderWidth: 3 },
 });

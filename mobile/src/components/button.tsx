@@ -15,6 +15,8 @@ const VARIANTS = {
     isCompact: false,
     style: { backgroundColor: colors.surface, boxShadow: shadows.control },
   },
+  onDanger: { color: 'error', isCompact: false, style: { backgroundColor: colors.surface } },
+  onDangerSecondary: { color: 'onSolid', isCompact: false, style: { backgroundColor: colors.onSolidShade } },
   tonal: { color: 'primary', isCompact: true, style: { backgroundColor: tones.primary.container } },
   dangerTonal: { color: 'error', isCompact: true, style: { backgroundColor: tones.error.container } },
   link: { color: 'primary', isCompact: true, style: { paddingHorizontal: spacing.tiny } },

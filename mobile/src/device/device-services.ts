@@ -33,6 +33,20 @@ export interface PermissionResult {
   canAskAgain: boolean;
 }
 
+export interface ScannerPermission {
+  granted: boolean;
+  /** False once the system no longer shows its prompt. */
+  canAskAgain: boolean;
+}
+
+export interface ViewfinderProps {
+  barcodeTypes: ('code128' | 'qr')[];
+  facing: 'front' | 'back';
+  onScan: (code: string) => void;
+  /** Called if the camera cannot start. */
+  onError: () => void;
+}
+
 /** The platform features that an entry point supplies. */
 export interface DeviceServices {
   secureStorage: {
@@ -65,6 +79,12 @@ export interface DeviceServices {
   };
   /** Stores `file` until `deleteDownloads`, and returns its URI. */
   saveDownload: (file: DownloadedFile) => string;
+  scanner: {
+    getPermission: () => Promise<ScannerPermission>;
+    requestPermission: () => Promise<ScannerPermission>;
+    /** Fills its parent, and may report one code many times. Screens use it through `CodeScanner`. */
+    Viewfinder: ComponentType<ViewfinderProps>;
+  };
   shareText: (text: string) => Promise<void>;
   shareFile: (file: DownloadedFile) => Promise<void>;
   printPdf: (file: DownloadedFile) => Promise<void>;

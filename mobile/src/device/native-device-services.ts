@@ -5,7 +5,16 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DeviceServices } from './device-services';
 import { NativeDateTimePicker } from './native-date-time-picker';
-import { appendFile, cachedFiles, deleteDownloads, printPdf, retainedFiles, shareFile, writeDownload } from './native-files';
+import {
+  appendFile,
+  cachedFiles,
+  deleteDownloads,
+  printPdf,
+  retainedFiles,
+  shareFile,
+  writeDownload,
+} from './native-files';
+import { nativeScanner } from './native-scanner';
 import { NativeSignaturePad } from './native-signature-pad';
 
 export const nativeDeviceServices: DeviceServices = {
@@ -19,6 +28,7 @@ export const nativeDeviceServices: DeviceServices = {
   SignaturePad: NativeSignaturePad,
   requestCameraPermission: requestCameraPermissionsAsync,
   cachedFiles,
+  scanner: nativeScanner,
   async shareText(message) {
     await Share.share({ message });
   },

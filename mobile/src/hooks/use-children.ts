@@ -14,7 +14,7 @@ import { queryClient } from '@/lib/query-client';
 
 import type { Mutation, ScreenQuery } from './types';
 import { invalidateAccount } from './use-account';
-import { useScreenQuery } from './use-screen-query';
+import { useScreenQuery, useSensitiveQuery } from './use-screen-query';
 
 export function useChildren(status: ChildStatus = 'active'): ScreenQuery<ChildSummary[]> {
   return useScreenQuery({ queryKey: ['children', status], queryFn: () => listChildren(status) });
@@ -31,15 +31,8 @@ export function useChild(childId: string): ScreenQuery<ChildSummary> {
   });
 }
 
-/** Includes the ID number, so it is neither persisted nor kept after its screen closes. */
 export function useChildRecord(childId: string): ScreenQuery<ChildRecord> {
-  return useScreenQuery({
-    queryKey: ['child-record', childId],
-    queryFn: () => getChildRecord(childId),
-    staleTime: 'static',
-    gcTime: 0,
-    meta: { isSensitive: true },
-  });
+  return useSensitiveQuery(['child-record', childId], () => getChildRecord(childId));
 }
 
 function cacheChild(child: ChildSummary): void {

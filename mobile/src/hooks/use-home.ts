@@ -2,15 +2,14 @@ import type { QueryFunctionContext } from '@tanstack/react-query';
 
 import { getFamilyHome, getStaffHome } from '@/api/endpoints/home';
 import type { FamilyHome, StaffHome } from '@/api/types';
-import { STAFF_HOME_QUERY_KEY } from '@/lib/query-keys';
+import { FAMILY_HOME_QUERY_KEY, STAFF_HOME_QUERY_KEY } from '@/lib/query-keys';
 import { cacheRegisters } from '@/lib/register-cache';
-
 
 import type { ScreenQuery } from './types';
 import { useChildren } from './use-children';
 import { useClasses } from './use-classes';
+import { useEmergencyProfiles } from './use-emergency';
 import { useScreenQuery } from './use-screen-query';
-
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -22,13 +21,16 @@ async function fetchStaffHome(context: QueryFunctionContext): Promise<StaffHome>
   return home;
 }
 
-/** Also loads the class and child lists, which must open offline for a user who has only opened Home. */
+/** Also loads the class, child and emergency lists, which must open offline for a user who has only opened Home. */
 export function useStaffHome(): ScreenQuery<StaffHome> {
   useClasses();
   useChildren();
+  useEmergencyProfiles();
   return useScreenQuery({ queryKey: STAFF_HOME_QUERY_KEY, queryFn: fetchStaffHome, refetchInterval: POLL_INTERVAL_MS });
 }
 
+/** Also loads the emergency information, which must open offline. */
 export function useFamilyHome(): ScreenQuery<FamilyHome> {
-  return useScreenQuery({ queryKey: ['family-home'], queryFn: getFamilyHome, refetchInterval: POLL_INTERVAL_MS });
+  useEmergencyProfiles();
+  return useScreenQuery({ queryKey: FAMILY_HOME_QUERY_KEY, queryFn: getFamilyHome, refetchInterval: POLL_INTERVAL_MS });
 }

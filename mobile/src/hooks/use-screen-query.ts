@@ -18,6 +18,11 @@ export function useScreenQuery<Data>(options: UseQueryOptions<Data>): ScreenQuer
   return { data: isAccessLost(error) ? undefined : data, error, refetch };
 }
 
+/** For a record with an ID number. It is fetched once, and neither persisted nor kept after its screen closes. */
+export function useSensitiveQuery<Data>(queryKey: QueryKey, queryFn: () => Promise<Data>): ScreenQuery<Data> {
+  return useScreenQuery({ queryKey, queryFn, staleTime: 'static', gcTime: 0, meta: { isSensitive: true } });
+}
+
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,

@@ -14,6 +14,7 @@ export const REGISTER_FILTERS = {
   all: () => true,
   unmarked: ({ status }) => status === null,
   here: ({ status }) => status === 'present' || status === 'late',
+  uncollected: ({ status, pickup }) => (status === 'present' || status === 'late') && !pickup,
   absent: ({ status }) => status === 'absent',
 } satisfies Record<string, (item: RegisterItem) => boolean>;
 
@@ -27,6 +28,7 @@ const UNMARKED = {
   reason: null,
   note: null,
   markedAt: null,
+  pickup: null,
 };
 
 export function countItems(items: RegisterItem[], filter: RegisterFilter): number {
@@ -44,7 +46,8 @@ export function applyMarks(
     const mark = marksByChild.get(item.childId);
     if (!mark || (item.markedAt !== null && item.markedAt > mark.markedAt)) return item;
     const { status, markedAt, time = null, reason = null } = mark;
-    return { ...item, status, markedAt, time, reason, source: 'staff', isAutomatic: false, isPending };
+    const pickup = item.pickup && (status === 'absent' || markedAt <= item.pickup.occurredAt) ? item.pickup : null;
+    return { ...item, status, markedAt, time, reason, pickup, source: 'staff', isAutomatic: false, isPending };
   });
   return { ...register, items };
 }
@@ -66,8 +69,8 @@ export function deriveRegister(
   return { classId, className, date, closedDay: closedDays.find((day) => day.date === date) ?? null, items };
 }
 
-/** A mark is later than the one that it replaces on screen, even if this phone's clock is behind. */
-export function getNextMarkedAt(item: RegisterItem, now: Date): string {
-  const earliestTime = item.markedAt ? Date.parse(item.markedAt) + 1 : 0;
-  return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
+/** A mark is later than the mark and the pickup that it replaces on screen, even if this phone's clock is behind. */
+export function getNextMarkedAt({ markedAt, pickup }: RegisterItem, now: Date): string {
+  const earliestTimes = [markedAt, pickup?.occurredAt].map((instant) => (instant ? Date.parse(instant) + 1 : 0));
+  return new Date(Math.max(now.getTime(), ...earliestTimes)).toISOString();
 }

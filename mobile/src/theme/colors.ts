@@ -11,6 +11,7 @@ export const colors = {
   onSolid: '#FFFFFF',
   onSolidSecondary: '#EEF4FE',
   onSolidOverlay: 'rgba(255, 255, 255, 0.14)',
+  onSolidShade: 'rgba(0, 0, 0, 0.18)',
   page: '#EAF2FE',
   surface: '#FFFFFF',
   card: 'rgba(255, 255, 255, 0.8)',

@@ -42,6 +42,27 @@ it('dates a mark after the one that it replaces when the clock is behind', () =>
   expect(markedAt).toBe('2027-03-03T06:00:04.001Z');
 });
 
+describe('a collected child', () => {
+  const pickup = { personName: 'Nomsa Zulu', occurredAt: '2027-03-03T10:00:00.000Z' };
+  const item = { childId: 'carli', status: 'present', markedAt: '2027-03-03T06:00:00.000Z', pickup };
+
+  it.each([
+    ['present', '2027-03-03T11:00:00.000Z', null],
+    ['present', '2027-03-03T07:00:00.000Z', pickup],
+    ['absent', '2027-03-03T11:00:00.000Z', pickup],
+  ])('with a pending status=%s markedAt=%s has pickup=%j', (status, markedAt, expectedPickup) => {
+    const mark = { ...reference, childId: 'carli', status, markedAt };
+
+    expect(applyMarks({ ...reference, items: [item] }, [mark], { isPending: true }).items[0].pickup).toBe(
+      expectedPickup,
+    );
+  });
+
+  it('gets a mark dated after the pickup when the clock is behind', () => {
+    expect(getNextMarkedAt(item, new Date('2027-03-03T09:59:58Z'))).toBe('2027-03-03T10:00:00.001Z');
+  });
+});
+
 describe('cacheRegisters', () => {
   const queryKey = getRegisterQueryKey(reference);
 

@@ -29,6 +29,20 @@ export function PhoneField<Values extends FieldValues>(props: Omit<TextFieldProp
   return <TextField label={t('common.phone')} icon={Phone} inputMode="tel" autoComplete="tel" {...props} />;
 }
 
+export function IdNumberField<Values extends FieldValues>(props: Omit<TextFieldProps<Values>, 'label'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('children.idNumber')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      isOptional
+      {...props}
+    />
+  );
+}
+
 export function NameField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
   return <TextField autoCapitalize="words" autoCorrect={false} autoComplete="off" {...props} />;
 }

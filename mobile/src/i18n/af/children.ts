@@ -17,6 +17,8 @@ export const children = {
     incidents: 'Voorvalle',
     babyReports: 'Dagverslae',
     consents: 'Toestemming',
+    emergency: 'Noodinligting',
+    pickup: 'Afhaal',
   },
   details: 'Besonderhede',
   firstName: 'Voornaam',

@@ -3,7 +3,7 @@ export const register = {
   listTitle: 'Registers',
   todayTitle: 'Vandag se register',
   chooseDate: 'Kies ’n datum',
-  filters: { all: 'Almal', unmarked: 'Ongemerk', here: 'Hier', absent: 'Afwesig' },
+  filters: { all: 'Almal', unmarked: 'Ongemerk', here: 'Hier', uncollected: 'Nie afgehaal nie', absent: 'Afwesig' },
   markAll: 'Merk almal teenwoordig',
   markRest_one: 'Merk die laaste een teenwoordig',
   markRest_other: 'Merk die ander {{count}} teenwoordig',
@@ -23,6 +23,7 @@ export const register = {
     all: { title: 'Niemand om te merk nie', message: 'Geen kind was op hierdie dag in dié klas ingeskryf nie.' },
     unmarked: { title: 'Almal is gemerk', message: 'Hierdie register is klaar.' },
     here: { title: 'Nog niemand is hier nie', message: 'Kinders wat teenwoordig of laat gemerk is, verskyn hier.' },
+    uncollected: { title: 'Almal is huis toe', message: 'Elke kind wat hier gemerk is, is afgehaal.' },
     absent: { title: 'Niemand is afwesig nie', message: 'Kinders wat afwesig gemerk is, verskyn hier.' },
   },
 };

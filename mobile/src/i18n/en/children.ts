@@ -17,6 +17,8 @@ export const children = {
     incidents: 'Incidents',
     babyReports: 'Daily reports',
     consents: 'Consents',
+    emergency: 'Emergency',
+    pickup: 'Pickup',
   },
   details: 'Details',
   firstName: 'First name',

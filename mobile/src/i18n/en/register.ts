@@ -3,7 +3,7 @@ export const register = {
   listTitle: 'Registers',
   todayTitle: 'Today’s register',
   chooseDate: 'Choose a date',
-  filters: { all: 'All', unmarked: 'Not marked', here: 'Here', absent: 'Absent' },
+  filters: { all: 'All', unmarked: 'Not marked', here: 'Here', uncollected: 'Not collected', absent: 'Absent' },
   markAll: 'Mark everyone present',
   markRest_one: 'Mark the last one present',
   markRest_other: 'Mark the other {{count}} present',
@@ -23,6 +23,7 @@ export const register = {
     all: { title: 'Nobody to mark', message: 'No child was enrolled in this class on this day.' },
     unmarked: { title: 'Everyone is marked', message: 'This register is done.' },
     here: { title: 'Nobody is here yet', message: 'Children marked present or late appear here.' },
+    uncollected: { title: 'Everyone has gone home', message: 'Every child who was marked here has been collected.' },
     absent: { title: 'Nobody is absent', message: 'Children marked absent appear here.' },
   },
 };

@@ -1,20 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AbsenceReport, ChildSummary } from '@/api/types';
-import { Header } from '@/components/screen/header';
-import { Screen } from '@/components/screen/screen';
 import { ScrollBody } from '@/components/screen/scroll-body';
-import { QueryContent } from '@/components/states/query-content';
 import { useIsReadOnlyPlan } from '@/hooks/use-account';
 import { useWithdrawAbsenceReport } from '@/hooks/use-attendance';
-import { useFamilyHome } from '@/hooks/use-home';
-import { refetchActiveQueries, selectListItem } from '@/hooks/use-screen-query';
-import { formatFullName } from '@/lib/names';
+import { refetchActiveQueries } from '@/hooks/use-screen-query';
 import { requestConfirmation } from '@/store/confirmation';
 import { showErrorToast } from '@/store/toast';
 
+import { FamilyChildScreen } from '../family/family-child-screen';
 import { ChildAttendanceTab } from './child-attendance-tab';
 import { ReportAbsenceCard } from './report-absence-card';
 
@@ -44,12 +39,9 @@ export function FamilyAttendanceTab({ child }: { child: ChildSummary }): ReactNo
 /** The target of a guardian's attendance notification. */
 export function FamilyAttendanceScreen(): ReactNode {
   const { t } = useTranslation();
-  const { childId } = useLocalSearchParams<{ childId: string }>();
-  const homeQuery = useFamilyHome();
-  const query = selectListItem({ ...homeQuery, data: homeQuery.data?.children }, childId);
   return (
-    <Screen header={<Header title={t('attendance.title')} subtitle={query.data && formatFullName(query.data)} />}>
-      <QueryContent query={query}>{(child) => <FamilyAttendanceTab child={child} />}</QueryContent>
-    </Screen>
+    <FamilyChildScreen title={t('attendance.title')}>
+      {(child) => <FamilyAttendanceTab child={child} />}
+    </FamilyChildScreen>
   );
 }

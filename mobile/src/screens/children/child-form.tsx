@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { NewChild, SchoolClass } from '@/api/types';
 import { Card } from '@/components/card';
 import { ChoiceField, SelectField } from '@/components/form/choice-fields';
-import { NameField } from '@/components/form/contact-fields';
+import { IdNumberField, NameField } from '@/components/form/contact-fields';
 import { DateTimeField } from '@/components/form/date-time-field';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
@@ -70,15 +70,7 @@ export function ChildForm({ title, defaultValues, classes, onSubmit }: ChildForm
           autoCorrect={false}
           isOptional
         />
-        <TextField
-          form={form}
-          name="idNumber"
-          label={t('children.idNumber')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          isOptional
-        />
+        <IdNumberField form={form} name="idNumber" />
       </Card>
     </FormScreen>
   );

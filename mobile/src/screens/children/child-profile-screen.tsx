@@ -23,11 +23,15 @@ import { ChildObservationsTab } from '../observations/child-observations-tab';
 import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { ChildConsentsTab } from '../consents/consent-tabs';
 import { ChildIncidentsTab } from '../incidents/child-incidents-tab';
+import { ChildEmergencyTab } from '../emergency/emergency-tabs';
+import { ChildPickupTab } from '../pickup-people/child-pickup-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 
 const TABS = {
   overview: ChildOverviewTab,
+  emergency: ChildEmergencyTab,
+  pickup: ChildPickupTab,
   reports: ChildReportsTab,
   attendance: ChildAttendanceTab,
   observations: ChildObservationsTab,

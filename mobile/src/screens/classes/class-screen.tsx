@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -54,6 +55,12 @@ function ClassMenu({ schoolClass: { id, name } }: { schoolClass: ClassSummary })
           title: t('assessments.title'),
           icon: ClipboardList,
           onPress: () => router.push(`/classes/${id}/assessments`),
+        },
+        {
+          title: t('emergency.list'),
+          icon: HeartPulse,
+          tone: 'error',
+          onPress: () => router.push(`/emergency-list?classId=${id}`),
         },
         isPrincipal && {
           title: t('classes.edit'),

@@ -8,7 +8,9 @@ import { TabHeader } from '@/components/screen/header';
 import { FamilyAttendanceTab } from '../attendance/family-attendance';
 import { FamilyBabyReportsTab } from '../baby-reports/family-baby-reports-tab';
 import { FamilyConsentsTab } from '../consents/consent-tabs';
+import { FamilyEmergencyTab } from '../emergency/emergency-tabs';
 import { FamilyIncidentsTab } from '../incidents/family-incidents-tab';
+import { FamilyPickupTab } from '../pickup-people/family-pickup';
 import { FamilyReportsTab } from './family-reports-tab';
 import { FamilyScreen } from './family-screen';
 
@@ -19,6 +21,8 @@ const TABS = {
   incidents: FamilyIncidentsTab,
   babyReports: FamilyBabyReportsTab,
   consents: FamilyConsentsTab,
+  emergency: FamilyEmergencyTab,
+  pickup: FamilyPickupTab,
 };
 
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];

@@ -13,6 +13,7 @@ import { formatFullName } from '@/lib/names';
 import { joinDetails } from '@/lib/text';
 
 import { ATTENDANCE_APPEARANCES, describeAttendance } from '../attendance/attendance-status';
+import { CollectedTag } from '../pickups/collected-tag';
 
 /** The child's status today. Without one, as on Standard or with data cached on an earlier day, the name and age. */
 export function TodayCard({ child }: { child: FamilyChild }): ReactNode {
@@ -21,9 +22,19 @@ export function TodayCard({ child }: { child: FamilyChild }): ReactNode {
   const today = getSchoolDate(useCurrentTime());
   const isReadOnly = useIsReadOnlyPlan();
   const { attendance, firstName: name } = child;
-  const { status, reason, closedDay, isAutomatic } = attendance;
+  const { status, reason, closedDay, isAutomatic, pickup } = attendance;
   const label = joinDetails(child.className, child.staffNames[0]);
 
+  if (pickup && attendance.date === today) {
+    return (
+      <IllustratedCard label={label} title={t('pickups.wasCollected', { name })}>
+        <Text variant="caption" color="onSolidSecondary">
+          {t('pickups.byPerson', { name: pickup.personName })}
+        </Text>
+        <CollectedTag pickup={pickup} />
+      </IllustratedCard>
+    );
+  }
   if (isReadOnly || attendance.date !== today || !attendance.isEnrolled) {
     return (
       <IllustratedCard label={label} title={formatFullName(child)}>

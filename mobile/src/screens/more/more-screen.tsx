@@ -20,6 +20,7 @@ import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 import { LearningRows } from '../assessments/learning-rows';
 import { CareLinks } from './care-links';
+import { SafetyLinks } from './safety-links';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,8 @@ export function MoreScreen(): ReactNode {
           />
           <Row icon={ChartColumn} title={t('attendance.title')} onPress={() => router.push('/attendance')} />
         </RowCard>
+
+        <SafetyLinks />
 
         <SectionHeading title={t('tabs.groups.learning')} />
         <RowCard>

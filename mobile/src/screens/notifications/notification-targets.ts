@@ -4,14 +4,18 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Bandage from 'lucide-react-native/icons/bandage';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Milk from 'lucide-react-native/icons/milk';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Signature from 'lucide-react-native/icons/signature';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo from 'lucide-react-native/icons/undo-2';
 
 import type { NotificationType, UserNotification } from '@/api/types';
 import type { IconAppearance } from '@/components/icon-tile';
+import { getSchoolDate } from '@/lib/clock';
 
 export interface NotificationTarget extends IconAppearance {
   getHref: (notification: UserNotification) => Href;
@@ -38,6 +42,14 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   incident_reminder: { icon: Signature, tone: 'error', getHref: ({ refId }) => `/family/incidents/${refId}` },
   incident_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/incidents/${refId}` },
   incident_submitted: { icon: Bandage, tone: 'error', getHref: ({ refId }) => `/reports/incidents/${refId}` },
+  allergies_changed: { icon: HeartPulse, tone: 'error', getHref: ({ refId }) => `/children/${refId}?tab=emergency` },
+  pickup_alert: {
+    icon: ShieldAlert,
+    tone: 'error',
+    getHref: ({ createdAt }) => `/pickups?date=${getSchoolDate(new Date(createdAt))}`,
+  },
+  pickup_logged: { icon: DoorOpen, tone: 'success', getHref: ({ refId }) => `/family/pickup/${refId}` },
+  pickup_voided: { icon: ShieldAlert, tone: 'error', getHref: ({ refId }) => `/family/pickup/${refId}` },
   trial_ended: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
   trial_ending: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
 };

@@ -1,3 +1,4 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -21,6 +22,7 @@ import {
   createReasonOptions,
   describeAttendance,
 } from '../attendance/attendance-status';
+import { describePickup } from '../pickups/pickup-text';
 
 export interface MarkDraft {
   item: RegisterItem;
@@ -64,6 +66,7 @@ export function MarkSheet({ register, item, status: defaultStatus, isReadOnly, o
       {item.note && (
         <Banner tone="primary" icon={MessageSquareText} title={t('register.parentNote')} message={item.note} />
       )}
+      {item.pickup && <Banner tone="accent" icon={DoorOpen} message={describePickup(t, item.pickup)} />}
       <ReadOnlyPlanBanner />
     </>
   );
@@ -73,8 +76,9 @@ export function MarkSheet({ register, item, status: defaultStatus, isReadOnly, o
   }
 
   if (isReadOnly) return <Sheet {...sheetProps}>{notices}</Sheet>;
+  const submitLabel = item.pickup && selectedStatus !== 'absent' ? t('pickups.backAtSchool') : undefined;
   return (
-    <FormSheet {...sheetProps} form={form} onSubmit={saveMark}>
+    <FormSheet {...sheetProps} form={form} submitLabel={submitLabel} onSubmit={saveMark}>
       {notices}
       <ChoiceField form={form} name="status" label={t('attendance.title')} options={statusOptions} />
       {selectedStatus === 'absent' ? (

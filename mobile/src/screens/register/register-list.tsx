@@ -27,7 +27,9 @@ export function RegisterList({ register, isReadOnly, onRefresh }: RegisterListPr
   const [filter, setFilter] = useState<RegisterFilter>('all');
   const [draft, setDraft] = useState<MarkDraft>();
   const { classId, date, closedDay, items } = register;
-  const filterOptions = FILTER_NAMES.map((value) => ({
+  const hasPickups = items.some((item) => item.pickup);
+  const filterNames = FILTER_NAMES.filter((name) => name !== 'uncollected' || hasPickups || name === filter);
+  const filterOptions = filterNames.map((value) => ({
     value,
     label: `${t(`register.filters.${value}`)} ${countItems(items, value)}`,
   }));

@@ -18,6 +18,7 @@ import { colors, radii, sizes, spacing, tones } from '@/theme';
 
 import { ATTENDANCE_APPEARANCES, ATTENDANCE_STATUSES, describeAttendance } from '../attendance/attendance-status';
 import { ChildThumbnail } from '../children/child-thumbnail';
+import { CollectedTag } from '../pickups/collected-tag';
 import type { MarkDraft } from './mark-sheet';
 
 interface RegisterRowProps extends RegisterEntry, RegisterReference {
@@ -44,7 +45,7 @@ export const RegisterRow = memo(function RegisterRow({
     void selectionAsync();
     const isRepeatedTap = status === item.status && item.source === 'staff';
     const isTimeUnknown = status === 'late' && date !== getSchoolDate();
-    if (isRepeatedTap || isTimeUnknown) onEdit({ item, status });
+    if (isRepeatedTap || isTimeUnknown || item.pickup) onEdit({ item, status });
     else markChildren({ classId, date }, [item], { status }).catch(showErrorToast);
   }
 
@@ -64,6 +65,7 @@ export const RegisterRow = memo(function RegisterRow({
               </View>
             )}
           </View>
+          {item.pickup && <CollectedTag pickup={item.pickup} />}
           {item.allergies && <Tag tone="error" icon={TriangleAlert} label={item.allergies} />}
         </View>
       </Touchable>

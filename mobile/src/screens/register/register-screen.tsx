@@ -28,8 +28,11 @@ export function RegisterScreen(): ReactNode {
   const query = useRegister(reference);
   const isReadOnly = useIsReadOnlyPlan();
   // An automatic mark only says that nobody marked the child, so a register taken after the cut-off takes no more taps.
+  // A collected child is skipped, as a present mark would say that the child is back.
   const remainingItems =
-    query.data?.items.filter((item) => item.status === null || (item.isAutomatic && date === today)) ?? [];
+    query.data?.items.filter(
+      (item) => !item.pickup && (item.status === null || (item.isAutomatic && date === today)),
+    ) ?? [];
   const isWholeClass = remainingItems.length === query.data?.items.length;
 
   function markRemainingPresent(): void {

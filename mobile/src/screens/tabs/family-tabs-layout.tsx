@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Baby from 'lucide-react-native/icons/baby';
 import House from 'lucide-react-native/icons/house';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ export function FamilyTabsLayout(): ReactNode {
   const { t } = useTranslation();
   const items: TabItem[] = [
     { name: 'today', label: t('tabs.today'), icon: House },
+    { name: 'pickup', label: t('pickups.title'), icon: QrCode, isRaised: true },
     { name: 'my-child', label: t('tabs.myChild'), icon: Baby },
   ];
   return (

@@ -5,6 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Mic from 'lucide-react-native/icons/mic';
 import Milk from 'lucide-react-native/icons/milk';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +37,7 @@ export function NewActionSheet({ onClose }: { onClose: () => void }): ReactNode 
       isHidden: !account?.babyAddon,
     },
     { label: t('incidents.incident'), icon: Bandage, tone: 'error', href: '/incidents/new' },
+    { label: t('pickups.scan'), icon: ScanLine, tone: 'neutral', href: '/pickups/scan' },
     { label: t('children.add'), icon: Baby, tone: 'success', href: '/children/new' },
     { label: t('staff.invite'), icon: UserRoundPlus, tone: 'accent', href: '/staff/invite', isHidden: !isPrincipal },
   ];

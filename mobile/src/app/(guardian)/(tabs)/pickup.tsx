@@ -1,0 +1,1 @@
+export { OwnCodeScreen as default } from '@/screens/pickup-people/family-pickup';

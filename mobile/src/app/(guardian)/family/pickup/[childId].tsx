@@ -1,0 +1,1 @@
+export { FamilyPickupScreen as default } from '@/screens/pickup-people/family-pickup';

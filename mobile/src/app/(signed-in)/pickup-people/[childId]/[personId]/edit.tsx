@@ -1,0 +1,1 @@
+export { EditPickupPersonScreen as default } from '@/screens/pickup-people/person-form-screens';

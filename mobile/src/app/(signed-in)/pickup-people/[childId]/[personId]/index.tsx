@@ -1,0 +1,1 @@
+export { PickupPersonScreen as default } from '@/screens/pickup-people/person-screen';

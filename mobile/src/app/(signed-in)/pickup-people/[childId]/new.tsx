@@ -1,0 +1,1 @@
+export { NewPickupPersonScreen as default } from '@/screens/pickup-people/person-form-screens';

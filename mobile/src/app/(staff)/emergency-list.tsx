@@ -1,0 +1,1 @@
+export { EmergencyListScreen as default } from '@/screens/emergency/emergency-list-screen';

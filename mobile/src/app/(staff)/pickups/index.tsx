@@ -1,0 +1,1 @@
+export { PickupLogScreen as default } from '@/screens/pickups/log-screen';

@@ -1,0 +1,1 @@
+export { LookupPersonScreen as default } from '@/screens/pickups/lookup-screens';

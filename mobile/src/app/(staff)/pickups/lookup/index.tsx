@@ -1,0 +1,1 @@
+export { LookupChildScreen as default } from '@/screens/pickups/lookup-screens';

@@ -1,0 +1,1 @@
+export { PickupScanScreen as default } from '@/screens/pickups/scan-screen';

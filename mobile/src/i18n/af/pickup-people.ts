@@ -1,0 +1,48 @@
+export const pickupPeople = {
+  title: 'Wie {{name}} mag afhaal',
+  emptyTitle: 'Nog niemand nie',
+  emptyMessage: 'Ouers kry ’n kode wanneer hulle genooi word, en kan ander byvoeg.',
+  childLeft: '{{name}} het die skool verlaat, dus werk geen afhaalkode meer nie.',
+  add: 'Voeg iemand by',
+  addHint: 'Elkeen kry ’n eie kode.',
+  toCollect: 'Om {{name}} af te haal',
+  edit: 'Foto en inligting',
+  photoHint: 'Personeel vergelyk dit met die persoon by die hek.',
+  idNumberHint: 'Personeel sien net die laaste vier syfers.',
+  guardian: 'Ouer of voog',
+  addedBy: 'Bygevoeg deur {{name}}',
+  addedBySchool: 'Bygevoeg deur die skool',
+  activeMessage: 'Hierdie persoon se kode is aktief.',
+  inactive: 'Mag nie afhaal nie',
+  inactiveMessage: 'Hierdie persoon se kode is gedeaktiveer.',
+  blockedMessage: 'Die skoolhoof het hierdie persoon se kode gedeaktiveer.',
+  code: 'Afhaalkode',
+  codeOf: '{{name}} se afhaalkode',
+  ownCodeHint: 'Wys dit by die skool om {{name}} af te haal. Dit maak ook sonder sein oop.',
+  noCodeTitle: 'Jy het nie ’n afhaalkode vir {{name}} nie',
+  noCodeMessage: 'Praat asseblief met die skoolhoof.',
+  share: 'Deel die kode',
+  replace: {
+    label: 'Vervang die kode',
+    title: 'Vervang hierdie kode?',
+    message: 'Die ou kode hou dadelik op werk, ook op enige prent wat gedeel is.',
+    done: 'Die nuwe kode is gereed.',
+  },
+  deactivate: {
+    person: { label: 'Deaktiveer', title: 'Deaktiveer {{name}}?', message: 'Die kode hou dadelik op werk.' },
+    guardian: {
+      label: 'Trek afhaalreg terug',
+      title: 'Trek {{name}} se afhaalreg terug?',
+      message:
+        'Dié ouer se kode vir hierdie kind hou op werk, en ook die kodes van almal wat die ouer bygevoeg het. Die ouer kan niemand meer byvoeg nie.',
+    },
+  },
+  activate: {
+    person: { label: 'Aktiveer', title: 'Aktiveer {{name}}?', message: 'Die kode sal weer werk.' },
+    guardian: {
+      label: 'Herstel afhaalreg',
+      title: 'Herstel {{name}} se afhaalreg?',
+      message: 'Dié ouer se eie kode sal weer werk, en die ouer kan weer mense byvoeg of aktiveer.',
+    },
+  },
+};

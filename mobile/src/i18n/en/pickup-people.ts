@@ -1,0 +1,48 @@
+export const pickupPeople = {
+  title: 'Who may collect {{name}}',
+  emptyTitle: 'Nobody yet',
+  emptyMessage: 'Parents get a code when they are invited, and can add others.',
+  childLeft: '{{name}} has left the school, so no pickup code works.',
+  add: 'Add a person',
+  addHint: 'They get a code of their own.',
+  toCollect: 'To collect {{name}}',
+  edit: 'Photo and details',
+  photoHint: 'Staff compare it with the person at the gate.',
+  idNumberHint: 'Staff see only the last four digits.',
+  guardian: 'Parent or guardian',
+  addedBy: 'Added by {{name}}',
+  addedBySchool: 'Added by the school',
+  activeMessage: 'This person’s code is active.',
+  inactive: 'May not collect',
+  inactiveMessage: 'This person’s code is deactivated.',
+  blockedMessage: 'The principal deactivated this person’s code.',
+  code: 'Pickup code',
+  codeOf: 'Pickup code of {{name}}',
+  ownCodeHint: 'Show this at school to collect {{name}}. It opens without a signal.',
+  noCodeTitle: 'You have no pickup code for {{name}}',
+  noCodeMessage: 'Please speak to the principal.',
+  share: 'Share the code',
+  replace: {
+    label: 'Replace the code',
+    title: 'Replace this code?',
+    message: 'The old code stops working at once, also on any picture that was shared.',
+    done: 'The new code is ready.',
+  },
+  deactivate: {
+    person: { label: 'Deactivate', title: 'Deactivate {{name}}?', message: 'Their code stops working at once.' },
+    guardian: {
+      label: 'Withdraw pickup right',
+      title: 'Withdraw {{name}}’s right to collect?',
+      message:
+        'For this child, their code and the codes of the people they added stop working, and they can’t add anyone.',
+    },
+  },
+  activate: {
+    person: { label: 'Activate', title: 'Activate {{name}}?', message: 'Their code will work again.' },
+    guardian: {
+      label: 'Restore pickup right',
+      title: 'Restore {{name}}’s right to collect?',
+      message: 'Their own code will work again, and they can add or activate people.',
+    },
+  },
+};
