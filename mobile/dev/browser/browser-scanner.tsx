@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Input } from '@/components/form/input';
-import type { DeviceServices, ScannerPermission, ViewfinderProps } from '@/device/device-services';
+import type { DeviceServices, PermissionResult, ViewfinderProps } from '@/device/device-services';
 import { useInterfaceLanguage } from '@/hooks/use-language';
 
 const INPUT_LABELS = { en: 'Type the code', af: 'Tik die kode in' };
@@ -33,7 +33,7 @@ function TypedCodeViewfinder({ onScan }: ViewfinderProps): ReactNode {
 }
 
 /** Set `cameraPermission` to `denied` in `localStorage` to see that state. */
-async function getPermission(): Promise<ScannerPermission> {
+async function getPermission(): Promise<PermissionResult> {
   return { granted: localStorage.getItem('cameraPermission') !== 'denied', canAskAgain: false };
 }
 

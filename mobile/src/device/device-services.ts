@@ -74,8 +74,8 @@ export interface DeviceServices {
   /** Stores `file` until `deleteDownloads`, and returns its URI. */
   saveDownload: (file: DownloadedFile) => string;
   scanner: {
-    getPermission: () => Promise<ScannerPermission>;
-    requestPermission: () => Promise<ScannerPermission>;
+    getPermission: () => Promise<PermissionResult>;
+    requestPermission: () => Promise<PermissionResult>;
     /** Fills its parent, and may report one code many times. Screens use it through `CodeScanner`. */
     Viewfinder: ComponentType<ViewfinderProps>;
   };

@@ -6,12 +6,18 @@ const AUDIT_ACTIONS = [
   'attendance_exported',
   'child_identity_read',
   'clock_event_corrected',
+  'custody_note_changed',
+  'emergency_list_exported',
   'guardian_linked',
   'guardian_unlinked',
   'photo_consent_granted',
   'photo_consent_refused',
 
   'payroll_exported',
+  'pickup_person_activated',
+  'pickup_person_deactivated',
+  'pickup_right_restored',
+  'pickup_right_withdrawn',
   'report_approved',
 ] as const;
 
