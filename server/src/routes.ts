@@ -8,6 +8,7 @@ import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
 import { registerAttendanceRoutes } from './modules/attendance/routes.ts';
 import { registerCalendarRoutes } from './modules/calendar/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
+import { registerClassListRoutes } from './modules/class-lists/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';
 import { registerGuardianRoutes } from './modules/guardians/routes.ts';
 import { registerHealthRoutes } from './modules/health/routes.ts';
@@ -19,6 +20,7 @@ import { registerNotificationRoutes } from './modules/notifications/routes.ts';
 import { registerObservationRoutes } from './modules/observations/routes.ts';
 import { registerRedFlagRoutes } from './modules/red-flags/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
+import { registerRolloverRoutes } from './modules/rollovers/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
 import { registerSkillRoutes } from './modules/skills/routes.ts';
 import { registerStaffRoutes } from './modules/staff/routes.ts';
@@ -32,6 +34,7 @@ const ROUTE_REGISTRARS = [
   registerAttendanceRoutes,
   registerCalendarRoutes,
   registerChildRoutes,
+  registerClassListRoutes,
   registerClassRoutes,
   registerGuardianRoutes,
   registerHealthRoutes,
@@ -43,6 +46,7 @@ const ROUTE_REGISTRARS = [
   registerObservationRoutes,
   registerRedFlagRoutes,
   registerReportRoutes,
+  registerRolloverRoutes,
   registerSchoolRoutes,
   registerSkillRoutes,
   registerStaffRoutes,

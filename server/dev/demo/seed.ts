@@ -5,6 +5,7 @@ import { selectActiveAccounts } from '../../src/modules/accounts/queries.ts';
 import type { DevDependencies } from '../dependencies.ts';
 import { seedAssessments } from './assessments.ts';
 import { seedAttendance } from './attendance.ts';
+import { seedUninvitedGuardians } from './class-lists.ts';
 import { seedOpenInvites } from './invites.ts';
 import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
@@ -15,6 +16,7 @@ const HISTORY_DAYS = 170;
 /** Each adds one feature's records. It starts with the clock at `now`, and may set the clock back. */
 const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, now: Date) => Promise<void>)[] = [
   seedOpenInvites,
+  seedUninvitedGuardians,
   seedAttendance,
   seedLearningRecords,
   seedAssessments,

@@ -23,6 +23,7 @@ const errorSchema = z
         resource: z.enum(['children', 'teachers']),
         limit: z.int(),
         canUpgrade: z.boolean(),
+        rowNumber: z.int(),
       })
       .partial()
       .optional(),

@@ -5,9 +5,11 @@ import { createSchoolIdColumn } from '../tenancy.ts';
 const AUDIT_ACTIONS = [
   'attendance_exported',
   'child_identity_read',
+  'class_list_exported',
   'guardian_linked',
   'guardian_unlinked',
   'report_approved',
+  'rollover_completed',
 ] as const;
 
 /** The id columns have no foreign keys, so an entry outlives the records that it refers to. */

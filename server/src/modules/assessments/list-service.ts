@@ -1,7 +1,9 @@
 import { createPage, type Page } from '../../db/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
+import { NotFoundError } from '../../http/errors.ts';
 import { getChild } from '../children/service.ts';
+import { findClass } from '../classes/queries.ts';
 import type { AssessmentFilter, AssessmentSummary } from './schemas.ts';
 import { selectAssessmentPage, selectFamilyAssessments, selectSubmittedAssessments } from './summary-queries.ts';
 
@@ -11,6 +13,9 @@ export async function listAssessments(
   filter: AssessmentFilter,
 ): Promise<Page<AssessmentSummary>> {
   if (filter.childId) await getChild(dependencies, user, filter.childId);
+  if (filter.classId && !(await findClass(dependencies.database, user.schoolId, filter.classId))) {
+    throw new NotFoundError('classId', filter.classId);
+  }
   return createPage(await selectAssessmentPage(dependencies.database, user, filter));
 }
 

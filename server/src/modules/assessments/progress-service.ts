@@ -30,6 +30,15 @@ function countChildReports(
   };
 }
 
+/** After a rollover in December, a class's age band is next year's and says nothing about this term's reports. */
+function listExpectedTemplates(
+  templates: TemplateSummary[],
+  classYear: number,
+  { year }: SchoolTerm,
+): TemplateSummary[] {
+  return classYear > year ? [] : templates;
+}
+
 export function sumReportCounts(counts: ReportCounts[]): ReportCounts {
   const sumField = (field: keyof ReportCounts): number => counts.reduce((sum, count) => sum + count[field], 0);
   return {
@@ -53,15 +62,17 @@ export async function getTermProgress(
     selectTermAssessments(dependencies.database, user.schoolId, schoolTerm),
   ]);
   const assessmentsByChild = groupBy(assessments, (assessment) => assessment.childId);
-  const countClassReports = (classId: string): ReportCounts =>
-    sumReportCounts(
+  function countClassReports({ id, year }: { id: string; year: number }): ReportCounts {
+    const expectedTemplates = listExpectedTemplates(templates.items, year, schoolTerm);
+    return sumReportCounts(
       children.items
-        .filter((child) => child.classId === classId)
-        .map((child) => countChildReports(child.ageBand, templates.items, assessmentsByChild.get(child.id))),
+        .filter((child) => child.classId === id)
+        .map((child) => countChildReports(child.ageBand, expectedTemplates, assessmentsByChild.get(child.id))),
     );
+  }
   return {
     ...schoolTerm,
-    classes: classes.items.map((schoolClass) => ({ ...schoolClass, reportCounts: countClassReports(schoolClass.id) })),
+    classes: classes.items.map((schoolClass) => ({ ...schoolClass, reportCounts: countClassReports(schoolClass) })),
   };
 }
 
@@ -79,6 +90,7 @@ export async function getClassAssessments(
     selectClassAssessments(dependencies.database, user, classId, schoolTerm),
   ]);
   const assessmentsByChild = groupBy(classAssessments, (assessment) => assessment.childId);
+  const expectedTemplates = listExpectedTemplates(templates.items, schoolClass.year, schoolTerm);
   const today = getSchoolDate(dependencies.clock.getTime());
   return {
     ...schoolTerm,
@@ -89,7 +101,7 @@ export async function getClassAssessments(
         ...child,
         assessments,
         suggestedAgeBand: getSuggestedAgeBand(child, today),
-        reportCounts: countChildReports(child.ageBand, templates.items, assessments),
+        reportCounts: countChildReports(child.ageBand, expectedTemplates, assessments),
       };
     }),
   };

@@ -62,6 +62,8 @@ export type Assessment = z.output<typeof assessmentSchema>;
 
 export const assessmentFilterSchema = z.object({
   childId: idSchema.optional(),
+  /** The class that the child was in when the assessment was started. */
+  classId: idSchema.optional(),
   authorId: idSchema.optional(),
   status: reportStatusSchema.optional(),
   cursor: cursorSchema,

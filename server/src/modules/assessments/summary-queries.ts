@@ -65,11 +65,12 @@ export async function findAssessmentSummary(
 export function selectAssessmentPage(
   database: Database,
   user: UserRow,
-  { childId, authorId, status, cursor }: AssessmentFilter,
+  { childId, classId, authorId, status, cursor }: AssessmentFilter,
 ): Promise<AssessmentReport[]> {
   const condition = and(
     isStaff(user) && status !== 'approved' ? reports.isLatestVersion : isPublishedVersion,
     childId ? eq(reports.childId, childId) : undefined,
+    classId ? eq(assessments.classId, classId) : undefined,
     authorId ? eq(reports.authorId, authorId) : undefined,
     status ? eq(reports.status, status) : undefined,
     cursor ? lt(reports.sequenceNumber, cursor) : undefined,

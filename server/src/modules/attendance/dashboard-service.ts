@@ -9,6 +9,7 @@ import {
   getMonthRange,
   getSchoolDate,
 } from '../../lib/school-time.ts';
+import { disambiguateClassNames } from '../classes/school-year.ts';
 import { selectAllClasses } from './queries.ts';
 import { computeRate, sumStatusCounts } from './rates.ts';
 import type { AttendanceDashboard, AttendanceFilter } from './schemas.ts';
@@ -28,11 +29,9 @@ function computeMonthRate(dailyCounts: DailyCounts[], month: string, classId: st
 }
 
 function rankClasses(classes: ClassRow[], dailyCounts: DailyCounts[], month: string): AttendanceDashboard['classes'] {
-  return classes
-    .flatMap(({ id: classId, name }) => {
-      const rate = computeMonthRate(dailyCounts, month, classId);
-      return rate === null ? [] : [{ classId, name, rate }];
-    })
+  const markedClasses = classes.filter(({ id }) => computeMonthRate(dailyCounts, month, id) !== null);
+  return disambiguateClassNames(markedClasses)
+    .map(({ id: classId, name }) => ({ classId, name, rate: computeMonthRate(dailyCounts, month, classId) ?? 0 }))
     .sort((first, second) => second.rate - first.rate);
 }
 

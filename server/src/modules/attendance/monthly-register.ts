@@ -6,6 +6,7 @@ import { formatDate, getTranslator } from '../../i18n/translator.ts';
 import type { Language } from '../../lib/enums.ts';
 import { getMonthOfDate, getMonthRange, getSchoolDate, listDates } from '../../lib/school-time.ts';
 import type { ClosedDay } from '../calendar/schemas.ts';
+import { disambiguateClassNames } from '../classes/school-year.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import type { ChildDay } from './period.ts';
 import { selectAllClasses } from './queries.ts';
@@ -45,10 +46,10 @@ function getCellType(day: ChildDay, classId: string, today: string): CellType | 
   return day.isEnrolled ? null : 'notEnrolled';
 }
 
-/** A child has a row in each class that marked the child, or without marks in the current class. */
+/** A child has a row in each class that marked the child, or without marks in the class of the month's first day. */
 function buildChildRows(child: ChildRow, days: ChildDay[], today: string): MonthlyRow[] {
   const markedDays = days.filter((day) => isMarked(day, today));
-  const classIds = markedDays.length > 0 ? new Set(markedDays.map((day) => day.classId)) : [child.classId];
+  const classIds = new Set((markedDays.length > 0 ? markedDays : days.slice(0, 1)).map((day) => day.classId));
   return Array.from(classIds, (classId) => ({
     child,
     classId,
@@ -78,13 +79,17 @@ export async function loadMonthlyRegister(
     const days = dates.map((date) => attendance.getDay(child, date));
     return buildChildRows(child, days, today);
   });
+  const listedClasses = (selectedClass ? [selectedClass] : classes).filter(({ id }) =>
+    rows.some((row) => row.classId === id),
+  );
   return {
     language,
     title: getTranslator(language)('attendance.title', { month: formatDate(range.startDate, 'MMMM yyyy', language) }),
     dates,
     closedDays: attendance.closedDays,
-    classes: (selectedClass ? [selectedClass] : classes)
-      .map(({ id, name }) => ({ name, rows: rows.filter((row) => row.classId === id) }))
-      .filter((schoolClass) => schoolClass.rows.length > 0),
+    classes: disambiguateClassNames(listedClasses).map(({ id, name }) => ({
+      name,
+      rows: rows.filter((row) => row.classId === id),
+    })),
   };
 }

@@ -1,5 +1,6 @@
 import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
 import type { ChildRow } from '../../db/tables/children.ts';
+import type { RolloverMoveRow } from '../../db/tables/rollovers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { groupBy } from '../../lib/group-by.ts';
@@ -7,6 +8,7 @@ import { isDateInRange } from '../../lib/school-time.ts';
 import type { ClosedDay } from '../calendar/schemas.ts';
 import { listClosedDays } from '../calendar/school-days.ts';
 import { loadSchoolCalendar } from '../calendar/service.ts';
+import { selectRolloverMoves } from '../rollovers/queries.ts';
 import { selectAbsenceReports } from './absence-report-queries.ts';
 import { isEnrolledOn } from './enrolment.ts';
 import { type AttendanceScope, selectMarks } from './queries.ts';
@@ -14,8 +16,10 @@ import type { Attendance, AttendanceDay } from './schemas.ts';
 
 export interface ChildDay extends AttendanceDay {
   childId: string;
-  /** The class of the mark. Without a mark, the child's current class. */
+  /** The class of the mark. Without a mark, the class that the child left at the next rollover, or the current class. */
   classId: string;
+  /** The child's current class if a rollover on or before this date archived `classId`, and otherwise `classId`. */
+  activeClassId: string;
 }
 
 /** The marks, absence reports and closed days of a date range. */
@@ -48,20 +52,33 @@ function resolveAttendance(mark: MarkRow | undefined, report: AbsenceReportRow |
   return mark ? { ...UNMARKED, source: 'automatic', status: mark.status, isAutomatic: true } : UNMARKED;
 }
 
+function resolveClassIds(
+  child: ChildRow,
+  date: string,
+  mark: MarkRow | undefined,
+  moves: RolloverMoveRow[] = [],
+): Pick<ChildDay, 'classId' | 'activeClassId'> {
+  const classId = mark?.classId ?? moves.find((move) => date <= move.date)?.fromClassId ?? child.classId;
+  const isRolledOver = moves.some((move) => move.fromClassId === classId && move.date <= date);
+  return { classId, activeClassId: isRolledOver ? child.classId : classId };
+}
+
 export async function loadAttendancePeriod(
   dependencies: Dependencies,
   { school, language }: Pick<CurrentUser, 'school' | 'language'>,
   range: Omit<AttendanceScope, 'schoolId'>,
 ): Promise<AttendancePeriod> {
   const scope = { ...range, schoolId: school.id };
-  const [calendar, marks, reports] = await Promise.all([
+  const [calendar, marks, reports, moves] = await Promise.all([
     loadSchoolCalendar(dependencies, school),
     selectMarks(dependencies.database, scope),
     selectAbsenceReports(dependencies.database, scope),
+    selectRolloverMoves(dependencies.database, scope),
   ]);
   const closedDays = listClosedDays(calendar, range, language);
   const marksByChild = groupBy(marks, (mark) => mark.childId);
   const reportsByChild = groupBy(reports, (report) => report.childId);
+  const movesByChild = groupBy(moves, (move) => move.childId);
 
   function getDay(child: ChildRow, date: string): ChildDay {
     const isEnrolled = isEnrolledOn(child, date);
@@ -69,7 +86,8 @@ export async function loadAttendancePeriod(
     const mark = marksByChild.get(child.id)?.find((candidate) => candidate.date === date);
     const report = reportsByChild.get(child.id)?.findLast((candidate) => isDateInRange(date, candidate));
     const attendance = isEnrolled ? resolveAttendance(mark, closedDay ? undefined : report) : UNMARKED;
-    return { childId: child.id, classId: mark?.classId ?? child.classId, date, isEnrolled, closedDay, ...attendance };
+    const classIds = resolveClassIds(child, date, mark, movesByChild.get(child.id));
+    return { childId: child.id, ...classIds, date, isEnrolled, closedDay, ...attendance };
   }
 
   return { closedDays, getDay };

@@ -37,7 +37,8 @@ function buildRegister(attendance: SchoolAttendance, schoolClass: ClassRow, date
     closedDay: attendance.closedDays.find((day) => day.date === date) ?? null,
     items: attendance.children.flatMap((child) => {
       const day = attendance.getDay(child, date);
-      return day.isEnrolled && day.classId === schoolClass.id ? [{ ...child, ...day }] : [];
+      const isInClass = day.classId === schoolClass.id || day.activeClassId === schoolClass.id;
+      return day.isEnrolled && isInClass ? [{ ...child, ...day }] : [];
     }),
   };
 }

@@ -40,14 +40,15 @@ export function selectDailyCounts(database: Database, scope: AttendanceScope): P
     .groupBy(date, classId);
 }
 
-/** Returns the children with absences, most first. */
+/** Returns the children with absences, most first, each with the class of the latest absence. */
 export function selectAbsentees(database: Database, scope: AttendanceScope, classId?: string): Promise<Absentee[]> {
   const { id: childId, firstName, lastName } = children;
+  const className = sql<string>`(array_agg(${classes.name} order by ${attendanceMarks.date} desc))[1]`;
   return database
-    .select({ childId, firstName, lastName, className: classes.name, absentCount: count() })
+    .select({ childId, firstName, lastName, className, absentCount: count() })
     .from(attendanceMarks)
     .innerJoin(children, eq(childId, attendanceMarks.childId))
-    .innerJoin(classes, eq(classes.id, children.classId))
+    .innerJoin(classes, eq(classes.id, attendanceMarks.classId))
     .where(
       and(
         isCountedMark(scope),
@@ -55,6 +56,6 @@ export function selectAbsentees(database: Database, scope: AttendanceScope, clas
         classId ? eq(attendanceMarks.classId, classId) : undefined,
       ),
     )
-    .groupBy(childId, classes.id)
+    .groupBy(childId)
     .orderBy(desc(count()), collateAlphabetically(firstName), collateAlphabetically(lastName));
 }

@@ -1,13 +1,16 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically } from '../../db/expressions.ts';
 import { getSingleRow } from '../../db/rows.ts';
+import { attendanceMarks } from '../../db/tables/attendance.ts';
 import { children } from '../../db/tables/children.ts';
 import { classes, type ClassRow } from '../../db/tables/classes.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import { AGE_BANDS } from '../../lib/enums.ts';
-import type { ClassSummary } from './schemas.ts';
+import type { ArchivedClass, ClassSummary } from './schemas.ts';
+
+const ageBandIndex = sql`array_position(${sql.param(AGE_BANDS)}::text[], ${classes.ageBand})`;
 
 /** Returns the user's own class first, then the others from youngest to oldest. */
 export function selectClassSummaries(database: Database, user: UserRow): Promise<ClassSummary[]> {
@@ -26,12 +29,7 @@ export function selectClassSummaries(database: Database, user: UserRow): Promise
     })
     .from(classes)
     .where(and(eq(classes.schoolId, user.schoolId), eq(classes.isArchived, false)))
-    .orderBy(
-      sql`${isOwnClass} desc`,
-      classes.year,
-      sql`array_position(${sql.param(AGE_BANDS)}::text[], ${classes.ageBand})`,
-      collateAlphabetically(classes.name),
-    );
+    .orderBy(sql`${isOwnClass} desc`, classes.year, ageBandIndex, collateAlphabetically(classes.name));
 }
 
 export function selectOpenClasses(database: Database, schoolId: string): Promise<ClassRow[]> {
@@ -39,6 +37,17 @@ export function selectOpenClasses(database: Database, schoolId: string): Promise
     .select()
     .from(classes)
     .where(and(eq(classes.schoolId, schoolId), eq(classes.isArchived, false)));
+}
+
+/** Returns the latest year first. */
+export function selectArchivedClasses(database: Database, schoolId: string): Promise<ArchivedClass[]> {
+  return database
+    .select({ ...getTableColumns(classes), lastRegisterDate: max(attendanceMarks.date) })
+    .from(classes)
+    .leftJoin(attendanceMarks, and(eq(attendanceMarks.schoolId, schoolId), eq(attendanceMarks.classId, classes.id)))
+    .where(and(eq(classes.schoolId, schoolId), eq(classes.isArchived, true)))
+    .groupBy(classes.id)
+    .orderBy(desc(classes.year), ageBandIndex, collateAlphabetically(classes.name));
 }
 
 export async function findClass(database: Database, schoolId: string, classId: string): Promise<ClassRow | undefined> {
@@ -65,9 +74,14 @@ export async function countActiveChildren(database: Database, classId: string): 
   return database.$count(children, and(eq(children.classId, classId), eq(children.status, 'active')));
 }
 
-export async function unassignStaff(database: Database, schoolId: string, classId: string): Promise<void> {
+export async function reassignStaff(
+  database: Database,
+  schoolId: string,
+  fromClassId: string,
+  toClassId: string | null,
+): Promise<void> {
   await database
     .update(users)
-    .set({ classId: null })
-    .where(and(eq(users.schoolId, schoolId), eq(users.classId, classId)));
+    .set({ classId: toClassId })
+    .where(and(eq(users.schoolId, schoolId), eq(users.classId, fromClassId)));
 }

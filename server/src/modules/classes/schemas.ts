@@ -4,6 +4,7 @@ import {
   ageBandSchema,
   createListSchema,
   createPatchSchema,
+  dateSchema,
   idSchema,
   nameSchema,
   yearSchema,
@@ -28,3 +29,10 @@ export const classSummarySchema = classSchema
 export type ClassSummary = z.output<typeof classSummarySchema>;
 
 export const classListSchema = createListSchema(classSummarySchema);
+
+const archivedClassSchema = classSchema
+  .extend({ lastRegisterDate: dateSchema.nullable() })
+  .meta({ id: 'ArchivedClass' });
+export type ArchivedClass = z.output<typeof archivedClassSchema>;
+
+export const archivedClassListSchema = createListSchema(archivedClassSchema);

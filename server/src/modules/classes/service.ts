@@ -7,15 +7,23 @@ import {
   countActiveChildren,
   findClass,
   insertClass,
+  reassignStaff,
+  selectArchivedClasses,
   selectClassSummaries,
   selectOpenClasses,
-  unassignStaff,
   updateClassRow,
 } from './queries.ts';
-import type { ClassSummary, NewClass } from './schemas.ts';
+import type { ArchivedClass, ClassSummary, NewClass } from './schemas.ts';
 
 export async function listClasses({ database }: Dependencies, user: CurrentUser): Promise<{ items: ClassSummary[] }> {
   return { items: await selectClassSummaries(database, user) };
+}
+
+export async function listArchivedClasses(
+  { database }: Dependencies,
+  { schoolId }: CurrentUser,
+): Promise<{ items: ArchivedClass[] }> {
+  return { items: await selectArchivedClasses(database, schoolId) };
 }
 
 /** Returns a class of the user's school that is not archived. */
@@ -70,7 +78,7 @@ export function archiveClass(dependencies: Dependencies, user: CurrentUser, clas
     await getOpenClass(transaction, user, classId);
     const childCount = await countActiveChildren(database, classId);
     if (childCount > 0) throw new ApiError('CLASS_NOT_EMPTY', `classId=${classId} has childCount=${childCount}`);
-    await unassignStaff(database, user.schoolId, classId);
+    await reassignStaff(database, user.schoolId, classId, null);
     await updateClassRow(database, classId, { isArchived: true });
   });
 }

@@ -5,12 +5,18 @@ import { collateAlphabetically } from '../../db/expressions.ts';
 import { guardianLinks } from '../../db/tables/children.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import type { GuardianRelation, Language } from '../../lib/enums.ts';
+import { isInviteUnsent } from '../class-lists/queries.ts';
 import { hasOpenInvite } from '../invites/queries.ts';
 import type { Guardian } from './schemas.ts';
 
 export function selectGuardians(database: Database, childId: string, now: Date): Promise<Guardian[]> {
   return database
-    .select({ ...getTableColumns(users), relation: guardianLinks.relation, hasOpenInvite: hasOpenInvite(now) })
+    .select({
+      ...getTableColumns(users),
+      relation: guardianLinks.relation,
+      hasOpenInvite: hasOpenInvite(now),
+      isInviteUnsent: isInviteUnsent(),
+    })
     .from(guardianLinks)
     .innerJoin(users, eq(users.id, guardianLinks.userId))
     .where(eq(guardianLinks.childId, childId))

@@ -14,6 +14,7 @@ const guardianSchema = z
     relation: relationSchema,
     status: userStatusSchema,
     hasOpenInvite: z.boolean(),
+    isInviteUnsent: z.boolean(),
   })
   .meta({ id: 'Guardian' });
 export type Guardian = z.output<typeof guardianSchema>;

@@ -1,0 +1,57 @@
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../db/connection.ts';
+import { collateAlphabetically, hasRow } from '../../db/expressions.ts';
+import { splitIntoInsertBatches } from '../../db/rows.ts';
+import { children, guardianLinks } from '../../db/tables/children.ts';
+import { classes } from '../../db/tables/classes.ts';
+import { linkTokens, type UserRow, users } from '../../db/tables/users.ts';
+
+export interface ImportRecords {
+  classes: (typeof classes.$inferInsert)[];
+  children: (typeof children.$inferInsert)[];
+  users: (typeof users.$inferInsert)[];
+  guardianLinks: (typeof guardianLinks.$inferInsert)[];
+}
+
+export type GuardianContact = Pick<UserRow, 'name' | 'email' | 'phone'> & { childId: string };
+export type UninvitedGuardian = UserRow & { childNames: string[] };
+
+export function selectSchoolAccounts(database: Database, schoolId: string): Promise<UserRow[]> {
+  return database.select().from(users).where(eq(users.schoolId, schoolId));
+}
+
+export async function insertImportRecords(database: Database, records: ImportRecords): Promise<void> {
+  for (const batch of splitIntoInsertBatches(records.classes)) await database.insert(classes).values(batch);
+  for (const batch of splitIntoInsertBatches(records.children)) await database.insert(children).values(batch);
+  for (const batch of splitIntoInsertBatches(records.users)) await database.insert(users).values(batch);
+  for (const batch of splitIntoInsertBatches(records.guardianLinks)) await database.insert(guardianLinks).values(batch);
+}
+
+export function selectGuardianContacts(database: Database, schoolId: string): Promise<GuardianContact[]> {
+  return database
+    .select({ childId: guardianLinks.childId, name: users.name, email: users.email, phone: users.phone })
+    .from(guardianLinks)
+    .innerJoin(users, eq(users.id, guardianLinks.userId))
+    .where(and(eq(guardianLinks.schoolId, schoolId), ne(users.status, 'deactivated')))
+    .orderBy(collateAlphabetically(users.name), users.email);
+}
+
+/** A condition on `users`: an import created the account, and it has no invite link, not even an expired one. */
+export function isInviteUnsent(): SQL<boolean> {
+  const hasInviteLink = hasRow(linkTokens, and(eq(linkTokens.userId, users.id), eq(linkTokens.purpose, 'invite')));
+  return sql<boolean>`(${eq(users.status, 'invited')} and not ${hasInviteLink})`;
+}
+
+/** Leaves out a guardian whose children are all archived. */
+export function selectUninvitedGuardians(database: Database, schoolId: string): Promise<UninvitedGuardian[]> {
+  const childNames = sql<string[]>`array_agg(${children.firstName} order by ${children.dateOfBirth})`;
+  return database
+    .select({ ...getTableColumns(users), childNames })
+    .from(users)
+    .innerJoin(guardianLinks, eq(guardianLinks.userId, users.id))
+    .innerJoin(children, eq(children.id, guardianLinks.childId))
+    .where(and(eq(users.schoolId, schoolId), isInviteUnsent(), eq(children.status, 'active')))
+    .groupBy(users.id)
+    .orderBy(collateAlphabetically(users.name));
+}
