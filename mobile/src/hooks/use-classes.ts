@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { archiveClass, createClass, listClasses, updateClass } from '@/api/endpoints/classes';
-import type { ClassSummary, NewClass } from '@/api/types';
+import { listAssessments } from '@/api/endpoints/assessments';
+import { archiveClass, createClass, listArchivedClasses, listClasses, updateClass } from '@/api/endpoints/classes';
+import type { ArchivedClass, AssessmentSummary, ClassSummary, NewClass } from '@/api/types';
 
-import type { Mutation, ScreenQuery } from './types';
-import { selectListItem, useScreenQuery } from './use-screen-query';
+import type { Mutation, PagedQuery, ScreenQuery } from './types';
+import { selectListItem, usePagedQuery, useScreenQuery } from './use-screen-query';
 
 export function useClasses(): ScreenQuery<ClassSummary[]> {
   return useScreenQuery({ queryKey: ['classes'], queryFn: listClasses });
@@ -12,6 +13,15 @@ export function useClasses(): ScreenQuery<ClassSummary[]> {
 
 export function useClass(classId: string): ScreenQuery<ClassSummary> {
   return selectListItem(useClasses(), classId);
+}
+
+export function useArchivedClasses(): ScreenQuery<ArchivedClass[]> {
+  return useScreenQuery({ queryKey: ['archived-classes'], queryFn: listArchivedClasses });
+}
+
+/** Returns the assessments that were started in a class, wherever their children are now. */
+export function useClassReports(classId: string): PagedQuery<AssessmentSummary> {
+  return usePagedQuery(['class-reports', classId], (cursor) => listAssessments({ classId, cursor }));
 }
 
 /** Creates a class if `classId` is undefined. */

@@ -33,6 +33,6 @@ export function getSchoolTime(instant = getCurrentTime()): string {
   return formatSchoolDateTime(instant).slice(11, 16);
 }
 
-export function getSchoolYear(): number {
-  return Number(getSchoolDate().slice(0, 4));
+export function getSchoolYear(instant = getCurrentTime()): number {
+  return Number(getSchoolDate(instant).slice(0, 4));
 }

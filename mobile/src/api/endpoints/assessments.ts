@@ -15,7 +15,8 @@ import type {
 export type CommentChanges = Partial<Pick<Assessment, 'commentEn' | 'commentAf'>>;
 
 export function listAssessments(query: {
-  childId: string;
+  childId?: string;
+  classId?: string;
   status?: ReportStatus;
   cursor?: string;
 }): Promise<Page<AssessmentSummary>> {

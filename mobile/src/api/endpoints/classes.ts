@@ -1,8 +1,12 @@
 import { sendRequest } from '../request';
-import type { ClassSummary, NewClass, SchoolClass } from '../types';
+import type { ArchivedClass, ClassSummary, NewClass, SchoolClass } from '../types';
 
 export async function listClasses(): Promise<ClassSummary[]> {
   return (await sendRequest('get', '/classes', {})).items;
+}
+
+export async function listArchivedClasses(): Promise<ArchivedClass[]> {
+  return (await sendRequest('get', '/classes/archived', {})).items;
 }
 
 export function createClass(body: NewClass): Promise<SchoolClass> {

@@ -1,5 +1,5 @@
 import { sendRequest } from '../request';
-import type { Invite, NewInvite } from '../types';
+import type { Invite, NewInvite, UnsentInvite } from '../types';
 
 export function createInvite(body: NewInvite): Promise<Invite> {
   return sendRequest('post', '/invites', { body });
@@ -7,6 +7,14 @@ export function createInvite(body: NewInvite): Promise<Invite> {
 
 export function resendInvite(userId: string): Promise<Invite> {
   return sendRequest('post', '/invites/{userId}/resend', { path: { userId } });
+}
+
+export async function listUnsentInvites(): Promise<UnsentInvite[]> {
+  return (await sendRequest('get', '/unsent-invites', {})).items;
+}
+
+export async function sendUnsentInvites(userIds: string[]): Promise<number> {
+  return (await sendRequest('post', '/unsent-invites/send', { body: { userIds } })).sentCount;
 }
 
 export function revokeInvite(userId: string): Promise<void> {

@@ -25,5 +25,12 @@ export const classes = {
   emptyTitle: 'Nog geen klasse nie',
   emptyMessage: 'Begin met ’n klas en voeg dan die kinders by.',
   emptyMessageForTeacher: 'Klasse verskyn hier sodra die skoolhoof dit bygevoeg het.',
+  archivedTitle: 'Vorige klasse',
+  archiveEmptyTitle: 'Nog geen vorige klasse nie',
+  archiveEmptyMessage: 'Ná die oorskakeling na die nuwe jaar bly die ou klasse hier, met hul registers en verslae.',
+  lastRegister: 'Laas gemerk op {{date}}',
+  attendanceHint: 'Syfers en maandregisters',
+  noReportsTitle: 'Geen verslae nie',
+  noReportsMessage: 'Geen vorderingsverslae is in hierdie klas geskryf nie.',
   noChildrenMessage: 'Voeg die eerste kind by {{name}}.',
 };

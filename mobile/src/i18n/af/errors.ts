@@ -26,6 +26,14 @@ export const errors = {
     NO_SCHOOL_DAYS: 'Die skool is dan gesluit. Kies ’n skooldag.',
     EMAIL_IN_USE: 'Hierdie e-posadres het reeds ’n rekening.',
     FORBIDDEN: 'Jou rol laat dit nie toe nie. Vra die skoolhoof.',
+    IMPORT_COLUMNS_MISSING: 'Kies ’n kolom vir die voornaam, die van en die geboortedatum.',
+    IMPORT_EMPTY: 'Daar is geen kinders in dié lêer nie. Sit een kind in elke ry, onder die opskrifte.',
+    IMPORT_QUOTE_INVALID:
+      '’n Aanhalingsteken (") staan verkeerd of word nooit gesluit nie. Haal dit uit en probeer weer.',
+    IMPORT_TOO_LARGE:
+      '’n Klaslys mag hoogstens 2 000 rye en 5 MB wees, ook uitgepak. Kopieer net die kinders na ’n nuwe lêer.',
+    IMPORT_UNREADABLE:
+      'Dit is nie ’n Excel-werkboek of UTF-8-teks nie. Stoor dit in Excel as “Excel Workbook (.xlsx)” of “CSV UTF-8”, sonder ’n wagwoord.',
     INTERNAL_ERROR: 'Iets het aan ons kant skeefgeloop. Probeer oor ’n rukkie weer.',
     INVALID_CREDENTIALS: 'Daardie e-pos en wagwoord pas nie bymekaar nie.',
     INVALID_TRANSITION: 'Iemand het dit reeds hanteer. Gaan terug om die nuutste te sien.',
@@ -42,6 +50,8 @@ export const errors = {
     RATE_LIMITED: 'Te veel pogings. Wag 15 minute en probeer weer.',
     RED_FLAG_EXISTS: 'Daar is reeds ’n huidige bekommernis oor dié vaardigheid vir hierdie kind.',
     REPORT_READ_ONLY: 'Hierdie verslag is reeds ingedien en kan nie verander word nie.',
+    ROLLOVER_ALREADY_DONE: 'Daardie jaar is reeds oorgeskakel. Niemand is weer geskuif nie.',
+    ROLLOVER_NOT_DUE: 'Daardie jaar het nog geen klasse om oor te skakel nie.',
     SCHOOL_CHOICE_REQUIRED: 'Kies by watter skool jy wil aanmeld.',
     TEMPLATE_NAME_IN_USE: 'Daar is reeds ’n sjabloon met hierdie naam.',
     TEMPLATE_READ_ONLY: '’n Ingeboude sjabloon kan nie verander word nie. Maak eerder ’n kopie.',

@@ -7,6 +7,7 @@ export const invites = {
   revokeMessage: 'Die persoon sal nie met die skakel by die personeel kan aansluit nie.',
   statuses: {
     active: 'Gebruik die app',
+    unsent: 'Nog nie genooi nie',
     invited: 'Uitnodiging gestuur',
     expired: 'Uitnodiging het verval',
     deactivated: 'Gedeaktiveer',
@@ -17,5 +18,17 @@ export const invites = {
   shareLink: 'Deel die skakel',
   shareMessage:
     'Hallo {{name}}. {{schoolName}} nooi jou na Dassie. Maak hierdie skakel oop om jou wagwoord te kies: {{inviteUrl}}',
+  inviteParents: 'Nooi ouers',
+  unsentCount_one: '{{count}} ouer is nog nie genooi nie.',
+  unsentCount_other: '{{count}} ouers is nog nie genooi nie.',
+  unsentHint: 'Elke ouer kry ’n e-pos met hul eie skakel, wat 14 dae geldig is.',
+  selectAll: 'Kies almal',
+  selectNone: 'Kies niemand',
+  sendCount_one: 'Stuur {{count}} uitnodiging',
+  sendCount_other: 'Stuur {{count}} uitnodigings',
+  sentCount_one: '{{count}} uitnodiging is op pad.',
+  sentCount_other: '{{count}} uitnodigings is op pad.',
+  allSentTitle: 'Geen uitnodigings wag nie',
+  allSentMessage: '’n Kind se profiel wys of die ouers aangesluit het. Daar kan jy ook ’n skakel per WhatsApp deel.',
   existingAccount: 'Klaar. {{email}} het reeds ’n rekening by jou skool.',
 };

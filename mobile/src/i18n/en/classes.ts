@@ -25,5 +25,12 @@ export const classes = {
   emptyTitle: 'No classes yet',
   emptyMessage: 'Start with a class, then add its children.',
   emptyMessageForTeacher: 'Classes appear here once the principal has added them.',
+  archivedTitle: 'Past classes',
+  archiveEmptyTitle: 'No past classes yet',
+  archiveEmptyMessage: 'After the year-end rollover, the old classes are kept here with their registers and reports.',
+  lastRegister: 'Last taken on {{date}}',
+  attendanceHint: 'Figures and monthly registers',
+  noReportsTitle: 'No reports',
+  noReportsMessage: 'No progress reports were written in this class.',
   noChildrenMessage: 'Add the first child to {{name}}.',
 };

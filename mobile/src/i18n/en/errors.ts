@@ -26,6 +26,13 @@ export const errors = {
     NO_SCHOOL_DAYS: 'The school is closed then. Choose a school day.',
     EMAIL_IN_USE: 'This e-mail address already has an account.',
     FORBIDDEN: 'Your role doesn’t allow this. Ask the principal.',
+    IMPORT_COLUMNS_MISSING: 'Choose a column for the first name, the surname and the date of birth.',
+    IMPORT_EMPTY: 'There are no children in this file. Put one child on each row, under the headings.',
+    IMPORT_QUOTE_INVALID: 'A quotation mark (") is out of place or never closed. Remove it and try again.',
+    IMPORT_TOO_LARGE:
+      'A class list can have 2,000 rows and 5 MB, also once unpacked. Copy only the children to a new file.',
+    IMPORT_UNREADABLE:
+      'It isn’t an Excel workbook or UTF-8 text. In Excel, choose Save As, then “Excel Workbook (.xlsx)” or “CSV UTF-8”, without a password.',
     INTERNAL_ERROR: 'Something went wrong on our side. Try again in a moment.',
     INVALID_CREDENTIALS: 'That e-mail and password don’t match.',
     INVALID_TRANSITION: 'Someone has already dealt with this. Go back to see the latest.',
@@ -42,6 +49,8 @@ export const errors = {
     RATE_LIMITED: 'Too many attempts. Wait 15 minutes and try again.',
     RED_FLAG_EXISTS: 'This child already has a current red flag on this skill.',
     REPORT_READ_ONLY: 'This report was already sent for approval, so it can’t be changed.',
+    ROLLOVER_ALREADY_DONE: 'That year has already been rolled over. Nobody was moved again.',
+    ROLLOVER_NOT_DUE: 'That year has no classes to roll over yet.',
     SCHOOL_CHOICE_REQUIRED: 'Choose which school to sign in to.',
     TEMPLATE_NAME_IN_USE: 'There is already a template with this name.',
     TEMPLATE_READ_ONLY: 'A built-in template can’t be changed. Make a copy instead.',

@@ -7,6 +7,7 @@ export const invites = {
   revokeMessage: 'They will not be able to join the staff with their link.',
   statuses: {
     active: 'Uses the app',
+    unsent: 'Not invited yet',
     invited: 'Invite sent',
     expired: 'Invite expired',
     deactivated: 'Deactivated',
@@ -16,5 +17,17 @@ export const invites = {
   shareLink: 'Share the link',
   shareMessage:
     'Hello {{name}}. {{schoolName}} has invited you to Dassie. Open this link to choose your password: {{inviteUrl}}',
+  inviteParents: 'Invite parents',
+  unsentCount_one: '{{count}} parent is not invited yet.',
+  unsentCount_other: '{{count}} parents are not invited yet.',
+  unsentHint: 'Each parent gets an e-mail with their own link, which works for 14 days.',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  sendCount_one: 'Send {{count}} invite',
+  sendCount_other: 'Send {{count}} invites',
+  sentCount_one: '{{count}} invite is on its way.',
+  sentCount_other: '{{count}} invites are on their way.',
+  allSentTitle: 'No invites left to send',
+  allSentMessage: 'A child’s profile shows whether their parents have joined, and lets you share a link by WhatsApp.',
   existingAccount: 'Done. {{email}} already has an account at your school.',
 };

@@ -18,11 +18,24 @@ import { combineQueries } from '@/hooks/use-screen-query';
 
 import { ClassRow } from '../classes/class-row';
 import { NoClassesState } from '../classes/no-classes-state';
+import { ArchivedClassesRow } from '../classes/school-year-rows';
+import { UnsentInvitesBanner } from '../invites/unsent-invites-banner';
+import { RolloverDueBanner } from '../rollover/rollover-due-banner';
 import { ChildList } from './child-list';
+import { NoChildrenState } from './no-children-state';
 
 function ClassList({ classes, onRefresh }: { classes: ClassSummary[]; onRefresh: () => Promise<unknown> }): ReactNode {
   const { t } = useTranslation();
-  const addClassAction = useIsPrincipal()
+  const isPrincipal = useIsPrincipal();
+  const principalPrompts = classes.some(({ childCount }) => childCount > 0) ? (
+    <>
+      <RolloverDueBanner classes={classes} />
+      <UnsentInvitesBanner />
+    </>
+  ) : (
+    <NoChildrenState />
+  );
+  const addClassAction = isPrincipal
     ? { label: t('classes.add'), onPress: () => router.push('/classes/new') }
     : undefined;
   const shortcuts = (
@@ -34,6 +47,7 @@ function ClassList({ classes, onRefresh }: { classes: ClassSummary[]; onRefresh:
         title={t('children.archivedTitle')}
         onPress={() => router.push('/children/archived')}
       />
+      <ArchivedClassesRow />
     </RowCard>
   );
   return (
@@ -42,7 +56,8 @@ function ClassList({ classes, onRefresh }: { classes: ClassSummary[]; onRefresh:
       getKey={(schoolClass) => schoolClass.id}
       renderItem={(schoolClass) => <ClassRow schoolClass={schoolClass} />}
       footer={classes.length > 0 && shortcuts}
-      empty={<NoClassesState />}
+      header={isPrincipal && principalPrompts}
+      empty={!isPrincipal && <NoClassesState />}
       onRefresh={onRefresh}
     />
   );

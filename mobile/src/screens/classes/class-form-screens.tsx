@@ -9,17 +9,20 @@ import { ChoiceField, SwitchField } from '@/components/form/choice-fields';
 import { NameField } from '@/components/form/contact-fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { QueryScreen } from '@/components/states/query-content';
-import { useClass, useSaveClass } from '@/hooks/use-classes';
+import { useClass, useClasses, useSaveClass } from '@/hooks/use-classes';
 import { getSchoolYear } from '@/lib/clock';
 import { navigateBack } from '@/lib/navigation';
 
-import { AGE_BANDS } from './age-bands';
+import { createAgeBandOptions } from './class-options';
 
 function ClassForm({ schoolClass }: { schoolClass?: SchoolClass }): ReactNode {
   const { t } = useTranslation();
   const saveClass = useSaveClass(schoolClass?.id);
   const currentYear = getSchoolYear();
-  const { name = '', ageBand, isBaby = false, year = currentYear } = schoolClass ?? {};
+  const openClasses = useClasses().data ?? [];
+  const hasRolledOver = openClasses.length > 0 && openClasses.every((openClass) => openClass.year > currentYear);
+  const defaultYear = hasRolledOver ? currentYear + 1 : currentYear;
+  const { name = '', ageBand, isBaby = false, year = defaultYear } = schoolClass ?? {};
   const form = useForm<NewClass>({ defaultValues: { name, ageBand, isBaby, year } });
   const years = [...new Set([year, currentYear, currentYear + 1])].sort();
 
@@ -39,7 +42,7 @@ function ClassForm({ schoolClass }: { schoolClass?: SchoolClass }): ReactNode {
           form={form}
           name="ageBand"
           label={t('classes.ageBand')}
-          options={AGE_BANDS.map((value) => ({ value, label: t(`classes.ageBands.${value}`) }))}
+          options={createAgeBandOptions(t)}
           onSelect={suggestIsBaby}
         />
         <ChoiceField

@@ -1,11 +1,15 @@
 import type { TFunction } from 'i18next';
 import Minus from 'lucide-react-native/icons/minus';
 
-import type { SchoolClass } from '@/api/types';
+import type { AgeBand, SchoolClass } from '@/api/types';
 import type { Option } from '@/components/option';
 import { joinDetails } from '@/lib/text';
 
-import { AGE_BAND_APPEARANCES } from './age-bands';
+import { AGE_BAND_APPEARANCES, AGE_BANDS } from './age-bands';
+
+export function createAgeBandOptions(t: TFunction): Option<AgeBand>[] {
+  return AGE_BANDS.map((value) => ({ value, label: t(`classes.ageBands.${value}`) }));
+}
 
 export function describeClass(t: TFunction, { ageBand, year }: SchoolClass): string {
   return joinDetails(t(`classes.ageBands.${ageBand}`), String(year));

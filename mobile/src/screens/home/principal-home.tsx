@@ -14,6 +14,7 @@ import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
+import { createImportAction } from '../class-lists/import-action';
 import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
@@ -34,7 +35,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
       {hasRegister && <RegisterCard home={home} />}
       {hasChildren && isReadOnlyPlan && <ReportProgressCard home={home} onOpen={openReports} />}
       {!hasChildren && (
-        <IllustratedCard label={schoolName} title={t('home.welcome')}>
+        <IllustratedCard label={schoolName} title={t('home.welcome')} action={createImportAction(t)}>
           <Text variant="caption" color="onSolidSecondary">
             {t('children.emptyTitle')}
           </Text>

@@ -9,11 +9,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SetupChecklist } from '@/api/types';
-import { RowCard } from '@/components/card';
+import { Button } from '@/components/button';
+import { Card, RowCard } from '@/components/card';
 import type { IconAppearance } from '@/components/icon-tile';
 import { Row } from '@/components/row';
 import { SectionHeading } from '@/components/section-heading';
 import { Tag } from '@/components/tag';
+import { Text } from '@/components/text';
+
+import { createImportAction } from '../class-lists/import-action';
+import { UnsentInvitesBanner } from '../invites/unsent-invites-banner';
 
 const STEPS: (IconAppearance & { name: keyof SetupChecklist; href: Href })[] = [
   { name: 'hasClass', icon: Blocks, tone: 'warning', href: '/classes/new' },
@@ -28,6 +33,15 @@ export function SetupSection({ checklist }: { checklist: SetupChecklist }): Reac
   return (
     <>
       <SectionHeading title={t('home.setupTitle')} />
+      {!checklist.hasChild && (
+        <Card>
+          <Button {...createImportAction(t)} />
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('classLists.setupHint')}
+          </Text>
+        </Card>
+      )}
+      {checklist.hasGuardian && <UnsentInvitesBanner />}
       <RowCard>
         {STEPS.map(({ name, href, ...appearance }) => (
           <Row

@@ -8,7 +8,11 @@ import { showErrorToast } from '@/store/toast';
 
 import { type Invitee, InviteSentSheet } from './invite-sent-sheet';
 
-export function ResendInviteButton({ invitee }: { invitee: Invitee & { id: string } }): ReactNode {
+export function ResendInviteButton({
+  invitee,
+}: {
+  invitee: Invitee & { id: string; isInviteUnsent?: boolean };
+}): ReactNode {
   const { t } = useTranslation();
   const resendInvite = useResendInvite();
   const inviteUrl = resendInvite.data?.inviteUrl;
@@ -16,7 +20,7 @@ export function ResendInviteButton({ invitee }: { invitee: Invitee & { id: strin
     <>
       <Button
         icon={Send}
-        label={t('invites.resend')}
+        label={t(invitee.isInviteUnsent ? 'invites.send' : 'invites.resend')}
         isLoading={resendInvite.isPending}
         onPress={() => resendInvite.mutate(invitee.id, { onError: showErrorToast })}
       />

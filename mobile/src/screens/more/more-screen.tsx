@@ -19,6 +19,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 import { LearningRows } from '../assessments/learning-rows';
+import { SchoolYearRows } from '../classes/school-year-rows';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export function MoreScreen(): ReactNode {
             <SectionHeading title={t('tabs.groups.school')} />
             <RowCard>
               <Row icon={IdCard} tone="accent" title={t('staff.title')} onPress={() => router.push('/staff')} />
+              <SchoolYearRows />
               <Row
                 icon={Settings}
                 tone="neutral"

@@ -1,0 +1,1 @@
+export { RolloverScreen as default } from '@/screens/rollover/rollover-screen';

@@ -1,0 +1,1 @@
+export { UnsentInvitesScreen as default } from '@/screens/invites/unsent-invites-screen';

@@ -1,0 +1,1 @@
+export { ArchivedClassScreen as default } from '@/screens/classes/archived-class-screen';

@@ -1,0 +1,1 @@
+export { ArchivedClassListScreen as default } from '@/screens/classes/archived-class-list-screen';
