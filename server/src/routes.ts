@@ -9,6 +9,7 @@ import { registerAttendanceRoutes } from './modules/attendance/routes.ts';
 import { registerCalendarRoutes } from './modules/calendar/routes.ts';
 import { registerBabyReportRoutes } from './modules/baby-reports/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
+import { registerClassListRoutes } from './modules/class-lists/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';
 import { registerConsentRoutes } from './modules/consents/routes.ts';
 import { registerEmergencyRoutes } from './modules/emergency/routes.ts';
@@ -30,6 +31,7 @@ import { registerQualificationRoutes } from './modules/qualifications/routes.ts'
 import { registerRatioRoutes } from './modules/ratios/routes.ts';
 import { registerReportRoutes } from './modules/reports/routes.ts';
 import { registerScheduleRoutes } from './modules/schedule/routes.ts';
+import { registerRolloverRoutes } from './modules/rollovers/routes.ts';
 import { registerSchoolRoutes } from './modules/schools/routes.ts';
 import { registerSkillRoutes } from './modules/skills/routes.ts';
 import { registerStaffRoutes } from './modules/staff/routes.ts';
@@ -45,6 +47,7 @@ const ROUTE_REGISTRARS = [
   registerCalendarRoutes,
   registerBabyReportRoutes,
   registerChildRoutes,
+  registerClassListRoutes,
   registerClassRoutes,
   registerConsentRoutes,
   registerEmergencyRoutes,
@@ -66,6 +69,7 @@ const ROUTE_REGISTRARS = [
   registerRatioRoutes,
   registerReportRoutes,
   registerScheduleRoutes,
+  registerRolloverRoutes,
   registerSchoolRoutes,
   registerSkillRoutes,
   registerStaffRoutes,

@@ -24,8 +24,6 @@ export function writeDownload({ content, fileName }: DownloadedFile): string {
   return file.uri;
 }
 
-
-
 export function appendFile(formData: FormData, { uri, mimeType }: LocalFile): Promise<void> {
   formData.append('file', { uri, name: 'upload', type: mimeType });
   return Promise.resolve();

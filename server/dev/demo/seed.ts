@@ -9,6 +9,7 @@ import { seedBabyReports } from './baby-reports.ts';
 import { seedPhotoConsents } from './consents.ts';
 import { seedEmergencyDetails } from './emergency.ts';
 import { seedIncidents } from './incidents.ts';
+import { seedUninvitedGuardians } from './class-lists.ts';
 import { seedOpenInvites } from './invites.ts';
 import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
@@ -21,6 +22,7 @@ const HISTORY_DAYS = 170;
 /** Each adds one feature's records. It starts with the clock at `now`, and may set the clock back. */
 const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, now: Date) => Promise<void>)[] = [
   seedOpenInvites,
+  seedUninvitedGuardians,
   seedAttendance,
   seedLearningRecords,
   seedAssessments,

@@ -24,6 +24,7 @@ const errorSchema = z
         limit: z.int(),
         canUpgrade: z.boolean(),
         missingSections: z.array(z.string()),
+        rowNumber: z.int(),
       })
       .partial()
       .optional(),

@@ -14,6 +14,7 @@ import { StatTile } from '@/components/stat-tile';
 import { Text } from '@/components/text';
 import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
+import { createImportAction } from '../class-lists/import-action';
 import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { CareSection } from './care-section';
 import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
@@ -38,7 +39,7 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
       <HomeBreachBanner home={home} />
       {hasChildren && isReadOnlyPlan && <ReportProgressCard home={home} onOpen={openReports} />}
       {!hasChildren && (
-        <IllustratedCard label={schoolName} title={t('home.welcome')}>
+        <IllustratedCard label={schoolName} title={t('home.welcome')} action={createImportAction(t)}>
           <Text variant="caption" color="onSolidSecondary">
             {t('children.emptyTitle')}
           </Text>

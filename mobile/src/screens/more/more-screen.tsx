@@ -22,6 +22,7 @@ import { LearningRows } from '../assessments/learning-rows';
 import { CareLinks } from './care-links';
 import { TeamMenuSection } from '../staff/team-menu-section';
 import { SafetyLinks } from './safety-links';
+import { SchoolYearRows } from '../classes/school-year-rows';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +58,7 @@ export function MoreScreen(): ReactNode {
             <SectionHeading title={t('tabs.groups.school')} />
             <RowCard>
               <Row icon={IdCard} tone="accent" title={t('staff.title')} onPress={() => router.push('/staff')} />
+              <SchoolYearRows />
               <Row
                 icon={Settings}
                 tone="neutral"

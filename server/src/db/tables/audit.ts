@@ -8,6 +8,7 @@ const AUDIT_ACTIONS = [
   'clock_event_corrected',
   'custody_note_changed',
   'emergency_list_exported',
+  'class_list_exported',
   'guardian_linked',
   'guardian_unlinked',
   'photo_consent_granted',
@@ -19,6 +20,7 @@ const AUDIT_ACTIONS = [
   'pickup_right_restored',
   'pickup_right_withdrawn',
   'report_approved',
+  'rollover_completed',
 ] as const;
 
 /** The id columns have no foreign keys, so an entry outlives the records that it refers to. */

@@ -86,7 +86,6 @@ export const notifications = {
   qualification_expired: {
     title: '{{userName}} se kwalifikasie het verval',
     body: '{{name}} het op {{dateAf}} verval.',
-
   },
   allergies_changed: {
     title: '{{childName}} se gesondheidsinligting het verander',
@@ -103,7 +102,6 @@ export const notifications = {
   pickup_voided: {
     title: 'Iemand anders wou {{childName}} afhaal',
     body: 'Die persoon wat om {{time}} gekom het, was nie {{personName}} nie, en die afhaal is gekanselleer. Bel asseblief die skool en laat daardie kode vervang.',
-
   },
   trial_ended: {
     title: 'Die gratis proeftydperk is verby',

@@ -5,6 +5,7 @@ export { babyReports } from './baby-reports.ts';
 export { emergency } from './emergency.ts';
 export { incidentForm } from './incident-form.ts';
 export { incidents } from './incidents.ts';
+export { classLists } from './class-lists.ts';
 export { links } from './links.ts';
 export { notifications } from './notifications.ts';
 export { pdf } from './pdf.ts';

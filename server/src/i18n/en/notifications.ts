@@ -87,7 +87,6 @@ export const notifications = {
   qualification_expired: {
     title: '{{userName}}’s qualification has expired',
     body: '{{name}} reached its expiry date on {{dateEn}}.',
-
   },
   allergies_changed: {
     title: '{{childName}}’s health details have changed',
@@ -104,7 +103,6 @@ export const notifications = {
   pickup_voided: {
     title: 'Someone else came to collect {{childName}}',
     body: 'The person who came at {{time}} was not {{personName}}, so the pickup was cancelled. Please phone the school, and have that code replaced.',
-
   },
   trial_ended: {
     title: 'Your free trial has ended',

@@ -1,6 +1,7 @@
 import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
 import type { ChildRow } from '../../db/tables/children.ts';
 import type { PickupRow } from '../../db/tables/pickups.ts';
+import type { RolloverMoveRow } from '../../db/tables/rollovers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { groupBy } from '../../lib/group-by.ts';
@@ -9,6 +10,7 @@ import type { ClosedDay } from '../calendar/schemas.ts';
 import { listClosedDays } from '../calendar/school-days.ts';
 import { loadSchoolCalendar } from '../calendar/service.ts';
 import { selectPickups } from '../pickups/queries.ts';
+import { selectRolloverMoves } from '../rollovers/queries.ts';
 import { selectAbsenceReports } from './absence-report-queries.ts';
 import { isEnrolledOn } from './enrolment.ts';
 import { type AttendanceScope, selectMarks } from './queries.ts';
@@ -16,8 +18,10 @@ import type { Attendance, AttendanceDay } from './schemas.ts';
 
 export interface ChildDay extends AttendanceDay {
   childId: string;
-  /** The class of the mark. Without a mark, the child's current class. */
+  /** The class of the mark. Without a mark, the class that the child left at the next rollover, or the current class. */
   classId: string;
+  /** The child's current class if a rollover on or before this date archived `classId`, and otherwise `classId`. */
+  activeClassId: string;
 }
 
 /** The marks, absence reports, pickups and closed days of a date range. */
@@ -58,22 +62,35 @@ function resolvePickup(mark: MarkRow | undefined, latestPickup: PickupRow | unde
   return hasReturned ? null : latestPickup;
 }
 
+function resolveClassIds(
+  child: ChildRow,
+  date: string,
+  mark: MarkRow | undefined,
+  moves: RolloverMoveRow[] = [],
+): Pick<ChildDay, 'classId' | 'activeClassId'> {
+  const classId = mark?.classId ?? moves.find((move) => date <= move.date)?.fromClassId ?? child.classId;
+  const isRolledOver = moves.some((move) => move.fromClassId === classId && move.date <= date);
+  return { classId, activeClassId: isRolledOver ? child.classId : classId };
+}
+
 export async function loadAttendancePeriod(
   dependencies: Dependencies,
   { school, language }: Pick<CurrentUser, 'school' | 'language'>,
   range: Omit<AttendanceScope, 'schoolId'>,
 ): Promise<AttendancePeriod> {
   const scope = { ...range, schoolId: school.id };
-  const [calendar, marks, reports, pickups] = await Promise.all([
+  const [calendar, marks, reports, pickups, moves] = await Promise.all([
     loadSchoolCalendar(dependencies, school),
     selectMarks(dependencies.database, scope),
     selectAbsenceReports(dependencies.database, scope),
     selectPickups(dependencies.database, scope),
+    selectRolloverMoves(dependencies.database, scope),
   ]);
   const closedDays = listClosedDays(calendar, range, language);
   const marksByChild = groupBy(marks, (mark) => mark.childId);
   const reportsByChild = groupBy(reports, (report) => report.childId);
   const pickupsByChild = groupBy(pickups, (pickup) => pickup.childId);
+  const movesByChild = groupBy(moves, (move) => move.childId);
 
   function getDay(child: ChildRow, date: string): ChildDay {
     const isEnrolled = isEnrolledOn(child, date);
@@ -85,8 +102,8 @@ export async function loadAttendancePeriod(
       .get(child.id)
       ?.find((candidate) => candidate.date === date && !candidate.voidedAt);
     const pickup = resolvePickup(mark, latestPickup);
-    const classId = mark?.classId ?? child.classId;
-    return { childId: child.id, classId, date, isEnrolled, closedDay, ...attendance, pickup };
+    const classIds = resolveClassIds(child, date, mark, movesByChild.get(child.id));
+    return { childId: child.id, ...classIds, date, isEnrolled, closedDay, ...attendance, pickup };
   }
 
   return { closedDays, getDay };

@@ -42,17 +42,25 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [{ classes, ...currentTerm }, returnedAssessments, approvalCount, setupChecklist, attendance, redFlagCount, care, staffing] =
-    await Promise.all([
-      getTermProgress(dependencies, user),
-      listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
-      isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
-      getSetupChecklist(dependencies, user),
-      getRegisterOverview(dependencies, user),
-      countUnresolvedRedFlags(dependencies.database, user.schoolId),
-      getStaffCare(dependencies, user),
-      getStaffingOverview(dependencies, user),
-    ]);
+  const [
+    { classes, ...currentTerm },
+    returnedAssessments,
+    approvalCount,
+    setupChecklist,
+    attendance,
+    redFlagCount,
+    care,
+    staffing,
+  ] = await Promise.all([
+    getTermProgress(dependencies, user),
+    listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
+    isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
+    getSetupChecklist(dependencies, user),
+    getRegisterOverview(dependencies, user),
+    countUnresolvedRedFlags(dependencies.database, user.schoolId),
+    getStaffCare(dependencies, user),
+    getStaffingOverview(dependencies, user),
+  ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
     ...getPlanStatus(user.school, dependencies.clock.getTime()),
