@@ -13,6 +13,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.ts' },
     { name: 'screenshots', testDir: 'screenshots', testMatch: '*.ts' },
   ],
   use: {

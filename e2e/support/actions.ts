@@ -56,3 +56,11 @@ export async function restartApp(page) {
   await waitUntilIdle(page);
   await page.reload();
 }
+
+/** Sends the app to the background (`hidden`) or the foreground (`visible`). */
+export function setAppVisibility(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}

@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 
 import { httpClient } from './http-client';
+import { revalidateLatestResponse } from './revalidation';
 import type { paths } from './types';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -46,6 +47,14 @@ export async function sendRequest<M extends Method, Path extends PathWith<M>>(
     ...buildRequestConfig(pathTemplate, input),
   });
   return response.data;
+}
+
+/** A GET that costs only a 304 while the resource is unchanged. The response stays in memory until sign-out. */
+export function revalidateResource<Path extends PathWith<'get'>>(
+  pathTemplate: Path,
+  input: RequestInput & ParametersOf<paths[Path]['get']>,
+): Promise<ResponseOf<paths[Path]['get']>> {
+  return revalidateLatestResponse(buildRequestConfig(pathTemplate, input));
 }
 
 export async function downloadFile<Path extends PathWith<'get'>>(

@@ -1,6 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getPickupLog, logPickupByLookup, scanPickupCode, voidPickup } from '@/api/endpoints/pickup';
+import {
+  getPickupLog,
+  logPickupByLookup,
+  scanPickupCode,
+  scanPickupCodeAtKiosk,
+  voidPickup,
+  voidPickupAtKiosk,
+} from '@/api/endpoints/pickup';
 import type { PickupLogEntry, PickupScanResult } from '@/api/types';
 
 import type { Mutation, ScreenQuery } from './types';
@@ -26,4 +33,12 @@ export function useLogPickupByLookup(): Mutation<string, PickupScanResult> {
 
 export function useVoidPickup(): Mutation<string> {
   return useMutation({ mutationFn: voidPickup });
+}
+
+export function useScanPickupCodeAtKiosk(): Mutation<string, PickupScanResult> {
+  return useMutation({ mutationFn: scanPickupCodeAtKiosk });
+}
+
+export function useVoidPickupAtKiosk(): Mutation<string> {
+  return useMutation({ mutationFn: voidPickupAtKiosk });
 }

@@ -1,7 +1,15 @@
+import { uploadPhoto } from '../support/photos.ts';
 import { addContact, addPerson, buildContact, buildPerson, collectChild, CUSTODY_NOTE } from '../support/pickup.ts';
+import { startKiosk } from '../support/staff.ts';
 
 async function createPersonRequest(school) {
   return { caller: school.parent, params: { personId: (await addPerson(school)).id } };
+}
+
+async function createKioskPickupRequest(school) {
+  const photo = await uploadPhoto(school.parent, school.childId, 'pickup_photo');
+  const pickup = await collectChild(school, { photoMediaId: photo.id });
+  return { caller: await startKiosk(school.principal), params: { pickupId: pickup.id } };
 }
 
 async function createContactRequest({ parent, childId }) {
@@ -23,6 +31,12 @@ export default {
   scanPickupCode: async (school) => ({ body: { qrToken: (await addPerson(school)).qrToken } }),
   logPickupByLookup: async (school) => ({ body: { personId: (await addPerson(school)).id } }),
   voidPickup: async (school) => ({ params: { pickupId: (await collectChild(school)).id } }),
+  scanPickupCodeAtKiosk: async (school) => ({
+    caller: await startKiosk(school.principal),
+    body: { qrToken: (await addPerson(school)).qrToken },
+  }),
+  voidPickupAtKiosk: createKioskPickupRequest,
+  getPickupPhoto: createKioskPickupRequest,
 
   listEmergencyProfiles: () => ({}),
   getEmergencyProfile: ({ childId }) => ({ params: { childId } }),

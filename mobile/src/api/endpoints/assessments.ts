@@ -1,4 +1,4 @@
-import { type Page, sendRequest } from '../request';
+import { type Page, revalidateResource, sendRequest } from '../request';
 import type {
   Assessment,
   AssessmentSummary,
@@ -28,7 +28,7 @@ export function getTermProgress(term?: number): Promise<TermProgress> {
 }
 
 export function getClassAssessments(classId: string, term?: number): Promise<ClassAssessments> {
-  return sendRequest('get', '/classes/{classId}/assessments', { path: { classId }, query: { term } });
+  return revalidateResource('/classes/{classId}/assessments', { path: { classId }, query: { term } });
 }
 
 export function startAssessment(body: NewAssessment): Promise<Assessment> {

@@ -1,4 +1,4 @@
-import { downloadFile, sendRequest } from '../request';
+import { downloadFile, revalidateResource, sendRequest } from '../request';
 import type {
   AbsenceReport,
   AttendanceDashboard,
@@ -15,7 +15,7 @@ export interface AttendanceFilter {
 }
 
 export function getRegister(classId: string, date: string): Promise<ClassRegister> {
-  return sendRequest('get', '/classes/{classId}/register', { path: { classId }, query: { date } });
+  return revalidateResource('/classes/{classId}/register', { path: { classId }, query: { date } });
 }
 
 export async function saveMarks(marks: NewMark[]): Promise<MarkResult[]> {

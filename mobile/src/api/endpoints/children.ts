@@ -1,8 +1,8 @@
-import { sendRequest } from '../request';
+import { revalidateResource, sendRequest } from '../request';
 import type { ChildChanges, ChildRecord, ChildStatus, ChildSummary, Guardian, NewChild } from '../types';
 
 export async function listChildren(status: ChildStatus): Promise<ChildSummary[]> {
-  return (await sendRequest('get', '/children', { query: { status } })).items;
+  return (await revalidateResource('/children', { query: { status } })).items;
 }
 
 export function getChildSummary(childId: string): Promise<ChildSummary> {

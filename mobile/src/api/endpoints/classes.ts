@@ -1,8 +1,8 @@
-import { sendRequest } from '../request';
+import { revalidateResource, sendRequest } from '../request';
 import type { ArchivedClass, ClassSummary, NewClass, SchoolClass } from '../types';
 
 export async function listClasses(): Promise<ClassSummary[]> {
-  return (await sendRequest('get', '/classes', {})).items;
+  return (await revalidateResource('/classes', {})).items;
 }
 
 export async function listArchivedClasses(): Promise<ArchivedClass[]> {

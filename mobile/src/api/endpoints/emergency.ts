@@ -1,8 +1,8 @@
-import { downloadFile, sendRequest } from '../request';
+import { downloadFile, revalidateResource, sendRequest } from '../request';
 import type { EmergencyChanges, EmergencyContact, EmergencyProfile, NewEmergencyContact } from '../types';
 
 export async function listEmergencyProfiles(): Promise<EmergencyProfile[]> {
-  return (await sendRequest('get', '/emergency-profiles', {})).items;
+  return (await revalidateResource('/emergency-profiles', {})).items;
 }
 
 export function getEmergencyProfile(childId: string): Promise<EmergencyProfile> {

@@ -1,10 +1,10 @@
-import { sendRequest } from '../request';
+import { revalidateResource } from '../request';
 import type { FamilyHome, StaffHome } from '../types';
 
 export function getStaffHome(): Promise<StaffHome> {
-  return sendRequest('get', '/home/staff', {});
+  return revalidateResource('/home/staff', {});
 }
 
 export function getFamilyHome(): Promise<FamilyHome> {
-  return sendRequest('get', '/home/family', {});
+  return revalidateResource('/home/family', {});
 }

@@ -1,4 +1,4 @@
-import { downloadFile, type Page, sendRequest } from '../request';
+import { downloadFile, type Page, revalidateResource, sendRequest } from '../request';
 import type {
   FormattedIncident,
   Incident,
@@ -16,7 +16,7 @@ export type IncidentFilter = NonNullable<operations['listIncidents']['parameters
 export type StaffSignature = IncidentSignature & Pick<operations['signIncident']['parameters']['path'], 'signer'>;
 
 export function getIncidentForm(language: Language): Promise<IncidentForm> {
-  return sendRequest('get', '/incident-form', { query: { language } });
+  return revalidateResource('/incident-form', { query: { language } });
 }
 
 export function listIncidents(query: IncidentFilter): Promise<Page<IncidentSummary>> {

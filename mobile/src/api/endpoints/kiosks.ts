@@ -1,4 +1,4 @@
-import { sendRequest } from '../request';
+import { revalidateResource, sendRequest } from '../request';
 import type { AccessToken, ClockConfirmation, ClockCredentials, KioskOverview, KioskState } from '../types';
 
 export function getKioskOverview(): Promise<KioskOverview> {
@@ -14,7 +14,7 @@ export function revokeKiosk(kioskId: string): Promise<void> {
 }
 
 export function getKioskState(): Promise<KioskState> {
-  return sendRequest('get', '/kiosk', {});
+  return revalidateResource('/kiosk', {});
 }
 
 export function submitClockEvent(body: ClockCredentials): Promise<ClockConfirmation> {

@@ -1,4 +1,4 @@
-import { type Page, sendRequest } from '../request';
+import { type Page, revalidateResource, sendRequest } from '../request';
 import type { NotificationFilter, UserNotification } from '../types';
 
 export function listNotifications(cursor?: string): Promise<Page<UserNotification>> {
@@ -6,7 +6,7 @@ export function listNotifications(cursor?: string): Promise<Page<UserNotificatio
 }
 
 export async function countUnreadNotifications(): Promise<number> {
-  return (await sendRequest('get', '/notifications/unread-count', {})).unreadCount;
+  return (await revalidateResource('/notifications/unread-count', {})).unreadCount;
 }
 
 export function markNotificationsRead(body: NotificationFilter): Promise<void> {

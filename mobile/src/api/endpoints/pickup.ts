@@ -1,4 +1,4 @@
-import { downloadFile, sendRequest } from '../request';
+import { downloadFile, revalidateResource, sendRequest } from '../request';
 import type {
   NewPickupPerson,
   PickupLogEntry,
@@ -46,5 +46,13 @@ export function voidPickup(pickupId: string): Promise<void> {
 }
 
 export async function getPickupLog(date: string): Promise<PickupLogEntry[]> {
-  return (await sendRequest('get', '/pickups', { query: { date } })).items;
+  return (await revalidateResource('/pickups', { query: { date } })).items;
+}
+
+export function scanPickupCodeAtKiosk(qrToken: string): Promise<PickupScanResult> {
+  return sendRequest('post', '/kiosk/pickups/scan', { body: { qrToken } });
+}
+
+export function voidPickupAtKiosk(pickupId: string): Promise<void> {
+  return sendRequest('post', '/kiosk/pickups/{pickupId}/void', { path: { pickupId } });
 }

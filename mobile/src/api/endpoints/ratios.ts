@@ -1,8 +1,8 @@
-import { sendRequest } from '../request';
+import { revalidateResource, sendRequest } from '../request';
 import type { Ratios } from '../types';
 
 export function getRatios(): Promise<Ratios> {
-  return sendRequest('get', '/ratios', {});
+  return revalidateResource('/ratios', {});
 }
 
 export function assignClassForToday(userId: string, classId: string | null): Promise<void> {

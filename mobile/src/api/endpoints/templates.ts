@@ -1,8 +1,8 @@
-import { sendRequest } from '../request';
+import { revalidateResource, sendRequest } from '../request';
 import type { NewTemplate, Template, TemplateSummary } from '../types';
 
 export async function listTemplates(): Promise<TemplateSummary[]> {
-  return (await sendRequest('get', '/templates', {})).items;
+  return (await revalidateResource('/templates', {})).items;
 }
 
 export function getTemplate(templateId: string): Promise<Template> {

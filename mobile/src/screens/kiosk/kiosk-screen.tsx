@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClockConfirmation } from '@/api/types';
+import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { QuerySection } from '@/components/states/query-content';
 import { useKioskState } from '@/hooks/use-kiosk';
@@ -29,6 +32,7 @@ function LanguageButton(): ReactNode {
 }
 
 export function KioskScreen(): ReactNode {
+  const { t } = useTranslation();
   const query = useKioskState();
   const lockedUntil = query.data?.lockedUntil ?? null;
   const [confirmation, setConfirmation] = useState<ClockConfirmation | null>(null);
@@ -44,6 +48,12 @@ export function KioskScreen(): ReactNode {
       confirmation={confirmation && <ConfirmationCard confirmation={confirmation} />}
       actions={
         <>
+          <Button
+            variant="secondary"
+            icon={ScanLine}
+            label={t('pickups.scan')}
+            onPress={() => router.push('/kiosk/pickup')}
+          />
           <LanguageButton />
           <ExitButton lockedUntil={lockedUntil} />
         </>

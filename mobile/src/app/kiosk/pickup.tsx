@@ -1,0 +1,1 @@
+export { KioskPickupScreen as default } from '@/screens/kiosk/kiosk-pickup-screen';
