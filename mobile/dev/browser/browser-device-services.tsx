@@ -7,7 +7,6 @@ import { showToast } from '@/store/toast';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserScanner } from './browser-scanner';
 import { BrowserSignaturePad } from './browser-signature-pad';
-import { browserScanner } from './browser-scanner';
 
 const PHONE_INSETS = { top: 40, bottom: 20, left: 0, right: 0 };
 

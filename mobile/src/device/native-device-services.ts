@@ -14,10 +14,9 @@ import {
   shareFile,
   writeDownload,
 } from './native-files';
-import { nativeScanner } from './native-scanner';
-import { NativeSignaturePad } from './native-signature-pad';
 import { keepScreenAwake } from './native-keep-awake';
 import { nativeScanner } from './native-scanner';
+import { NativeSignaturePad } from './native-signature-pad';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {

@@ -21,13 +21,13 @@ const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
 /** Opens the system's file picker. It allows every type, as chat apps and file managers disagree on that of CSV. */
 export function usePickClassList(onPick: (file: PickedFile) => void): Mutation {
-  const { deleteLocalFile } = useDeviceServices();
+  const { cachedFiles } = useDeviceServices();
   return useMutation({
     mutationFn: async () => {
       const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
       if (!asset) return;
       if ((asset.size ?? 0) > MAX_FILE_BYTES) {
-        deleteLocalFile(asset.uri);
+        cachedFiles.deleteFile(asset.uri);
         throw new RequestError('IMPORT_TOO_LARGE');
       }
       onPick({ uri: asset.uri, name: asset.name, mimeType: 'application/octet-stream' });

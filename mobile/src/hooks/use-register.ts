@@ -7,13 +7,13 @@ import type { ChildSummary, ClassRegister, NewMark, RegisterItem, StaffHome } fr
 import { getCurrentTime, getSchoolDate, getSchoolTime } from '@/lib/clock';
 import { formatFullName } from '@/lib/names';
 import { queryClient } from '@/lib/query-client';
+import { STAFF_HOME_QUERY_KEY } from '@/lib/query-keys';
 import { applyMarks, deriveRegister, getNextMarkedAt, type LocalRegister } from '@/lib/register';
 import { getRegisterQueryKey } from '@/lib/register-cache';
 import type { QueuedMark } from '@/outbox/operations/attendance';
 import { enqueueWrites } from '@/outbox/outbox';
 
 import type { ScreenQuery } from './types';
-import { STAFF_HOME_QUERY_KEY } from '@/lib/query-keys';
 import { usePendingWrites } from './use-outbox';
 import { useScreenQuery } from './use-screen-query';
 

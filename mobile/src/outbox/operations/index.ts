@@ -1,8 +1,8 @@
 import { sendAssessmentChanges } from './assessments';
 import { sendMarks } from './attendance';
-import { sendNewObservation, sendObservationEdit } from './observations';
 import { sendBabyEntryWrite } from './baby-reports';
 import { sendIncidentWrite, sendNewIncident } from './incidents';
+import { sendNewObservation, sendObservationEdit } from './observations';
 import { sendUpload } from './uploads';
 
 /**

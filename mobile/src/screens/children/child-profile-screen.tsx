@@ -19,12 +19,12 @@ import { joinDetails } from '@/lib/text';
 
 import { ChildReportsTab } from '../assessments/child-reports-tab';
 import { ChildAttendanceTab } from '../attendance/child-attendance-tab';
-import { ChildObservationsTab } from '../observations/child-observations-tab';
-import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { ChildConsentsTab } from '../consents/consent-tabs';
-import { ChildIncidentsTab } from '../incidents/child-incidents-tab';
 import { ChildEmergencyTab } from '../emergency/emergency-tabs';
+import { ChildIncidentsTab } from '../incidents/child-incidents-tab';
+import { ChildObservationsTab } from '../observations/child-observations-tab';
 import { ChildPickupTab } from '../pickup-people/child-pickup-tab';
+import { ChildRedFlagsTab } from '../red-flags/child-red-flags-tab';
 import { ChildMenu } from './child-menu';
 import { ChildOverviewTab } from './child-overview-tab';
 

@@ -48,7 +48,7 @@ function DownloadRows(): ReactNode {
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { deleteLocalFile } = useDeviceServices();
+  const { cachedFiles } = useDeviceServices();
   const [file, setFile] = useState<PickedFile>();
   const pickClassList = usePickClassList(setFile);
   const pickFile = (): void => pickClassList.mutate(undefined, { onError: showErrorToast });
@@ -56,8 +56,8 @@ export function ImportScreen(): ReactNode {
   // The picker's copy of the file can hold ID numbers, which must not stay on the phone.
   useEffect(() => {
     if (!file) return undefined;
-    return () => deleteLocalFile(file.uri);
-  }, [file, deleteLocalFile]);
+    return () => cachedFiles.deleteFile(file.uri);
+  }, [file, cachedFiles]);
 
   if (file) return <ImportPreviewScreen key={file.uri} file={file} onPickFile={pickFile} />;
   return (

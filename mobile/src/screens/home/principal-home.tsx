@@ -15,10 +15,10 @@ import { Text } from '@/components/text';
 import { useAccount, useIsReadOnlyPlan } from '@/hooks/use-account';
 
 import { createImportAction } from '../class-lists/import-action';
-import { RedFlagTile } from '../red-flags/red-flag-tile';
-import { CareSection } from './care-section';
 import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { StaffAlertsSection } from '../staff/staff-alerts-section';
+import { CareSection } from './care-section';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -33,6 +33,15 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
   const hasChildren = home.childCount > 0;
   const hasRegister = hasChildren && !isReadOnlyPlan;
   const openReports = (): void => router.push('/assessments');
+  const childCountTile = (
+    <StatTile
+      icon={UsersRound}
+      tone="accent"
+      value={home.childCount}
+      label={t('children.title')}
+      onPress={() => router.navigate('/children')}
+    />
+  );
   return (
     <>
       {hasRegister && <RegisterCard home={home} />}
@@ -64,24 +73,19 @@ export function PrincipalHome({ home }: { home: StaffHome }): ReactNode {
           label={t('home.waitingForYou')}
           onPress={() => router.navigate('/approve')}
         />
-        {hasRegister ? (
-          <ReportProgressTile home={home} onOpen={openReports} />
-        ) : (
-          <StatTile
-            icon={UsersRound}
-            tone="success"
-            value={home.childCount}
-            label={t('children.title')}
-            onPress={() => router.navigate('/children')}
-          />
-        )}
+        {hasChildren ? <RedFlagTile redFlagCount={home.redFlagCount} /> : childCountTile}
       </Columns>
-      <RedFlagTile redFlagCount={home.redFlagCount} />
       {home.setupChecklist && <SetupSection checklist={home.setupChecklist} />}
       <CareSection home={home} />
       <ReturnedSection home={home} />
       <HomeRatiosSection home={home} fallback={<ClassesSection classes={home.classes} />} />
       <StaffAlertsSection home={home} />
+      {hasChildren && (
+        <Columns>
+          {childCountTile}
+          <ReportProgressTile home={home} onOpen={openReports} />
+        </Columns>
+      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,11 +8,11 @@ import { Columns } from '@/components/layout';
 import { StatTile } from '@/components/stat-tile';
 import { useIsReadOnlyPlan } from '@/hooks/use-account';
 
-import { RedFlagTile } from '../red-flags/red-flag-tile';
-import { CareSection } from './care-section';
 import { HomeBreachBanner, HomeRatiosSection } from '../ratios/home-ratios';
+import { RedFlagTile } from '../red-flags/red-flag-tile';
 import { StaffAlertsSection } from '../staff/staff-alerts-section';
 import { WorkdayCard } from '../staff/workday-card';
+import { CareSection } from './care-section';
 import { ClassesSection } from './classes-section';
 import { RegisterCard } from './register-card';
 import { ReportProgressCard } from './report-progress-card';
@@ -25,7 +24,6 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
   const hasRegister = !useIsReadOnlyPlan();
   const ownClass = home.classes.find((schoolClass) => schoolClass.isOwnClass);
   const openReports = (): void => router.navigate(ownClass ? `/classes/${ownClass.id}/assessments` : '/assess');
-  const openChildren = (): void => router.navigate(ownClass ? `/classes/${ownClass.id}` : '/children');
   return (
     <>
       {hasRegister ? (
@@ -34,28 +32,21 @@ export function TeacherHome({ home }: { home: StaffHome }): ReactNode {
         <ReportProgressCard home={home} className={ownClass?.name} onOpen={openReports} />
       )}
       <HomeBreachBanner home={home} />
-      <WorkdayCard home={home} />
       <Columns>
-        <StatTile
-          icon={PencilLine}
-          tone="warning"
-          value={home.reportCounts.draftCount}
-          label={t('home.drafts')}
-          onPress={openReports}
-        />
         {hasRegister ? (
           <ReportProgressTile home={home} onOpen={openReports} />
         ) : (
           <StatTile
-            icon={UsersRound}
-            tone="success"
-            value={ownClass?.childCount ?? home.childCount}
-            label={t('children.title')}
-            onPress={openChildren}
+            icon={PencilLine}
+            tone="warning"
+            value={home.reportCounts.draftCount}
+            label={t('home.drafts')}
+            onPress={openReports}
           />
         )}
+        <RedFlagTile redFlagCount={home.redFlagCount} />
       </Columns>
-      <RedFlagTile redFlagCount={home.redFlagCount} />
+      <WorkdayCard home={home} />
       <CareSection home={home} />
       <ReturnedSection home={home} />
       <HomeRatiosSection home={home} fallback={<ClassesSection classes={home.classes} />} />

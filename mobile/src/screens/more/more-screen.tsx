@@ -19,10 +19,10 @@ import { SectionHeading } from '@/components/section-heading';
 import { useAccount, useIsPrincipal } from '@/hooks/use-account';
 
 import { LearningRows } from '../assessments/learning-rows';
-import { CareLinks } from './care-links';
-import { TeamMenuSection } from '../staff/team-menu-section';
-import { SafetyLinks } from './safety-links';
 import { SchoolYearRows } from '../classes/school-year-rows';
+import { TeamMenuSection } from '../staff/team-menu-section';
+import { CareLinks } from './care-links';
+import { SafetyLinks } from './safety-links';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
-import { PICKUP_METHODS, PICKUP_REFUSAL_REASONS, CONTACT_RELATIONS } from '../../lib/enums.ts';
+import { CONTACT_RELATIONS, PICKUP_METHODS, PICKUP_REFUSAL_REASONS } from '../../lib/enums.ts';
 import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
 import { children } from './children.ts';
 import { media } from './media.ts';

@@ -1,4 +1,3 @@
-import type { ChildRow } from '../../db/tables/children.ts';
 import type { ClassRow } from '../../db/tables/classes.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';

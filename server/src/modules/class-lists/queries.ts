@@ -1,11 +1,12 @@
-import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { collateAlphabetically, hasRow } from '../../db/expressions.ts';
+import { collateAlphabetically } from '../../db/expressions.ts';
 import { splitIntoInsertBatches } from '../../db/rows.ts';
 import { children, guardianLinks } from '../../db/tables/children.ts';
 import { classes } from '../../db/tables/classes.ts';
-import { linkTokens, type UserRow, users } from '../../db/tables/users.ts';
+import { type UserRow, users } from '../../db/tables/users.ts';
+import { isInviteUnsent } from '../invites/queries.ts';
 
 export interface ImportRecords {
   classes: (typeof classes.$inferInsert)[];
@@ -35,12 +36,6 @@ export function selectGuardianContacts(database: Database, schoolId: string): Pr
     .innerJoin(users, eq(users.id, guardianLinks.userId))
     .where(and(eq(guardianLinks.schoolId, schoolId), ne(users.status, 'deactivated')))
     .orderBy(collateAlphabetically(users.name), users.email);
-}
-
-/** A condition on `users`: an import created the account, and it has no invite link, not even an expired one. */
-export function isInviteUnsent(): SQL<boolean> {
-  const hasInviteLink = hasRow(linkTokens, and(eq(linkTokens.userId, users.id), eq(linkTokens.purpose, 'invite')));
-  return sql<boolean>`(${eq(users.status, 'invited')} and not ${hasInviteLink})`;
 }
 
 /** Leaves out a guardian whose children are all archived. */

@@ -5,8 +5,7 @@ import { collateAlphabetically, isAnyOf } from '../../db/expressions.ts';
 import { children, guardianLinks } from '../../db/tables/children.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import type { GuardianRelation, Language } from '../../lib/enums.ts';
-import { isInviteUnsent } from '../class-lists/queries.ts';
-import { hasOpenInvite } from '../invites/queries.ts';
+import { hasOpenInvite, isInviteUnsent } from '../invites/queries.ts';
 import type { Guardian } from './schemas.ts';
 
 export function selectGuardians(database: Database, childId: string, now: Date): Promise<Guardian[]> {

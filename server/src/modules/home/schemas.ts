@@ -5,8 +5,8 @@ import { attendanceDaySchema, registerOverviewSchema } from '../attendance/schem
 import { childSummarySchema } from '../children/schemas.ts';
 import { personSummarySchema } from '../pickup-people/schemas.ts';
 import { planSchema, schoolTermSchema } from '../schools/schemas.ts';
-import { familyCareSchema, staffCareSchema } from './care.ts';
 import { staffingOverviewSchema } from '../staffing/schemas.ts';
+import { familyCareSchema, staffCareSchema } from './care.ts';
 
 const setupChecklistSchema = z
   .object({

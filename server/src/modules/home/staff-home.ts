@@ -13,7 +13,6 @@ import { countUnresolvedRedFlags } from '../red-flags/queries.ts';
 import { countSubmittedReports } from '../reports/queries.ts';
 import { getStaffingOverview } from '../staffing/service.ts';
 import { getStaffCare } from './care.ts';
-
 import type { SetupChecklist, StaffHome } from './schemas.ts';
 
 /** After this, a school that has no logo or no second staff member is no longer prompted for them. */

@@ -1,5 +1,6 @@
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 
+import type { Database } from '../../db/connection.ts';
 import { hasRow } from '../../db/expressions.ts';
 import { linkTokens, users } from '../../db/tables/users.ts';
 
@@ -9,4 +10,14 @@ export function hasOpenInvite(now: Date): SQL<boolean> {
     linkTokens,
     and(eq(linkTokens.userId, users.id), eq(linkTokens.purpose, 'invite'), gt(linkTokens.expiresAt, now)),
   );
+}
+
+/** A condition on `users`: the account is invited and has no link, not even an expired one, as after an import. */
+export function isInviteUnsent(): SQL<boolean> {
+  const hasInviteLink = hasRow(linkTokens, and(eq(linkTokens.userId, users.id), eq(linkTokens.purpose, 'invite')));
+  return sql<boolean>`(${eq(users.status, 'invited')} and not ${hasInviteLink})`;
+}
+
+export async function hasUnsentInvite(database: Database, userId: string): Promise<boolean> {
+  return (await database.$count(users, and(eq(users.id, userId), isInviteUnsent()))) > 0;
 }

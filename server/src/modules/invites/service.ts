@@ -12,6 +12,7 @@ import { getLinkRecipient, sendLink } from '../links/service.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { upsertStaffProfile } from '../staff/profile-queries.ts';
+import { hasUnsentInvite } from './queries.ts';
 import type { Invite, InvitePreview, NewInvite } from './schemas.ts';
 import { withdrawInvitedAccount } from './withdrawal.ts';
 
@@ -27,22 +28,19 @@ async function saveInvitee(
   { database, clock }: Dependencies,
   schoolId: string,
   profile: InviteeProfile,
-): Promise<{ invitee: UserRow; needsLink: boolean }> {
+): Promise<UserRow> {
   const account = await findUserByEmail(database, schoolId, profile.email);
   if (!account) {
-    const invitee = await insertUser(database, { ...profile, schoolId, status: 'invited', createdAt: clock.getTime() });
-    return { invitee, needsLink: true };
+    return insertUser(database, { ...profile, schoolId, status: 'invited', createdAt: clock.getTime() });
   }
   // The account predates this employment, so its creation date cannot serve as the start date.
   if (isStaff(profile)) await upsertStaffProfile(database, account, { startDate: getSchoolDate(clock.getTime()) });
   if (account.status === 'deactivated') {
-    const invitee = await updateUserRow(database, account.id, { classId: null, ...profile, status: 'invited' });
-    return { invitee, needsLink: true };
+    return updateUserRow(database, account.id, { classId: null, ...profile, status: 'invited' });
   }
-  if (!isStaff(profile)) return { invitee: account, needsLink: false };
+  if (!isStaff(profile)) return account;
   if (isStaff(account)) throw new ApiError('EMAIL_IN_USE', `email belongs to the staff member userId=${account.id}`);
-  const invitee = await updateUserRow(database, account.id, { role: profile.role, classId: profile.classId });
-  return { invitee, needsLink: false };
+  return updateUserRow(database, account.id, { role: profile.role, classId: profile.classId });
 }
 
 export function createInvite(
@@ -52,7 +50,8 @@ export function createInvite(
 ): Promise<Invite> {
   return runWithinPlanLimit(dependencies, user.schoolId, 'teachers', async (transaction) => {
     if (profile.classId) await getOpenClass(transaction, user, profile.classId);
-    const { invitee, needsLink } = await saveInvitee(transaction, user.schoolId, profile);
+    const invitee = await saveInvitee(transaction, user.schoolId, profile);
+    const needsLink = await hasUnsentInvite(transaction.database, invitee.id);
     if (childIds.length > 0) await linkGuardian(transaction, user, invitee, childIds, relation);
     return needsLink ? sendInvite(transaction, invitee) : { userId: invitee.id, inviteToken: null, inviteUrl: null };
   });

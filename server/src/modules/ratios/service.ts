@@ -44,7 +44,7 @@ export async function getRatios(dependencies: Dependencies, user: CurrentUser): 
     isMoved: member.classId !== member.usualClassId,
   }));
   const staffByClass = groupBy(staff, (member) => member.classId);
-  const childrenByClass = groupBy(presentChildren, (child) => child.classId);
+  const childrenByClass = groupBy(presentChildren, (child) => child.activeClassId);
   const items = classes.items.map((schoolClass) =>
     buildClassRatio(
       schoolClass,
