@@ -1,4 +1,4 @@
-import { addContact, addPerson, buildContact, buildPerson, collectChild, CUSTODY_NOTE } from '../support/pickup.ts';
+import { addContact, addPerson, buildContact, buildPerson, collectChild } from '../support/pickup.ts';
 
 async function createPersonRequest(school) {
   return { caller: school.parent, params: { personId: (await addPerson(school)).id } };
@@ -34,6 +34,7 @@ export default {
   createEmergencyContact: ({ childId, parent }) => ({ caller: parent, params: { childId }, body: buildContact() }),
   updateEmergencyContact: async (school) => ({ ...(await createContactRequest(school)), body: buildContact() }),
   deleteEmergencyContact: createContactRequest,
-  setCustodyNote: ({ childId }) => ({ params: { childId }, body: { text: CUSTODY_NOTE } }),
+  // A note would remain on the benchmark's child, and change the result of later scans.
+  setCustodyNote: ({ childId }) => ({ params: { childId }, body: { text: '' } }),
   exportEmergencyList: ({ classId }) => ({ params: { classId } }),
 };

@@ -11,6 +11,8 @@ const CODE_SIZE = 600;
 /** Also the code's quiet zone, which must be at least four modules wide. */
 const MARGIN = 100;
 const IMAGE_WIDTH = CODE_SIZE + 2 * MARGIN;
+/** Without the comma, Pango reads `SemiBold` as a weight, finds no family `Inter` and uses a system font. */
+const FONT_FAMILY = 'Inter SemiBold,';
 const FONT_PATH = fileURLToPath(new URL('../../../data/fonts/Inter-SemiBold.ttf', import.meta.url));
 
 /** Returns a span of Pango markup. */
@@ -27,7 +29,7 @@ export async function renderCodeImage(qrToken: string, title: string, details: s
   const caption = await sharp({
     text: {
       text,
-      font: 'Inter SemiBold',
+      font: FONT_FAMILY,
       fontfile: FONT_PATH,
       width: CODE_SIZE,
       align: 'centre',
