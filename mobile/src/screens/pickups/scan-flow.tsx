@@ -72,13 +72,11 @@ export function PickupScanFlow({
           <Text role="heading" variant="header" isCentered>
             {t('pickups.scanTitle')}
           </Text>
-          <Text color="textSecondary" isCentered>
-            {t('pickups.scanHint')}
-          </Text>
           {isFocused && (
             <CodeScanner
               barcodeTypes={['qr']}
               initialFacing={facing}
+              prompt={t('pickups.scanHint')}
               fallbackMessage={t(onLookup ? 'pickups.cameraMessage' : 'pickups.cameraMessageWithoutLookup')}
               onScan={scanCode.mutate}
             />

@@ -1,5 +1,5 @@
 export const pickup = {
   code: 'Afhaalkode',
   codeFor: 'Afhaalkode vir {{childName}}',
-  keepPrivate: 'Wys dit by die skool. Moenie dit aanstuur nie.',
+  keepPrivate: 'Wys dit by die skool. Hou dit privaat.',
 };
