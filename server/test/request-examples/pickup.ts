@@ -1,5 +1,5 @@
 import { uploadPhoto } from '../support/photos.ts';
-import { addContact, addPerson, buildContact, buildPerson, collectChild, CUSTODY_NOTE } from '../support/pickup.ts';
+import { addContact, addPerson, buildContact, buildPerson, collectChild } from '../support/pickup.ts';
 import { startKiosk } from '../support/staff.ts';
 
 async function createPersonRequest(school) {
@@ -48,6 +48,7 @@ export default {
   createEmergencyContact: ({ childId, parent }) => ({ caller: parent, params: { childId }, body: buildContact() }),
   updateEmergencyContact: async (school) => ({ ...(await createContactRequest(school)), body: buildContact() }),
   deleteEmergencyContact: createContactRequest,
-  setCustodyNote: ({ childId }) => ({ params: { childId }, body: { text: CUSTODY_NOTE } }),
+  // A note would remain on the benchmark's child, and change the result of later scans.
+  setCustodyNote: ({ childId }) => ({ params: { childId }, body: { text: '' } }),
   exportEmergencyList: ({ classId }) => ({ params: { classId } }),
 };
