@@ -7,6 +7,7 @@ import { getSchoolDate } from '../../lib/school-time.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { selectChildren } from '../children/queries.ts';
 import { selectOpenClasses } from '../classes/queries.ts';
+import { issueGuardianCodes } from '../pickup-people/guardian-codes.ts';
 import { getPlanStatus, PLAN_LIMITS } from '../plans/plan.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
@@ -98,6 +99,7 @@ export async function importClassList(
     const records = buildImportRecords(plan, context, now);
     await insertImportRecords(transaction.database, records);
     for (const links of splitIntoInsertBatches(records.guardianLinks)) {
+      await issueGuardianCodes(transaction, links);
       await recordAuditEvents(
         transaction,
         user,

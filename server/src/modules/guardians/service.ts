@@ -34,7 +34,10 @@ export async function linkGuardian(
   const distinctChildIds = (await getChildren(transaction, user, childIds)).map((child) => child.id);
   await upsertGuardianLinks(transaction.database, guardian, distinctChildIds, relation);
   await refreshPhotoConsent(transaction.database, distinctChildIds);
-  await issueGuardianCodes(transaction, guardian, distinctChildIds);
+  await issueGuardianCodes(
+    transaction,
+    distinctChildIds.map((childId) => ({ schoolId: guardian.schoolId, childId, userId: guardian.id })),
+  );
   await recordAuditEvents(
     transaction,
     user,

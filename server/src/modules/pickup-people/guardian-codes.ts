@@ -1,4 +1,3 @@
-import type { UserRow } from '../../db/tables/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { summarizePerson } from './permissions.ts';
@@ -6,19 +5,18 @@ import { selectGuardianRows, upsertGuardianRows } from './queries.ts';
 import type { PersonSummary } from './schemas.ts';
 import { generateQrToken } from './tokens.ts';
 
-/** Gives the guardian one code per child. Linking a current guardian again does not restore a withdrawn right. */
+/** Gives each link a code. Linking a current guardian again does not restore a withdrawn right. */
 export function issueGuardianCodes(
   { database, clock }: Dependencies,
-  { id: guardianId, schoolId }: UserRow,
-  childIds: string[],
+  links: { schoolId: string; childId: string; userId: string }[],
 ): Promise<void> {
   const createdAt = clock.getTime();
   return upsertGuardianRows(
     database,
-    childIds.map((childId) => ({
+    links.map(({ schoolId, childId, userId }) => ({
       schoolId,
       childId,
-      guardianId,
+      guardianId: userId,
       isGuardian: true,
       qrToken: generateQrToken(),
       createdAt,

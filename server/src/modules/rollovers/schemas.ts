@@ -39,7 +39,7 @@ const targetClassSchema = z
 export type TargetClass = z.output<typeof targetClassSchema> & { isBaby: boolean };
 
 const rolloverChildSchema = childSummarySchema
-  .pick({ id: true, classId: true, firstName: true, lastName: true, dateOfBirth: true })
+  .pick({ id: true, classId: true, firstName: true, lastName: true, photoUrl: true, dateOfBirth: true })
   .extend({
     targetKey: targetKeySchema,
     /** The target that keeps the child in the current age band. */

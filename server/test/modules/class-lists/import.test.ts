@@ -225,6 +225,24 @@ describe('guardians', () => {
     expect(await listItems(principal, guardiansPath)).toMatchObject([{ status: 'invited', isInviteUnsent: true }]);
   });
 
+  it('gives an imported guardian a pickup code', async () => {
+    const { principal } = await importFamily();
+    const [child] = await listItems(principal, '/children');
+
+    const people = await listItems(principal, `/children/${child.id}/pickup-people`);
+
+    expect(people).toMatchObject([{ name: 'Elna Nel', isGuardian: true }]);
+  });
+
+  it('sends the unsent invite when the same address is invited from a child’s profile', async () => {
+    const { principal, email } = await importFamily();
+    const [child] = await listItems(principal, '/children');
+
+    await principal.post('/invites', { role: 'parent', name: 'Elna Nel', email, language: 'en', childIds: [child.id] });
+
+    expect(await getEmails(email)).toHaveLength(1);
+  });
+
   it('sends each unsent invite once', async () => {
     const { principal, email } = await importFamily();
 
