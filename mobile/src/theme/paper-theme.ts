@@ -1,13 +1,12 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, useTheme } from 'react-native-paper';
 
 import { colors } from './colors';
 import { typography } from './typography';
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+const THEME_OVERRIDES = {
   fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily, fontWeight: 'normal' } }),
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.primary,
     error: colors.error,
     surface: colors.surface,
@@ -17,3 +16,8 @@ export const paperTheme: MD3Theme = {
     backdrop: colors.backdrop,
   },
 };
+
+/** Extends Paper's default theme. Importing `MD3LightTheme` instead would put all of Paper into the bundle. */
+export function usePaperTheme(): MD3Theme {
+  return useTheme<MD3Theme>(THEME_OVERRIDES);
+}

@@ -22,7 +22,7 @@ export const observations = {
   microphoneDeniedMessage:
     'Dit het jou toestemming nodig om jou stem op te neem. Jy kan steeds die waarneming hieronder tik.',
   microphoneFailed:
-    'Die opname het nie gewerk nie. ’n Ander toep gebruik dalk die mikrofoon. Probeer weer, of tik hieronder.',
+    'Die opname het nie gewerk nie. ’n Ander app gebruik dalk die mikrofoon. Probeer weer, of tik hieronder.',
   deleteRecording: 'Skrap die opname',
   deleteRecordingTitle: 'Skrap die opname?',
   deleteRecordingMessage: 'Die teks bly behoue.',

@@ -10,13 +10,14 @@ import { Toast } from '@/components/toast';
 import { useDeviceServices } from '@/device/environment';
 import { useAppStartup } from '@/hooks/use-app-startup';
 import { useHasOpenOverlay } from '@/store/overlay';
-import { paperTheme } from '@/theme/paper-theme';
+import { usePaperTheme } from '@/theme/paper-theme';
 
 import { RootNavigator } from './root-navigator';
 
 export function AppLayout(): ReactNode {
   const { InsetsProvider } = useDeviceServices();
   const isReady = useAppStartup();
+  const paperTheme = usePaperTheme();
   const hasOpenOverlay = useHasOpenOverlay();
   if (!isReady) return null;
   return (
