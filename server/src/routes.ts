@@ -6,13 +6,16 @@ import { registerAiRoutes } from './modules/ai/routes.ts';
 import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts';
 import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
 import { registerAttendanceRoutes } from './modules/attendance/routes.ts';
+import { registerAuditRoutes } from './modules/audit/routes.ts';
 import { registerCalendarRoutes } from './modules/calendar/routes.ts';
 import { registerBabyReportRoutes } from './modules/baby-reports/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
 import { registerClassListRoutes } from './modules/class-lists/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';
 import { registerConsentRoutes } from './modules/consents/routes.ts';
+import { registerDeletionRequestRoutes } from './modules/deletion-requests/routes.ts';
 import { registerEmergencyRoutes } from './modules/emergency/routes.ts';
+import { registerExportRoutes } from './modules/exports/routes.ts';
 import { registerGuardianRoutes } from './modules/guardians/routes.ts';
 import { registerHealthRoutes } from './modules/health/routes.ts';
 import { registerHomeRoutes } from './modules/home/routes.ts';
@@ -44,13 +47,16 @@ const ROUTE_REGISTRARS = [
   registerApprovalQueueRoutes,
   registerAssessmentRoutes,
   registerAttendanceRoutes,
+  registerAuditRoutes,
   registerCalendarRoutes,
   registerBabyReportRoutes,
   registerChildRoutes,
   registerClassListRoutes,
   registerClassRoutes,
   registerConsentRoutes,
+  registerDeletionRequestRoutes,
   registerEmergencyRoutes,
+  registerExportRoutes,
   registerGuardianRoutes,
   registerHealthRoutes,
   registerHomeRoutes,

@@ -65,7 +65,7 @@ async function seedPrincipal(dependencies: Dependencies): Promise<CurrentUser> {
   };
 }
 
-async function seedUser(
+export async function seedUser(
   { database, clock }: Dependencies,
   { school, passwordHash }: Pick<CurrentUser, 'school' | 'passwordHash'>,
   profile: Profile,

@@ -14,6 +14,7 @@ import { seedOpenInvites } from './invites.ts';
 import { seedLearningRecords } from './learning.ts';
 import { DEMO_CLASSES, PRINCIPAL_EMAIL } from './people.ts';
 import { seedPickups } from './pickup.ts';
+import { seedDeletionRequest, sortAuditEntries } from './privacy.ts';
 import { type SeededSchool, seedSchool } from './school.ts';
 import { seedStaff } from './staff.ts';
 
@@ -32,6 +33,7 @@ const FEATURE_SEEDERS: ((dependencies: DevDependencies, school: SeededSchool, no
   seedStaff,
   seedEmergencyDetails,
   seedPickups,
+  seedDeletionRequest,
 ];
 
 export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Promise<void> {
@@ -46,6 +48,7 @@ export async function seedDemoSchoolIfMissing(dependencies: DevDependencies): Pr
       clock.setTime(now);
       await seedFeature(transaction, school, now);
     }
+    await sortAuditEntries(transaction, school);
     // The seeded history sends no e-mail.
     await database.execute(sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
   });

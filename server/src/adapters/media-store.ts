@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
 
 export interface MediaStore {
   /** Stores `content` durably and returns its storage key. A key is never reused. */
   saveFile(schoolId: string, content: Buffer): Promise<string>;
   readFile(storageKey: string): Promise<Buffer>;
+  /** Returns undefined if the file does not exist. */
+  openFile(storageKey: string): Promise<Readable | undefined>;
   deleteFile(storageKey: string): Promise<void>;
+  deleteSchoolFiles(schoolId: string): Promise<void>;
 }
 
 export function createDiskMediaStore(mediaDirectory: string): MediaStore {
@@ -18,7 +22,16 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
       return storageKey;
     },
     readFile: (storageKey) => readFile(join(mediaDirectory, storageKey)),
+    async openFile(storageKey) {
+      try {
+        return (await open(join(mediaDirectory, storageKey))).createReadStream();
+      } catch (error) {
+        if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return undefined;
+        throw error;
+      }
+    },
     deleteFile: (storageKey) => rm(join(mediaDirectory, storageKey), { force: true }),
+    deleteSchoolFiles: (schoolId) => rm(join(mediaDirectory, schoolId), { recursive: true, force: true }),
   };
 }
 

@@ -1,7 +1,10 @@
+import { pipeline } from 'node:stream';
+
 import { type Request, type Response, Router } from 'express';
 
 import type { Clock } from '../adapters/clock.ts';
 import { assertProfessionalFeatures } from '../modules/plans/plan.ts';
+import { assertSchoolOpen } from '../modules/schools/access.ts';
 import type { Authenticator, Caller } from './authentication.ts';
 import { ApiError } from './errors.ts';
 import type {
@@ -11,6 +14,7 @@ import type {
   RouteContext,
   RouteDefinition,
   RouteHandler,
+  StreamResponse,
 } from './route-definition.ts';
 import { readUpload } from './upload.ts';
 import { parseInput } from './validation.ts';
@@ -60,13 +64,14 @@ export class ApiRouter {
 
   private async authorizeRequest(
     request: Request,
-    { roles, operationId, isProfessional }: RouteDefinition,
+    { roles, operationId, isProfessional, isAllowedWhenClosed }: RouteDefinition,
   ): Promise<Caller | undefined> {
     if (roles === 'public') return undefined;
     const caller = await this.authenticateCaller(request.headers.authorization);
     if (![roles].flat().includes(caller.role)) {
       throw new ApiError('FORBIDDEN', `role=${caller.role} may not call operationId=${operationId}`);
     }
+    if (request.method !== 'GET' && !isAllowedWhenClosed) assertSchoolOpen(caller.school);
     if (isProfessional) assertProfessionalFeatures(caller.school, this.clock.getTime());
     return caller;
   }
@@ -76,9 +81,15 @@ function sendResult(response: Response, definition: RouteDefinition, result: unk
   if (!definition.response) {
     response.status(204).end();
   } else if (definition.response === 'file') {
-    const { content, contentType, fileName } = result as FileResponse;
+    const { content, contentType, fileName } = result as FileResponse | StreamResponse;
     if (fileName) response.attachment(fileName);
-    response.type(contentType).send(content);
+    response.type(contentType);
+    if (Buffer.isBuffer(content)) {
+      response.send(content);
+    } else {
+      // A failure destroys the connection, so the client cannot take a partial file for a whole one. The producer logs it.
+      pipeline(content, response, () => undefined);
+    }
   } else {
     // Parsing drops every field that the schema does not declare, such as `passwordHash`.
     response.json(definition.response.parse(result));

@@ -5,6 +5,7 @@ import { type SchoolRow, schools } from '../db/tables/schools.ts';
 import { type UserRow, users } from '../db/tables/users.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Role } from '../lib/enums.ts';
+import { hasSchoolAccess } from '../modules/schools/access.ts';
 import { type AccessTokenClaims, verifyAccessToken } from './access-token.ts';
 import { ApiError } from './errors.ts';
 
@@ -61,6 +62,11 @@ export function createAuthenticator(dependencies: Dependencies): Authenticator {
     const token = authorizationHeader?.match(/^Bearer (.+)$/)?.[1];
     if (!token) throw new ApiError('UNAUTHENTICATED', 'The Authorization header has no bearer token');
     const claims = await verifyAccessToken(dependencies, token);
-    return claims.isKiosk ? loadKiosk(claims) : loadUser(claims);
+    const caller = await (claims.isKiosk ? loadKiosk(claims) : loadUser(claims));
+    // A 401, unlike a 403, makes the app delete its cached copy of the school's data.
+    if (!hasSchoolAccess(caller.school, caller.role)) {
+      throw new ApiError('UNAUTHENTICATED', `schoolId=${caller.school.id} is closed to role=${caller.role}`);
+    }
+    return caller;
   };
 }

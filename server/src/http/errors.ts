@@ -20,11 +20,13 @@ export const ERROR_STATUSES = {
   INVALID_PIN: 403,
   PLAN_LIMIT: 403,
   PLAN_UPGRADE_REQUIRED: 403,
+  SCHOOL_CLOSED: 403,
 
   NOT_FOUND: 404,
 
   CHILD_ARCHIVED: 409,
   CHILD_NOT_ENROLLED: 409,
+  CHILD_STILL_ENROLLED: 409,
   CLASS_NAME_IN_USE: 409,
   CLASS_NOT_EMPTY: 409,
   COMMENT_LANGUAGE_MISSING: 409,
@@ -83,6 +85,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_pin',
   'invalid_temperature',
   'invalid_volume',
+  'name_mismatch',
 
   'password_too_short',
   'pin_mismatch',

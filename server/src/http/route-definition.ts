@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { z } from 'zod';
 
 import type { Role } from '../lib/enums.ts';
@@ -11,6 +13,8 @@ export interface RouteDefinition {
   roles: readonly Role[] | 'kiosk' | 'public';
   /** For a write to a Professional feature: a school on Standard gets 403 `PLAN_UPGRADE_REQUIRED`. */
   isProfessional?: boolean;
+  /** Any other write by the principal of a closed school gets 403 `SCHOOL_CLOSED`. */
+  isAllowedWhenClosed?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodObject;
@@ -31,6 +35,11 @@ export interface FileResponse {
   fileName?: string;
 }
 
+/** A file that is too large to hold in memory. */
+export interface StreamResponse extends Omit<FileResponse, 'content'> {
+  content: Readable;
+}
+
 type ParsedInput<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
 export interface RouteContext<Definition extends RouteDefinition> {
@@ -46,7 +55,7 @@ export interface RouteContext<Definition extends RouteDefinition> {
 type RouteResult<Response> = Response extends z.ZodType
   ? z.input<Response> | Promise<z.input<Response>>
   : Response extends 'file'
-    ? Promise<FileResponse>
+    ? Promise<FileResponse | StreamResponse>
     : Promise<void>;
 
 export type RouteHandler<Definition extends RouteDefinition> = (

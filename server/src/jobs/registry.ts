@@ -1,6 +1,9 @@
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredRateLimits } from '../modules/accounts/jobs.ts';
 import { processAbsenceCutoffs } from '../modules/attendance/jobs.ts';
+import { deletionConfirmationJob } from '../modules/deletion-requests/confirmation.ts';
+import { processDeletionRequests } from '../modules/deletion-requests/jobs.ts';
+import { pdfRedactionJob } from '../modules/erasure/jobs.ts';
 import { sendIncidentReminders } from '../modules/incidents/jobs.ts';
 import { linkEmailJob } from '../modules/links/jobs.ts';
 import { fileDeletionJob } from '../modules/media/storage.ts';
@@ -9,6 +12,8 @@ import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
 import { deleteUnattachedPickupPhotos } from '../modules/pickup-people/photos.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
 import { sendExpiryAlerts } from '../modules/qualifications/jobs.ts';
+import { purgeRetainedRecords } from '../modules/retention/jobs.ts';
+import { processClosedSchools, schoolFilesDeletionJob } from '../modules/schools/jobs.ts';
 import type { QueuedJob } from './queue.ts';
 
 interface ScheduledJob {
@@ -24,6 +29,9 @@ export const QUEUED_JOBS: QueuedJob<unknown>[] = [
   linkEmailJob,
   notificationEmailJob,
   notificationPushJob,
+  deletionConfirmationJob,
+  pdfRedactionJob,
+  schoolFilesDeletionJob,
 ];
 
 export const SCHEDULED_JOBS: ScheduledJob[] = [
@@ -34,4 +42,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
   { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },
   { name: 'send_expiry_alerts', schedule: '0 4 * * *', run: sendExpiryAlerts },
+  { name: 'process_deletion_requests', schedule: '0 1 * * *', run: processDeletionRequests },
+  { name: 'process_closed_schools', schedule: '0 1 * * *', run: processClosedSchools },
+  { name: 'purge_retained_records', schedule: '0 1 * * *', run: purgeRetainedRecords },
 ];

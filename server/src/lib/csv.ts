@@ -6,7 +6,7 @@ import { buildFileName } from './names.ts';
 export type CsvCell = string | number | null;
 
 /** Without it, Excel reads UTF-8 as the system's legacy code page. */
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 
 /**
  * Papa Parse's own pattern misses a formula that contains a line break. Text that already looks escaped is escaped
@@ -20,10 +20,13 @@ export function unescapeCsvCell(text: string): string {
 }
 
 /** A string that a spreadsheet would evaluate gets a leading apostrophe. Pass a negative amount as a number. */
+export function formatCsvRows(rows: CsvCell[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
 export function createCsvFile(title: string, rows: CsvCell[][]): FileResponse {
-  const text = Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN });
   return {
-    content: Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`),
+    content: Buffer.from(BYTE_ORDER_MARK + formatCsvRows(rows)),
     contentType: 'text/csv; charset=utf-8',
     fileName: buildFileName(title, 'csv'),
   };

@@ -6,7 +6,7 @@ import type { Language } from './enums.ts';
 export interface MessageContent {
   title: string;
   body: string;
-  action: { label: string; url: string };
+  action?: { label: string; url: string };
 }
 
 interface Message extends MessageContent {
@@ -21,6 +21,9 @@ export function renderMessageHtml({ language, senderName, logoUrl, title, body, 
   const logo = logoUrl
     ? `<img src="${escapeHtml(logoUrl)}" alt="" height="44" style="vertical-align:middle;margin-right:12px;border-radius:12px">`
     : '';
+  const button = action
+    ? `<a href="${escapeHtml(action.url)}" style="display:block;margin-top:24px;padding:17px;border-radius:18px;background:${COLORS.primary};color:${COLORS.surface};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(action.label)}</a>`
+    : '';
   return `<!doctype html>
 <html lang="${language}">
 <head>
@@ -33,8 +36,8 @@ export function renderMessageHtml({ language, senderName, logoUrl, title, body, 
 <p style="margin:0 4px 16px;font-size:18px;font-weight:700">${logo}${escapeHtml(senderName)}</p>
 <div style="padding:28px 24px;border-radius:24px;background:${COLORS.surface}">
 <h1 style="margin:0 0 12px;font-size:22px;line-height:28px">${escapeHtml(title)}</h1>
-<p style="margin:0 0 24px;font-size:16px;line-height:24px">${escapeHtml(body)}</p>
-<a href="${escapeHtml(action.url)}" style="display:block;padding:17px;border-radius:18px;background:${COLORS.primary};color:${COLORS.surface};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(action.label)}</a>
+<p style="margin:0;font-size:16px;line-height:24px">${escapeHtml(body).replaceAll('\n', '<br>')}</p>
+${button}
 </div>
 <p style="margin:16px 4px 0;font-size:13px;line-height:19px;color:${COLORS.neutral}">${escapeHtml(footer)}</p>
 </div>

@@ -1,7 +1,9 @@
 import { tz } from '@date-fns/tz';
 import {
   addDays,
+  addHours,
   addMonths,
+  addYears,
   differenceInCalendarDays,
   differenceInCalendarMonths,
   endOfMonth,
@@ -27,6 +29,15 @@ export function getSchoolDate(instant: Date): string {
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+export function addYearsToDate(date: string, yearCount: number): string {
+  return formatISO(addYears(parseISO(date), yearCount), { representation: 'date' });
+}
+
+/** Returns ISO 8601 in South African time. Its offset is constant, which spares an export a time zone lookup per cell. */
+export function formatSchoolInstant(instant: Date): string {
+  return `${addHours(instant, 2).toISOString().slice(0, 19)}+02:00`;
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {

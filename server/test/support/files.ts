@@ -12,13 +12,17 @@ export async function uploadLogo(principal, file?) {
 }
 
 /** Returns the text of each page, with runs of white space collapsed. */
-export async function readPdfPages(client, path) {
+export async function extractPdfPages(content) {
   const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(await readBody(client.get(path)));
+  const document = await library.loadDocument(content);
   const pages = Array.from(document.pages(), (page) => page.getText().replace(/\s+/g, ' '));
   document.destroy();
   library.destroy();
   return pages;
+}
+
+export async function readPdfPages(client, path) {
+  return extractPdfPages(await readBody(client.get(path)));
 }
 
 export async function readPdfText(client, path) {

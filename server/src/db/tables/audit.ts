@@ -2,7 +2,7 @@ import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-co
 
 import { createSchoolIdColumn } from '../tenancy.ts';
 
-const AUDIT_ACTIONS = [
+export const AUDIT_ACTIONS = [
   'attendance_exported',
   'child_identity_read',
   'clock_event_corrected',
@@ -21,6 +21,15 @@ const AUDIT_ACTIONS = [
   'pickup_right_withdrawn',
   'report_approved',
   'rollover_completed',
+  'child_erased',
+  'deletion_completed',
+  'deletion_requested',
+  'deletion_withdrawn',
+  'personal_data_exported',
+  'retained_records_exported',
+  'school_closed',
+  'school_exported',
+  'school_reopened',
 ] as const;
 
 /** The id columns have no foreign keys, so an entry outlives the records that it refers to. */
@@ -29,7 +38,8 @@ export const auditEntries = pgTable(
   {
     sequenceNumber: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     schoolId: createSchoolIdColumn(),
-    actorId: uuid().notNull(),
+    /** Null for an action of a scheduled job. */
+    actorId: uuid(),
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
     childId: uuid(),
     refId: uuid(),

@@ -27,6 +27,8 @@ export const schools = pgTable('schools', {
     .$type<Record<AgeBand, number>>()
     .notNull()
     .default({ '0-18m': 6, '18-36m': 12, '3-4y': 20, '4-5y': 30, '5-6y': 30, grade_r: 30 }),
+  /** Set while the school is closed. */
+  erasureDate: date(),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 

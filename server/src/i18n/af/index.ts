@@ -11,3 +11,4 @@ export { notifications } from './notifications.ts';
 export { pdf } from './pdf.ts';
 export { staff } from './staff.ts';
 export { pickup } from './pickup.ts';
+export { privacy } from './privacy.ts';

@@ -103,6 +103,34 @@ export const notifications = {
     title: 'Iemand anders wou {{childName}} afhaal',
     body: 'Die persoon wat om {{time}} gekom het, was nie {{personName}} nie, en die afhaal is gekanselleer. Bel asseblief die skool en laat daardie kode vervang.',
   },
+  deletion_requested: {
+    title: '{{userName}} het ’n skrapversoek gestuur',
+    body: 'Handel die versoek asseblief voor {{dateAf}} af. Op daardie dag doen Dassie dit vir u.',
+  },
+  deletion_reminder: {
+    title: 'Onthou: die sperdatum vir {{userName}} se skrapversoek is naby',
+    body: 'Dassie handel dit op {{dateAf}} af, tensy u dit vroeër doen.',
+  },
+  deletion_completed: {
+    title: '’n Skrapversoek is afgehandel',
+    body: 'Maak dit oop om te sien watter rekords die skool bewaar, en tot wanneer.',
+  },
+  guardian_missing: {
+    title: '{{childName}} het geen voog in Dassie nie',
+    body: 'Die enigste voog se rekening is geskrap. Nooi ’n voog uit en gaan die noodkontakte na.',
+  },
+  school_closed: {
+    title: 'U skool is in Dassie gesluit',
+    body: 'Al die rekords word op {{dateAf}} uitgewis. Voor daardie dag kan ’n skoolhoof dit uitvoer of die skool heropen.',
+  },
+  school_erasure_reminder: {
+    title: 'U skool se rekords word op {{dateAf}} uitgewis',
+    body: 'Voor daardie dag kan u dit nog uitvoer of die skool heropen. Daarna kan dit nie herwin word nie.',
+  },
+  school_reopened: {
+    title: 'U skool is heropen',
+    body: 'Dit word nie uitgewis nie, en personeel en ouers kan weer aanmeld.',
+  },
   trial_ended: {
     title: 'Die gratis proeftydperk is verby',
     body: 'U skool is nou op Standaard, en al u rekords is steeds hier. U kan Professioneel in Skoolinstellings kies.',

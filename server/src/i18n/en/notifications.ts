@@ -104,6 +104,34 @@ export const notifications = {
     title: 'Someone else came to collect {{childName}}',
     body: 'The person who came at {{time}} was not {{personName}}, so the pickup was cancelled. Please phone the school, and have that code replaced.',
   },
+  deletion_requested: {
+    title: '{{userName}} asked for their information to be deleted',
+    body: 'Please complete the request before {{dateEn}}. On that day Dassie completes it for you.',
+  },
+  deletion_reminder: {
+    title: 'Reminder: {{userName}}’s deletion request is almost due',
+    body: 'Dassie completes it on {{dateEn}}, unless you do so first.',
+  },
+  deletion_completed: {
+    title: 'A deletion request was completed',
+    body: 'Open it to see which records the school keeps, and until when.',
+  },
+  guardian_missing: {
+    title: '{{childName}} has no guardian in Dassie',
+    body: 'The only guardian’s account was deleted. Invite a guardian and check the emergency contacts.',
+  },
+  school_closed: {
+    title: 'Your school has been closed in Dassie',
+    body: 'All its records will be erased on {{dateEn}}. Before that day a principal can export them or reopen the school.',
+  },
+  school_erasure_reminder: {
+    title: 'Your school’s records will be erased on {{dateEn}}',
+    body: 'Before that day you can still export them or reopen the school. Afterwards they can’t be recovered.',
+  },
+  school_reopened: {
+    title: 'Your school has been reopened',
+    body: 'It will not be erased, and staff and parents can sign in again.',
+  },
   trial_ended: {
     title: 'Your free trial has ended',
     body: 'Your school is now on Standard, and all your records are still here. You can choose Professional in School settings.',

@@ -7,6 +7,7 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import { FieldError } from '../../http/errors.ts';
 import { deleteLinkTokens } from '../links/queries.ts';
 import { getLinkRecipient, sendLink } from '../links/service.ts';
+import { assertSchoolAccess } from '../schools/access.ts';
 import { NEXT_TOKEN_VERSION, selectActiveAccounts, updateUserRow } from './queries.ts';
 import { consumeAttempt, consumePasswordAttempt, refundPasswordAttempt } from './rate-limits.ts';
 import type { PasswordChange } from './schemas.ts';
@@ -27,7 +28,8 @@ export function setPasswordFromLink(
   password: string,
 ): Promise<{ token: string }> {
   return runInTransaction(dependencies, async (transaction) => {
-    const { user } = await getLinkRecipient(transaction, purpose, linkToken);
+    const { user, school } = await getLinkRecipient(transaction, purpose, linkToken);
+    assertSchoolAccess(school, user.role);
     if (purpose === 'invite') await updateUserRow(transaction.database, user.id, { status: 'active' });
     return setPassword(transaction, user.id, password);
   });

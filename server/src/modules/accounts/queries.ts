@@ -3,15 +3,15 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { getSingleRow } from '../../db/rows.ts';
-import { schools } from '../../db/tables/schools.ts';
+import { type SchoolRow, schools } from '../../db/tables/schools.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 
 /** Set as `tokenVersion` to sign the user out on every device. */
 export const NEXT_TOKEN_VERSION = sql`${users.tokenVersion} + 1`;
 
-export function selectActiveAccounts(database: Database, email: string): Promise<(UserRow & { schoolName: string })[]> {
+export function selectActiveAccounts(database: Database, email: string): Promise<(UserRow & { school: SchoolRow })[]> {
   return database
-    .select({ ...getTableColumns(users), schoolName: schools.name })
+    .select({ ...getTableColumns(users), school: schools })
     .from(users)
     .innerJoin(schools, eq(schools.id, users.schoolId))
     .where(and(eq(users.email, email), eq(users.status, 'active')))

@@ -29,7 +29,7 @@ export function registerAccountRoutes(router: ApiRouter, dependencies: Dependenc
   );
   router.post(
     '/auth/renew',
-    { operationId: 'renewAccessToken', roles: ALL_ROLES, response: accessTokenSchema },
+    { operationId: 'renewAccessToken', roles: ALL_ROLES, isAllowedWhenClosed: true, response: accessTokenSchema },
     ({ user }) => issueAccessToken(dependencies, user),
   );
   router.post(
@@ -47,12 +47,24 @@ export function registerAccountRoutes(router: ApiRouter, dependencies: Dependenc
   );
   router.patch(
     '/me',
-    { operationId: 'updateAccount', roles: ALL_ROLES, body: accountChangesSchema, response: accountSchema },
+    {
+      operationId: 'updateAccount',
+      roles: ALL_ROLES,
+      isAllowedWhenClosed: true,
+      body: accountChangesSchema,
+      response: accountSchema,
+    },
     ({ user, body }) => updateAccount(dependencies, user, body),
   );
   router.put(
     '/me/password',
-    { operationId: 'changePassword', roles: ALL_ROLES, body: passwordChangeSchema, response: accessTokenSchema },
+    {
+      operationId: 'changePassword',
+      roles: ALL_ROLES,
+      isAllowedWhenClosed: true,
+      body: passwordChangeSchema,
+      response: accessTokenSchema,
+    },
     ({ user, body, ipAddress }) => changePassword(dependencies, user, body, ipAddress),
   );
 }

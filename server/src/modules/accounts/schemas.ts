@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   createClearableSchema,
   createPatchSchema,
+  dateSchema,
   emailSchema,
   idSchema,
   languageSchema,
@@ -58,6 +59,8 @@ export const accountSchema = z
     isGuardian: z.boolean(),
     hasProfessionalFeatures: z.boolean(),
     babyAddon: z.boolean(),
+    /** Set while the school is closed. */
+    schoolErasureDate: dateSchema.nullable(),
   })
   .meta({ id: 'Account' });
 export type Account = z.output<typeof accountSchema>;

@@ -11,6 +11,7 @@ export async function getAccount({ database, clock }: Dependencies, user: Curren
     hasProfessionalFeatures: hasProfessionalFeatures(user.school, clock.getTime()),
     babyAddon: user.school.babyAddon,
     schoolName: user.school.name,
+    schoolErasureDate: user.school.erasureDate,
     isGuardian: await hasGuardianLinks(database, user.id),
   };
 }

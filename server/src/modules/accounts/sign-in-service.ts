@@ -4,6 +4,7 @@ import type { UserRow } from '../../db/tables/users.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import { issueAccessToken } from '../../http/access-token.ts';
 import { ApiError } from '../../http/errors.ts';
+import { assertSchoolAccess } from '../schools/access.ts';
 import { createSchool } from '../schools/service.ts';
 import { insertUser, lockEmailAddress, selectActiveAccounts } from './queries.ts';
 import { consumeAttempt, consumePasswordAttempt, refundPasswordAttempt } from './rate-limits.ts';
@@ -50,8 +51,9 @@ export async function signIn(
   if (!user) throw new ApiError('INVALID_CREDENTIALS', 'email and password match no active account');
   await refundPasswordAttempt(dependencies, email, ipAddress);
   if (matches.length > 1) {
-    const schools = matches.map((account) => ({ id: account.schoolId, name: account.schoolName }));
+    const schools = matches.map((account) => ({ id: account.schoolId, name: account.school.name }));
     throw new ApiError('SCHOOL_CHOICE_REQUIRED', `schoolId is required with matchCount=${matches.length}`, { schools });
   }
+  assertSchoolAccess(user.school, user.role);
   return issueAccessToken(dependencies, user);
 }

@@ -20,7 +20,7 @@ const REMINDER_LEAD_MINUTES = 15;
 const SCHOOL_BATCH_SIZE = 50;
 
 async function listEligibleSchoolIds(dependencies: Dependencies, schools: SchoolRow[], now: Date): Promise<string[]> {
-  const professionalSchools = schools.filter((school) => hasProfessionalFeatures(school, now));
+  const professionalSchools = schools.filter((school) => !school.erasureDate && hasProfessionalFeatures(school, now));
   const openSchools = await filterOpenSchools(dependencies, professionalSchools, getSchoolDate(now));
   return openSchools.map((school) => school.id);
 }

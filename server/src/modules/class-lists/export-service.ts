@@ -7,7 +7,7 @@ import { getTranslator } from '../../i18n/translator.ts';
 import { createCsvFile } from '../../lib/csv.ts';
 import type { Language } from '../../lib/enums.ts';
 import { groupBy } from '../../lib/group-by.ts';
-import { recordAuditEvents } from '../audit/service.ts';
+import { buildIdentityReadEvents, recordAuditEvents } from '../audit/service.ts';
 import { type Child, selectChildren } from '../children/queries.ts';
 import { type GuardianContact, selectGuardianContacts } from './queries.ts';
 import { GUARDIAN_FIELDS, type ImportField, importFieldSchema } from './schemas.ts';
@@ -63,9 +63,7 @@ export async function exportClassList(dependencies: Dependencies, user: CurrentU
     selectChildren(dependencies.database, user, { status: 'active' }),
     selectGuardianContacts(dependencies.database, user.schoolId),
   ]);
-  const identityReads = children
-    .filter(({ idNumber, medicalAid }) => idNumber !== null || medicalAid !== null)
-    .map(({ id }) => ({ action: 'child_identity_read' as const, childId: id }));
+  const identityReads = buildIdentityReadEvents(children);
   await recordAuditEvents(dependencies, user, [{ action: 'class_list_exported' }, ...identityReads]);
 
   const guardiansByChild = groupBy(guardians, (guardian) => guardian.childId);

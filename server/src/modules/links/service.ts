@@ -5,10 +5,10 @@ import { addHours } from 'date-fns';
 import type { LinkPurpose, UserRow } from '../../db/tables/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
+import { encryptPayload } from '../../jobs/payload-encryption.ts';
 import { enqueueJobs } from '../../jobs/queue.ts';
 import { linkEmailJob } from './jobs.ts';
 import { findLinkRecipient, type LinkRecipient, upsertLinkToken } from './queries.ts';
-import { encryptLinkToken } from './token-encryption.ts';
 import { buildLinkUrl } from './urls.ts';
 
 const LIFETIME_HOURS: Record<LinkPurpose, number> = { invite: 14 * 24, 'reset-password': 1 };
@@ -22,7 +22,7 @@ export async function sendLink(
   // Hexadecimal, because chat apps drop a trailing `-` or `_` from a link.
   const token = randomBytes(20).toString('hex');
   await upsertLinkToken(database, user, purpose, token, addHours(clock.getTime(), LIFETIME_HOURS[purpose]));
-  const encryptedToken = await encryptLinkToken(token, settings.jwtSecret);
+  const encryptedToken = await encryptPayload(token, settings.jwtSecret);
   await enqueueJobs(database, linkEmailJob, [{ purpose, encryptedToken }]);
   return { token, url: buildLinkUrl(settings, user.language, purpose, token) };
 }

@@ -15,13 +15,14 @@ export async function sendSchoolEmail(
   content: MessageContent,
 ): Promise<void> {
   const logo = await readLogo(dependencies, school);
-  const footer = getTranslator(language)('links.installHint');
+  const { body, action } = content;
+  const footer = action ? getTranslator(language)('links.installHint') : '';
   const senderName = school.name;
   await dependencies.mailer.sendEmail({
     to: email,
     senderName,
     subject: content.title,
-    text: [content.body, `${content.action.label}: ${content.action.url}`, footer, senderName].join('\n\n'),
+    text: [body, action && `${action.label}: ${action.url}`, footer, senderName].filter(Boolean).join('\n\n'),
     html: renderMessageHtml({ ...content, language, senderName, footer, logoUrl: logo && `cid:${LOGO_CONTENT_ID}` }),
     attachments: logo ? [{ ...logo, cid: LOGO_CONTENT_ID }] : [],
   });

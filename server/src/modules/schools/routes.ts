@@ -1,8 +1,15 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { ApiRouter } from '../../http/api-router.ts';
 import { STAFF_ROLES } from '../../lib/enums.ts';
+import { closeSchool, reopenSchool } from './closing-service.ts';
 import { setLogo } from './logo.ts';
-import { schoolChangesSchema, schoolSchema, termDatesSchema, yearParamsSchema } from './schemas.ts';
+import {
+  schoolChangesSchema,
+  schoolClosingSchema,
+  schoolSchema,
+  termDatesSchema,
+  yearParamsSchema,
+} from './schemas.ts';
 import { getSchool, setTermDates, updateSchool } from './service.ts';
 import { getTermDates } from './terms.ts';
 
@@ -14,6 +21,16 @@ export function registerSchoolRoutes(router: ApiRouter, dependencies: Dependenci
     '/school',
     { operationId: 'updateSchool', roles: ['principal'], body: schoolChangesSchema, response: schoolSchema },
     ({ user, body }) => updateSchool(dependencies, user.school, body),
+  );
+  router.post(
+    '/school/close',
+    { operationId: 'closeSchool', roles: ['principal'], isAllowedWhenClosed: true, body: schoolClosingSchema },
+    ({ user, body }) => closeSchool(dependencies, user, body.schoolName),
+  );
+  router.post(
+    '/school/reopen',
+    { operationId: 'reopenSchool', roles: ['principal'], isAllowedWhenClosed: true },
+    ({ user }) => reopenSchool(dependencies, user),
   );
   router.delete('/school/logo', { operationId: 'removeLogo', roles: ['principal'] }, ({ user }) =>
     setLogo(dependencies, user.schoolId, null),

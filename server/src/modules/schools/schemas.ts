@@ -43,6 +43,8 @@ export const schoolChangesSchema = createPatchSchema({
 }).meta({ id: 'SchoolChanges' });
 export type SchoolChanges = z.output<typeof schoolChangesSchema>;
 
+export const schoolClosingSchema = z.object({ schoolName: nameSchema });
+
 export const yearParamsSchema = z.object({ year: z.coerce.number().pipe(yearSchema) });
 
 export const termDatesSchema = z

@@ -1,0 +1,41 @@
+import type { AUDIT_ACTIONS } from '../../db/tables/audit.ts';
+
+export const AUDIT_CATEGORIES = [
+  'approvals',
+  'consents',
+  'guardians',
+  'identity',
+  'exports',
+  'deletions',
+  'hours',
+  'school',
+] as const;
+
+export const CATEGORY_BY_ACTION: Record<(typeof AUDIT_ACTIONS)[number], (typeof AUDIT_CATEGORIES)[number]> = {
+  attendance_exported: 'exports',
+  child_erased: 'deletions',
+  child_identity_read: 'identity',
+  class_list_exported: 'exports',
+  clock_event_corrected: 'hours',
+  custody_note_changed: 'guardians',
+  deletion_completed: 'deletions',
+  deletion_requested: 'deletions',
+  deletion_withdrawn: 'deletions',
+  emergency_list_exported: 'exports',
+  guardian_linked: 'guardians',
+  guardian_unlinked: 'guardians',
+  payroll_exported: 'exports',
+  personal_data_exported: 'exports',
+  photo_consent_granted: 'consents',
+  photo_consent_refused: 'consents',
+  pickup_person_activated: 'guardians',
+  pickup_person_deactivated: 'guardians',
+  pickup_right_restored: 'guardians',
+  pickup_right_withdrawn: 'guardians',
+  report_approved: 'approvals',
+  retained_records_exported: 'exports',
+  rollover_completed: 'school',
+  school_closed: 'school',
+  school_exported: 'exports',
+  school_reopened: 'school',
+};
