@@ -5,7 +5,6 @@ import type { DeviceServices, DownloadedFile } from '@/device/device-services';
 import { showToast } from '@/store/toast';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
-import { browserScanner } from './browser-scanner';
 import { BrowserSignaturePad } from './browser-signature-pad';
 import { browserScanner } from './browser-scanner';
 
@@ -60,6 +59,13 @@ export const browserDeviceServices: DeviceServices = {
   },
   async shareFile(file) {
     Object.assign(document.createElement('a'), { href: createObjectUrl(file), download: file.fileName }).click();
+  },
+  async shareRemoteFile({ url, headers, signal, onProgress, ...file }) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`Download failed with status=${response.status}`);
+    const content = await response.arrayBuffer();
+    onProgress(content.byteLength);
+    await browserDeviceServices.shareFile({ ...file, content });
   },
   async printPdf(file) {
     window.open(createObjectUrl(file));

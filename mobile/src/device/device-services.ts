@@ -11,6 +11,13 @@ export interface DownloadedFile {
   mimeType: string;
 }
 
+export interface RemoteFile extends Omit<DownloadedFile, 'content'> {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress: (byteCount: number) => void;
+}
+
 export interface DateTimePickerProps {
   /** Values are `YYYY-MM-DD` for a date and `HH:mm` for a time. */
   mode: 'date' | 'time';
@@ -83,6 +90,8 @@ export interface DeviceServices {
   keepScreenAwake: () => () => void;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: DownloadedFile) => Promise<void>;
+  /** Downloads straight to disk, for a file that is too large for JavaScript's memory. */
+  shareRemoteFile: (file: RemoteFile) => Promise<void>;
   printPdf: (file: DownloadedFile) => Promise<void>;
   /** Deletes cached images and the copies made for sharing and printing. */
   deleteDownloads: () => Promise<void>;

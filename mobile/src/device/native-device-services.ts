@@ -12,9 +12,9 @@ import {
   printPdf,
   retainedFiles,
   shareFile,
+  shareRemoteFile,
   writeDownload,
 } from './native-files';
-import { nativeScanner } from './native-scanner';
 import { NativeSignaturePad } from './native-signature-pad';
 import { keepScreenAwake } from './native-keep-awake';
 import { nativeScanner } from './native-scanner';
@@ -39,6 +39,7 @@ export const nativeDeviceServices: DeviceServices = {
   retainedFiles,
   saveDownload: writeDownload,
   shareFile,
+  shareRemoteFile,
   printPdf,
   deleteDownloads,
 };

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { DeviceServices, DownloadedFile, LocalFile } from './device-services';
+import type { DeviceServices, DownloadedFile, LocalFile, RemoteFile } from './device-services';
 
 declare global {
   interface FormData {
@@ -31,6 +31,31 @@ export function appendFile(formData: FormData, { uri, mimeType }: LocalFile): Pr
 
 export async function shareFile(file: DownloadedFile): Promise<void> {
   await shareAsync(writeDownload(file), { mimeType: file.mimeType });
+}
+
+export async function shareRemoteFile({
+  url,
+  headers,
+  fileName,
+  mimeType,
+  signal,
+  onProgress,
+}: RemoteFile): Promise<void> {
+  const file = new File(getDownloadDirectory(), fileName);
+  file.parentDirectory.create({ idempotent: true });
+  try {
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  } catch (error) {
+    // Android leaves the partial file behind.
+    if (file.exists) file.delete();
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType });
 }
 
 export async function printPdf(file: DownloadedFile): Promise<void> {

@@ -20,3 +20,11 @@ export function getTermDates(year: number): Promise<TermDates> {
 export function setTermDates(year: number, body: TermDates): Promise<void> {
   return sendRequest('put', '/school/terms/{year}', { path: { year }, body });
 }
+
+export function closeSchool(schoolName: string): Promise<void> {
+  return sendRequest('post', '/school/close', { body: { schoolName } });
+}
+
+export function reopenSchool(): Promise<void> {
+  return sendRequest('post', '/school/reopen', {});
+}

@@ -3,6 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,6 +69,12 @@ export function AccountScreen(): ReactNode {
                 tone="warning"
                 title={t('account.changePassword')}
                 onPress={() => router.push('/account/password')}
+              />
+              <Row
+                icon={ShieldCheck}
+                title={t('privacy.personalTitle')}
+                subtitle={t('privacy.personalHint')}
+                onPress={() => router.push('/account/privacy')}
               />
             </RowCard>
             <SignOutButton />

@@ -21,6 +21,8 @@ import { getFirstName } from '@/lib/names';
 import { resetNavigation } from '@/lib/navigation';
 import { useIsSignedIn } from '@/store/session';
 
+import { PrivacyNoticeLink } from '../privacy/privacy-notice-link';
+
 function AcceptInviteForm({ inviteToken, invite }: { inviteToken: string; invite: InvitePreview }): ReactNode {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
@@ -47,6 +49,7 @@ function AcceptInviteForm({ inviteToken, invite }: { inviteToken: string; invite
         <Text color="textSecondary">{t('auth.inviteInstructions', { email: invite.email })}</Text>
         <NewPasswordField form={form} name="password" label={t('auth.password')} />
       </Card>
+      <PrivacyNoticeLink />
     </FormScreen>
   );
 }

@@ -11,6 +11,8 @@ import { NewPasswordField } from '@/components/form/password-field';
 import { useRegisterSchool } from '@/hooks/use-auth';
 import { useInterfaceLanguage } from '@/hooks/use-language';
 
+import { PrivacyNoticeLink } from '../privacy/privacy-notice-link';
+
 export function RegisterSchoolScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useInterfaceLanguage();
@@ -37,6 +39,7 @@ export function RegisterSchoolScreen(): ReactNode {
         <EmailField form={form} name="email" nextName="password" />
         <NewPasswordField form={form} name="password" label={t('auth.password')} />
       </Card>
+      <PrivacyNoticeLink />
     </FormScreen>
   );
 }

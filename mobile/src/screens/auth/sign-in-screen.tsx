@@ -14,6 +14,7 @@ import { setInterfaceLanguage, useInterfaceLanguage } from '@/hooks/use-language
 import { LANGUAGE_OPTIONS } from '@/i18n/i18n';
 import { spacing } from '@/theme';
 
+import { PrivacyNoticeLink } from '../privacy/privacy-notice-link';
 import { SignInForm } from './sign-in-form';
 
 export function SignInScreen(): ReactNode {
@@ -43,6 +44,7 @@ export function SignInScreen(): ReactNode {
         <Text variant="caption" color="textSecondary" isCentered>
           {t('auth.trialOffer')}
         </Text>
+        <PrivacyNoticeLink />
         {signInFooter}
       </ScrollBody>
     </Screen>

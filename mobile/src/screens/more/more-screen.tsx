@@ -6,6 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,6 +60,7 @@ export function MoreScreen(): ReactNode {
             <RowCard>
               <Row icon={IdCard} tone="accent" title={t('staff.title')} onPress={() => router.push('/staff')} />
               <SchoolYearRows />
+              <Row icon={ShieldCheck} title={t('privacy.schoolTitle')} onPress={() => router.push('/privacy')} />
               <Row
                 icon={Settings}
                 tone="neutral"

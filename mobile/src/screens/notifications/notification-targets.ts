@@ -9,11 +9,13 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Milk from 'lucide-react-native/icons/milk';
+import Power from 'lucide-react-native/icons/power';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Signature from 'lucide-react-native/icons/signature';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Undo from 'lucide-react-native/icons/undo-2';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 
 import type { NotificationType, UserNotification } from '@/api/types';
 import type { IconAppearance } from '@/components/icon-tile';
@@ -58,6 +60,13 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   },
   pickup_logged: { icon: DoorOpen, tone: 'success', getHref: ({ refId }) => `/family/pickup/${refId}` },
   pickup_voided: { icon: ShieldAlert, tone: 'error', getHref: ({ refId }) => `/family/pickup/${refId}` },
+  deletion_requested: { icon: UserRoundX, tone: 'warning', getHref: ({ refId }) => `/deletion-requests/${refId}` },
+  deletion_reminder: { icon: UserRoundX, tone: 'error', getHref: ({ refId }) => `/deletion-requests/${refId}` },
+  deletion_completed: { icon: UserRoundX, tone: 'success', getHref: ({ refId }) => `/deletion-requests/${refId}` },
+  guardian_missing: { icon: ShieldAlert, tone: 'error', getHref: ({ refId }) => `/children/${refId}` },
+  school_closed: { icon: Power, tone: 'error', getHref: () => '/audit-log' },
+  school_erasure_reminder: { icon: Power, tone: 'error', getHref: () => '/audit-log' },
+  school_reopened: { icon: Power, tone: 'success', getHref: () => '/audit-log' },
   trial_ended: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
   trial_ending: { icon: Sparkles, tone: 'accent', getHref: () => '/settings/plan' },
 };

@@ -12,7 +12,8 @@ import { STACK_OPTIONS } from './stack-layout';
 export function RootNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const isKiosk = useIsKiosk();
-  const { role, language, isGuardian = false } = useAccount().data ?? {};
+  const { role, language, isGuardian = false, schoolErasureDate } = useAccount().data ?? {};
+  const isSchoolClosed = Boolean(schoolErasureDate);
   useAppLifecycle();
   useNotificationPolling();
 
@@ -29,21 +30,27 @@ export function RootNavigator(): ReactNode {
       <Stack.Protected guard={!isKiosk}>
         <Stack.Screen name="invite" />
         <Stack.Screen name="reset-password" />
+        <Stack.Screen name="privacy-notice" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn && !isKiosk}>
         <Stack.Screen name="(signed-out)" />
       </Stack.Protected>
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(signed-in)" />
+      <Stack.Protected guard={isSchoolClosed}>
+        <Stack.Screen name="school-closed" />
       </Stack.Protected>
-      <Stack.Protected guard={role === 'principal' || role === 'teacher'}>
-        <Stack.Screen name="(staff)" />
-      </Stack.Protected>
-      <Stack.Protected guard={role === 'principal'}>
-        <Stack.Screen name="(principal)" />
-      </Stack.Protected>
-      <Stack.Protected guard={role === 'parent' || isGuardian}>
-        <Stack.Screen name="(guardian)" />
+      <Stack.Protected guard={!isSchoolClosed}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'principal' || role === 'teacher'}>
+          <Stack.Screen name="(staff)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'principal'}>
+          <Stack.Screen name="(principal)" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'parent' || isGuardian}>
+          <Stack.Screen name="(guardian)" />
+        </Stack.Protected>
       </Stack.Protected>
     </Stack>
   );

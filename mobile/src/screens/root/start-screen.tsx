@@ -12,6 +12,7 @@ export function StartScreen(): ReactNode {
   const account = useAccount();
   if (isKiosk) return <Redirect href="/kiosk" />;
   if (!isSignedIn) return <Redirect href="/sign-in" />;
+  if (account.data?.schoolErasureDate) return <Redirect href="/school-closed" />;
   return (
     <Screen>
       <QueryContent query={account} skeleton="dashboard">

@@ -1,0 +1,1 @@
+export { DeletionRequestScreen as default } from '@/screens/deletion-requests/request-screen';

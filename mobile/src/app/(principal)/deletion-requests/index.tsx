@@ -1,0 +1,1 @@
+export { DeletionRequestListScreen as default } from '@/screens/deletion-requests/request-list-screen';

@@ -1,0 +1,1 @@
+export { CloseSchoolScreen as default } from '@/screens/privacy/close-school-screen';

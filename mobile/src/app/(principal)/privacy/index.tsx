@@ -1,0 +1,1 @@
+export { SchoolPrivacyScreen as default } from '@/screens/privacy/school-privacy-screen';

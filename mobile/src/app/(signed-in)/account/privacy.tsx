@@ -1,0 +1,1 @@
+export { PersonalDataScreen as default } from '@/screens/privacy/personal-data-screen';

@@ -1,0 +1,1 @@
+export { SchoolClosedScreen as default } from '@/screens/privacy/school-closed-screen';
