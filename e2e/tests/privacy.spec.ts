@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import { confirmDialog, fillFields, findButton, findText, tapButton, tapTab } from '../support/actions';
-import { createTestSchool, getEmails, registerPrincipal } from '../support/api';
+import { getEmails, registerPrincipal } from '../support/api';
 import { test } from '../support/fixtures';
 import { createSchoolWithFormerChild } from '../support/privacy';
 

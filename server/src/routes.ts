@@ -7,8 +7,8 @@ import { registerApprovalQueueRoutes } from './modules/approval-queue/routes.ts'
 import { registerAssessmentRoutes } from './modules/assessments/routes.ts';
 import { registerAttendanceRoutes } from './modules/attendance/routes.ts';
 import { registerAuditRoutes } from './modules/audit/routes.ts';
-import { registerCalendarRoutes } from './modules/calendar/routes.ts';
 import { registerBabyReportRoutes } from './modules/baby-reports/routes.ts';
+import { registerCalendarRoutes } from './modules/calendar/routes.ts';
 import { registerChildRoutes } from './modules/children/routes.ts';
 import { registerClassListRoutes } from './modules/class-lists/routes.ts';
 import { registerClassRoutes } from './modules/classes/routes.ts';

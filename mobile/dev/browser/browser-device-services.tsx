@@ -5,6 +5,7 @@ import type { DeviceServices, DownloadedFile } from '@/device/device-services';
 import { showToast } from '@/store/toast';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserScanner } from './browser-scanner';
 import { BrowserSignaturePad } from './browser-signature-pad';
 
 const PHONE_INSETS = { top: 40, bottom: 20, left: 0, right: 0 };

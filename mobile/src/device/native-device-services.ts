@@ -15,9 +15,9 @@ import {
   shareRemoteFile,
   writeDownload,
 } from './native-files';
-import { NativeSignaturePad } from './native-signature-pad';
 import { keepScreenAwake } from './native-keep-awake';
 import { nativeScanner } from './native-scanner';
+import { NativeSignaturePad } from './native-signature-pad';
 
 export const nativeDeviceServices: DeviceServices = {
   secureStorage: {
