@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-const openApiDocument = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
+export const OPEN_API_DOCUMENT = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
-export const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, methods]) =>
+export const OPERATIONS = Object.entries(OPEN_API_DOCUMENT.paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, operation]) => ({ ...operation, path, method, roles: operation['x-roles'] })),
 );
 

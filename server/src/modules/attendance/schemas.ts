@@ -151,7 +151,7 @@ export const dashboardSchema = z
     rate: rateSchema,
     /** In percentage points since the previous month. Null unless both months have marks. */
     rateChange: z.int().nullable(),
-    months: z.array(z.object({ month: monthSchema, rate: rateSchema })),
+    months: z.array(z.object({ month: z.string(), rate: rateSchema })),
     /** Every class with marks in `month`, whatever the `classId` filter. */
     classes: z.array(z.object({ classId: idSchema, name: z.string(), rate: z.int() })),
     absentees: z.array(absenteeSchema),
