@@ -5,6 +5,7 @@ import type { Mailer } from '../src/adapters/mailer.ts';
 import { createDiskMediaStore } from '../src/adapters/media-store.ts';
 import { connectDatabase } from '../src/db/connection.ts';
 import type { Dependencies, Settings } from '../src/dependencies.ts';
+import { createPdfRenderer } from '../src/pdf/renderer.ts';
 import { fakeCommentGenerator, fakeTranscriber } from '../test/support/ai-fakes.ts';
 import { RecordingMailer, RecordingPushSender, SettableClock } from './stand-ins.ts';
 
@@ -47,6 +48,7 @@ export function createDevDependencies({
     clock: new SettableClock(),
     mailer: new RecordingMailer(realMailer),
     mediaStore: createDiskMediaStore(mediaDirectory),
+    pdfRenderer: createPdfRenderer(new URL('pdf-worker.js', import.meta.url)),
     pushSender: new RecordingPushSender(),
     commentGenerator: fakeCommentGenerator,
     transcriber: fakeTranscriber,

@@ -14,9 +14,14 @@ async function hasRunningJobs({ pool }: Dependencies): Promise<boolean> {
   return Boolean(rowCount);
 }
 
-/** Runs every scheduled job once, then waits until the queue is drained, also of jobs that another worker took. */
-export async function runAllJobs(dependencies: Dependencies): Promise<void> {
-  for (const job of SCHEDULED_JOBS) await job.run(dependencies);
+/** Waits until the queue is drained, also of jobs that another worker took. */
+export async function finishQueuedJobs(dependencies: Dependencies): Promise<void> {
   await drainJobQueue(dependencies);
   while (await hasRunningJobs(dependencies)) await setTimeout(POLL_INTERVAL_MS);
+}
+
+/** Runs every scheduled job once, then the queued jobs. */
+export async function runAllJobs(dependencies: Dependencies): Promise<void> {
+  for (const job of SCHEDULED_JOBS) await job.run(dependencies);
+  await finishQueuedJobs(dependencies);
 }

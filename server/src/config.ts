@@ -2,6 +2,11 @@ import { z } from 'zod';
 
 const endpointUrlSchema = z.url({ protocol: /^https?$/ }).optional();
 
+const proxySchema = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected an IP address, a CIDR subnet, loopback, linklocal or uniquelocal',
+);
+
 const aiConfigSchema = z.object({
   AI_CHAT_URL: endpointUrlSchema,
   AI_CHAT_MODEL: z.string().optional(),
@@ -22,8 +27,13 @@ const configSchema = aiConfigSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
   MEDIA_DIRECTORY: z.string().min(1),
+  HOST: z.string().min(1).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: z
+    .string()
+    .default('loopback')
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(proxySchema)),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

@@ -6,7 +6,8 @@ import type { Clock } from './adapters/clock.ts';
 import type { Mailer } from './adapters/mailer.ts';
 import { deleteSavedFilesOnError, type MediaStore } from './adapters/media-store.ts';
 import type { PushSender } from './adapters/push-sender.ts';
-import type { Database } from './db/connection.ts';
+import { type Database, runDatabaseTransaction } from './db/connection.ts';
+import type { PdfRenderer } from './pdf/renderer.ts';
 
 export interface Settings {
   jwtSecret: string;
@@ -28,6 +29,7 @@ export interface Dependencies extends AiAdapters {
   clock: Clock;
   mailer: Mailer;
   mediaStore: MediaStore;
+  pdfRenderer: PdfRenderer;
   pushSender?: PushSender;
 }
 
@@ -39,7 +41,7 @@ export function runInTransaction<Result>(
   dependencies: Dependencies,
   callback: (transaction: Dependencies) => Promise<Result>,
 ): Promise<Result> {
-  return dependencies.database.transaction((database) =>
+  return runDatabaseTransaction(dependencies, (database) =>
     deleteSavedFilesOnError(dependencies.mediaStore, (mediaStore) =>
       callback({ ...dependencies, database, mediaStore }),
     ),

@@ -7,12 +7,14 @@ import { parseConfig } from './config.ts';
 import { connectDatabase } from './db/connection.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createLogger } from './lib/logger.ts';
-import { exitWithStartupError, prepareDatabase, startServer } from './startup.ts';
+import { createPdfRenderer } from './pdf/renderer.ts';
+import { assertMediaDirectoryWritable, exitWithStartupError, prepareDatabase, startServer } from './startup.ts';
 
 const ADDRESS_ATTEMPT_LIMIT = 600;
 
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
+  await assertMediaDirectoryWritable(config.MEDIA_DIRECTORY);
   const logger = createLogger(config.LOG_LEVEL);
   const dependencies: Dependencies = {
     ...connectDatabase(config.DATABASE_URL, logger),
@@ -28,10 +30,11 @@ async function main(): Promise<void> {
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createDiskMediaStore(config.MEDIA_DIRECTORY),
+    pdfRenderer: createPdfRenderer(new URL('pdf/worker.js', import.meta.url)),
   };
   await prepareDatabase(dependencies);
   const app = createApp(dependencies).set('trust proxy', config.TRUSTED_PROXIES);
-  await startServer(dependencies, app, config.PORT);
+  await startServer(dependencies, app, config.PORT, config.HOST);
 }
 
 main().catch(exitWithStartupError);

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import { drizzle } from 'drizzle-orm/node-postgres';
@@ -11,11 +12,24 @@ import { loadSkillLibrary } from './modules/skills/library.ts';
 import { loadBuiltInTemplates } from './modules/templates/built-in-templates.ts';
 
 const MIGRATION_LOCK_ID = 1;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
+
+export async function assertMediaDirectoryWritable(mediaDirectory: string): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true, mode: 0o700 });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new Error(`MEDIA_DIRECTORY=${mediaDirectory} is not a writable directory`, { cause: error });
+  }
+}
 
 /** Applies migrations and loads the bundled data. The advisory lock serialises instances that start together. */
 export async function prepareDatabase(dependencies: Dependencies): Promise<void> {
   const { pool, database } = dependencies;
-  const lockConnection = await pool.connect();
+  const lockConnection = await pool.connect().catch((error: unknown) => {
+    throw new Error(`Cannot connect to the database at DATABASE_URL: ${String(error)}`);
+  });
   try {
     await lockConnection.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
     await migrate(drizzle(lockConnection), {
@@ -30,18 +44,34 @@ export async function prepareDatabase(dependencies: Dependencies): Promise<void>
   }
 }
 
-/** Serves `app` and runs jobs until SIGINT or SIGTERM, then lets in-flight requests and jobs finish. */
-export async function startServer(dependencies: Dependencies, app: Express, port: number): Promise<void> {
-  const server = app.listen(port);
+/**
+ * Serves `app` and runs jobs until SIGINT or SIGTERM, then lets in-flight requests and jobs finish.
+ * It also stops if the job worker does, so that a supervisor restarts both.
+ */
+export async function startServer(
+  dependencies: Dependencies,
+  app: Express,
+  port: number,
+  host?: string,
+): Promise<void> {
+  const server = app.listen({ port, host });
   await once(server, 'listening');
   const worker = await startWorker(dependencies);
-  dependencies.logger.info({ port }, 'Server listening');
+  dependencies.logger.info({ address: server.address() }, 'Server listening');
 
-  async function stopServer(): Promise<void> {
-    await Promise.all([once(server.close(), 'close'), worker.stop()]);
+  async function stopServer(cause: 'signal' | 'worker_exit'): Promise<void> {
+    dependencies.logger.info({ cause }, 'Server stopping');
+    process.exitCode = cause === 'signal' ? 0 : 1;
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+    // `close` waits for keep-alive connections, which a proxy would go on using.
+    server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+    setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS).unref();
+    await Promise.all([once(server.close(), 'close'), cause === 'signal' && worker.stop()]);
     await dependencies.pool.end();
   }
-  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(stopServer);
+  const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() => 'signal' as const);
+  const workerExit = worker.promise.then(() => 'worker_exit' as const);
+  void Promise.race([signal, workerExit]).then(stopServer);
 }
 
 export function exitWithStartupError(error: unknown): never {

@@ -1,5 +1,5 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { type PgDatabase, PgTransaction } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 15_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function connectDatabase(databaseUrl: string, logger: Logger): { pool: pg.Pool; database: Database } {
   const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
@@ -16,5 +17,24 @@ export function connectDatabase(databaseUrl: string, logger: Logger): { pool: pg
   };
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return { pool, database: drizzle(pool, { casing: 'snake_case' }) };
+  return { pool, database: drizzle(pool, DRIZZLE_OPTIONS) };
+}
+
+function isTransaction(database: Database): boolean {
+  return database instanceof PgTransaction;
+}
+
+/** Starts a transaction, or a savepoint if `database` is a transaction already. */
+export async function runDatabaseTransaction<Result>(
+  { pool, database }: { pool: pg.Pool; database: Database },
+  callback: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  if (isTransaction(database)) return database.transaction(callback);
+  // Drizzle never releases a pooled connection on which `begin` fails, so dropped connections would exhaust the pool.
+  const connection = await pool.connect();
+  try {
+    return await drizzle(connection, DRIZZLE_OPTIONS).transaction(callback);
+  } finally {
+    connection.release();
+  }
 }

@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper, type Table } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql, type SQLWrapper, type Table } from 'drizzle-orm';
 
 /** Sorts names alphabetically regardless of case, accents and the database's default collation. */
 export function collateAlphabetically(column: SQLWrapper): SQL {
@@ -6,8 +6,13 @@ export function collateAlphabetically(column: SQLWrapper): SQL {
 }
 
 /** Like `inArray`, with `values` as one parameter, so their number is unlimited. */
-export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
+export function isAnyOf(column: SQLWrapper, values: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** An optional filter for a prepared query: a null value for `ids` matches every row. */
+export function isAnyOfOptionalIds(column: SQLWrapper, ids: Placeholder): SQL {
+  return sql`(${ids}::uuid[] is null or ${isAnyOf(column, ids)})`;
 }
 
 /** A correlated subquery: whether `table` has a row that meets `condition`. */

@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { Database } from './connection.ts';
 import { clientWrites } from './tables/client-writes.ts';
 
@@ -14,7 +16,7 @@ export async function claimClientIds(database: Database, schoolId: string, clien
   if (clientIds.length === 0) return new Set();
   const rows = await database
     .insert(clientWrites)
-    .values(clientIds.toSorted().map((clientId) => ({ schoolId, clientId })))
+    .select(sql`select ${schoolId}::uuid, unnest(${sql.param(clientIds.toSorted())}::uuid[])`)
     .onConflictDoNothing()
     .returning({ clientId: clientWrites.clientId });
   return new Set(rows.map((row) => row.clientId));

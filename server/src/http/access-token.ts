@@ -1,3 +1,5 @@
+import { subtle, type webcrypto } from 'node:crypto';
+
 import { addDays } from 'date-fns';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
@@ -14,13 +16,24 @@ export interface AccessTokenClaims {
   tokenVersion?: number;
 }
 
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Given the secret's bytes, jose would import the key again for every token. */
+function getSigningKey(jwtSecret: string): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(jwtSecret) ??
+    subtle.importKey('raw', Buffer.from(jwtSecret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+  keysBySecret.set(jwtSecret, key);
+  return key;
+}
+
 async function signToken({ clock, settings }: Dependencies, claims: AccessTokenClaims): Promise<{ token: string }> {
   const now = clock.getTime();
   const token = await new SignJWT({ ...claims })
     .setProtectedHeader({ alg: 'HS256' })
     .setIssuedAt(now)
     .setExpirationTime(addDays(now, TOKEN_LIFETIME_DAYS))
-    .sign(Buffer.from(settings.jwtSecret));
+    .sign(await getSigningKey(settings.jwtSecret));
   return { token };
 }
 
@@ -38,7 +51,7 @@ export function issueKioskToken(dependencies: Dependencies, kioskId: string): Pr
 export async function verifyAccessToken({ clock, settings }: Dependencies, token: string): Promise<AccessTokenClaims> {
   try {
     const options = { algorithms: ['HS256'], currentDate: clock.getTime() };
-    const { payload } = await jwtVerify<AccessTokenClaims>(token, Buffer.from(settings.jwtSecret), options);
+    const { payload } = await jwtVerify<AccessTokenClaims>(token, await getSigningKey(settings.jwtSecret), options);
     return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) throw new ApiError('UNAUTHENTICATED', `Invalid bearer token: ${error.code}`);

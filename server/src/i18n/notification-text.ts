@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { Language } from '../lib/enums.ts';
 import { notifications } from './en/notifications.ts';
 import { formatLongDate, getTranslator } from './translator.ts';
@@ -14,6 +16,14 @@ interface NotificationContent {
   childName: string | null;
 }
 
+interface NotificationText {
+  title: string;
+  body: string;
+}
+
+/** Translating a page of notifications costs more than loading it, and every refresh repeats the same texts. */
+const textCache = new LRUCache<string, NotificationText>({ max: 5000 });
+
 export function createDateParams(date: string): NotificationParams {
   return { dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
 }
@@ -22,11 +32,17 @@ export function createDateParams(date: string): NotificationParams {
 export function formatNotification(
   { notificationType, params, childName }: NotificationContent,
   language: Language,
-): { title: string; body: string } {
+): NotificationText {
+  const cacheKey = JSON.stringify([language, notificationType, params, childName]);
+  const cachedText = textCache.get(cacheKey);
+  if (cachedText) return cachedText;
+
   const t = getTranslator(language);
   const values = { replace: { ...params, childName } };
-  return {
+  const text = {
     title: t(`notifications.${notificationType}.title`, values),
     body: t(`notifications.${notificationType}.body`, values),
   };
+  textCache.set(cacheKey, text);
+  return text;
 }

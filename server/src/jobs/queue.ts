@@ -16,7 +16,15 @@ export async function enqueueJobs<Payload>(
   payloads: Payload[],
 ): Promise<void> {
   if (payloads.length === 0) return;
+  const specifications = payloads.map((payload) => ({ identifier: job.name, payload }));
   await database.execute(sql`
-    select count(graphile_worker.add_job(${job.name}, payload))
-    from json_array_elements(${JSON.stringify(payloads)}::json) as payload`);
+    select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specifications)}::json)))`);
+}
+
+/** Releases the jobs of a worker that was killed, which Graphile Worker would keep locked for four hours. */
+export async function unlockAbandonedJobs({ database }: Dependencies): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_at < now() - interval '15 minutes'))`);
 }

@@ -9,7 +9,7 @@ import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
 import { deleteUnattachedPickupPhotos } from '../modules/pickup-people/photos.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
 import { sendExpiryAlerts } from '../modules/qualifications/jobs.ts';
-import type { QueuedJob } from './queue.ts';
+import { type QueuedJob, unlockAbandonedJobs } from './queue.ts';
 
 interface ScheduledJob {
   name: string;
@@ -34,4 +34,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
   { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },
   { name: 'send_expiry_alerts', schedule: '0 4 * * *', run: sendExpiryAlerts },
+  { name: 'unlock_abandoned_jobs', schedule: '*/5 * * * *', run: unlockAbandonedJobs },
 ];

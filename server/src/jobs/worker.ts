@@ -55,6 +55,8 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
     ...createRunnerOptions(dependencies),
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Only in batch mode does the worker retry recording a job's result after a dropped connection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 

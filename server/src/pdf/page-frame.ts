@@ -18,7 +18,7 @@ const LOGO_MAX_WIDTH = 120;
 export interface PageFrame {
   language: Language;
   schoolName: string;
-  logo?: Buffer;
+  logo?: Uint8Array;
   /** The document's title in a PDF reader. */
   title: string;
   /** The line under the school's name. */
@@ -47,7 +47,7 @@ export function reserveHeight(document: PDFKit.PDFDocument, height: number): num
 }
 
 /** Returns the width drawn. */
-async function drawLogo(document: PDFKit.PDFDocument, logo: Buffer | undefined): Promise<number> {
+async function drawLogo(document: PDFKit.PDFDocument, logo: Uint8Array | undefined): Promise<number> {
   if (!logo) {
     document.roundedRect(PAGE_MARGIN, PAGE_MARGIN, LOGO_SIZE, LOGO_SIZE, 13).fill(COLORS.warningContainer);
     drawIcon(document, 'sun', { x: PAGE_MARGIN + 11, y: PAGE_MARGIN + 11, size: 22, color: COLORS.warning });
@@ -55,7 +55,7 @@ async function drawLogo(document: PDFKit.PDFDocument, logo: Buffer | undefined):
   }
   const { width, height } = await sharp(logo).metadata();
   const logoWidth = Math.min(LOGO_MAX_WIDTH, (LOGO_SIZE * width) / height);
-  document.image(logo, PAGE_MARGIN, PAGE_MARGIN, { fit: [logoWidth, LOGO_SIZE], valign: 'center' });
+  document.image(Buffer.from(logo), PAGE_MARGIN, PAGE_MARGIN, { fit: [logoWidth, LOGO_SIZE], valign: 'center' });
   return logoWidth;
 }
 
@@ -82,7 +82,7 @@ function drawFooters(document: PDFKit.PDFDocument, { footer, language }: PageFra
 }
 
 /** Renders an A4 document with the school's header on the first page and a footer on every page. */
-export async function renderPdf(
+export async function renderPageFrame(
   frame: PageFrame,
   drawBody: (document: PDFKit.PDFDocument) => void,
 ): Promise<RenderedPdf> {

@@ -6,7 +6,12 @@ const PAGE_SCALE = 2;
 
 let pdfiumLibrary: ReturnType<typeof PDFiumLibrary.init> | undefined;
 
-export async function renderPageImage(pdf: Buffer, pageNumber: number): Promise<Buffer> {
+export interface PageImageRequest {
+  pdf: Uint8Array;
+  pageNumber: number;
+}
+
+export async function renderPageImage({ pdf, pageNumber }: PageImageRequest): Promise<Buffer> {
   pdfiumLibrary ??= PDFiumLibrary.init();
   const document = await (await pdfiumLibrary).loadDocument(pdf);
   try {

@@ -13,7 +13,7 @@ import type { Report } from '../reports/queries.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
 import type { Submission } from '../reports/schemas.ts';
 import { freezeSuggestions, loadPrintedSuggestions } from './parent-suggestions.ts';
-import { type AssessmentPdfContent, drawAssessmentPdf } from './pdf.ts';
+import type { AssessmentPdfContent } from './pdf.ts';
 import { insertAssessment, selectAssessmentRow, selectSkillRatings, upsertSkillRatings } from './queries.ts';
 import { getAssessedAreas, getAssessment } from './service.ts';
 
@@ -89,7 +89,6 @@ export const assessmentReportDefinition: ReportDefinition<AssessmentPdfContent> 
     await freezeSuggestions(transaction, report);
   },
   loadPdfContent,
-  drawPdf: drawAssessmentPdf,
   async getNotificationParams({ database }, report) {
     const { term, templateNameEn, templateNameAf } = await selectAssessmentRow(database, report.id);
     return { term, templateNameEn, templateNameAf };

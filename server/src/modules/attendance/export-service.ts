@@ -6,11 +6,10 @@ import { createCsvFile } from '../../lib/csv.ts';
 import { ATTENDANCE_STATUSES } from '../../lib/enums.ts';
 import { buildFileName } from '../../lib/names.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
-import { type PageFrame, renderPdf } from '../../pdf/page-frame.ts';
+import type { PageFrame } from '../../pdf/page-frame.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { readLogo } from '../schools/logo.ts';
 import { loadMonthlyRegister, type MonthlyRegister } from './monthly-register.ts';
-import { drawMonthlyRegister } from './pdf.ts';
 import { computeRate } from './rates.ts';
 import type { AttendanceFilter } from './schemas.ts';
 
@@ -41,7 +40,11 @@ export async function exportRegisterPdf(
     subtitle: title,
     footer: [user.school.name, title, getTranslator(language)('attendance.printedOn', { date })].join(' · '),
   };
-  const { content } = await renderPdf(frame, (document) => drawMonthlyRegister(document, register));
+  const { content } = await dependencies.pdfRenderer.renderPdf({
+    frame,
+    documentType: 'monthly_register',
+    content: register,
+  });
   return { content, contentType: 'application/pdf', fileName: buildFileName(title, 'pdf') };
 }
 

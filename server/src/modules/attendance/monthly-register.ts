@@ -1,4 +1,3 @@
-import type { ChildRow } from '../../db/tables/children.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -8,17 +7,15 @@ import { getMonthOfDate, getMonthRange, getSchoolDate, listDates } from '../../l
 import type { ClosedDay } from '../calendar/schemas.ts';
 import { disambiguateClassNames } from '../classes/school-year.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
+import type { CellType } from './cell-types.ts';
 import type { ChildDay } from './period.ts';
-import { selectAllClasses } from './queries.ts';
+import { type EnrolledChild, selectAllClasses } from './queries.ts';
 import { countStatuses } from './rates.ts';
 import { loadSchoolAttendance } from './register-service.ts';
 import type { AttendanceFilter, StatusCounts } from './schemas.ts';
 
-export const CELL_TYPES = ['present', 'late', 'absent', 'automatic', 'closed', 'notEnrolled'] as const;
-export type CellType = (typeof CELL_TYPES)[number];
-
 export interface MonthlyRow {
-  child: ChildRow;
+  child: EnrolledChild;
   classId: string;
   /** One per date. Null is an unmarked school day. */
   cells: (CellType | null)[];
@@ -47,7 +44,7 @@ function getCellType(day: ChildDay, classId: string, today: string): CellType | 
 }
 
 /** A child has a row in each class that marked the child, or without marks in the class of the month's first day. */
-function buildChildRows(child: ChildRow, days: ChildDay[], today: string): MonthlyRow[] {
+function buildChildRows(child: EnrolledChild, days: ChildDay[], today: string): MonthlyRow[] {
   const markedDays = days.filter((day) => isMarked(day, today));
   const classIds = new Set((markedDays.length > 0 ? markedDays : days.slice(0, 1)).map((day) => day.classId));
   return Array.from(classIds, (classId) => ({

@@ -1,8 +1,9 @@
-import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
+import type { AbsenceReportRow } from '../../db/tables/attendance.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createDateParams } from '../../i18n/notification-text.ts';
 import { notifyClassStaff, notifyGuardians, notifyGuardiansOfCorrection } from '../notifications/delivery.ts';
 import type { UnfinishedClass, UnreportedAbsence } from './auto-absent-queries.ts';
+import type { StoredMark } from './queries.ts';
 
 function buildAbsenceKey(childId: string, date: string): string {
   return `attendance_absent:${childId}:${date}`;
@@ -46,8 +47,10 @@ export function notifyOfAutomaticMarks(
 }
 
 /** Tells each guardian who got an absence notice, once, that the child was at school after all. */
-export function notifyOfCorrections(transaction: Dependencies, marks: MarkRow[]): Promise<void> {
+export function notifyOfCorrections(transaction: Dependencies, marks: StoredMark[]): Promise<void> {
   const attendedMarks = marks.filter((mark) => mark.status !== 'absent');
+  const dates = new Set(attendedMarks.map((mark) => mark.date));
+  const paramsByDate = new Map(Array.from(dates, (date) => [date, createDateParams(date)]));
   return notifyGuardiansOfCorrection(
     transaction,
     attendedMarks.map(({ schoolId, childId, date }) => ({
@@ -55,7 +58,7 @@ export function notifyOfCorrections(transaction: Dependencies, marks: MarkRow[])
       childId,
       notificationType: 'attendance_corrected',
       refId: childId,
-      params: createDateParams(date),
+      params: paramsByDate.get(date),
       correctedKey: buildAbsenceKey(childId, date),
       deduplicationKey: `attendance_corrected:${childId}:${date}`,
     })),

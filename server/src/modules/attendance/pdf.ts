@@ -4,7 +4,8 @@ import { ATTENDANCE_STATUSES } from '../../lib/enums.ts';
 import { drawDivider, drawPanel, drawSectionHeading } from '../../pdf/blocks.ts';
 import { getContentWidth, PAGE_MARGIN, reserveHeight } from '../../pdf/page-frame.ts';
 import { drawText, measureTextHeight } from '../../pdf/text.ts';
-import { CELL_TYPES, type CellType, type MonthlyRegister, type MonthlyRow } from './monthly-register.ts';
+import { CELL_TYPES, type CellType } from './cell-types.ts';
+import type { MonthlyRegister, MonthlyRow } from './monthly-register.ts';
 import { computeRate, sumStatusCounts } from './rates.ts';
 import type { StatusCounts } from './schemas.ts';
 

@@ -1,5 +1,4 @@
 import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
-import type { ChildRow } from '../../db/tables/children.ts';
 import type { PickupRow } from '../../db/tables/pickups.ts';
 import type { RolloverMoveRow } from '../../db/tables/rollovers.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -12,7 +11,7 @@ import { loadSchoolCalendar } from '../calendar/service.ts';
 import { selectPickups } from '../pickups/queries.ts';
 import { selectRolloverMoves } from '../rollovers/queries.ts';
 import { selectAbsenceReports } from './absence-report-queries.ts';
-import { isEnrolledOn } from './enrolment.ts';
+import { type Enrolment, isEnrolledOn } from './enrolment.ts';
 import { type AttendanceScope, selectMarks } from './queries.ts';
 import type { Attendance, AttendanceDay } from './schemas.ts';
 
@@ -27,7 +26,7 @@ export interface ChildDay extends AttendanceDay {
 /** The marks, absence reports, pickups and closed days of a date range. */
 export interface AttendancePeriod {
   closedDays: ClosedDay[];
-  getDay(child: ChildRow, date: string): ChildDay;
+  getDay(child: Enrolment, date: string): ChildDay;
 }
 
 const UNMARKED: Attendance = {
@@ -63,7 +62,7 @@ function resolvePickup(mark: MarkRow | undefined, latestPickup: PickupRow | unde
 }
 
 function resolveClassIds(
-  child: ChildRow,
+  child: Enrolment,
   date: string,
   mark: MarkRow | undefined,
   moves: RolloverMoveRow[] = [],
@@ -92,7 +91,7 @@ export async function loadAttendancePeriod(
   const pickupsByChild = groupBy(pickups, (pickup) => pickup.childId);
   const movesByChild = groupBy(moves, (move) => move.childId);
 
-  function getDay(child: ChildRow, date: string): ChildDay {
+  function getDay(child: Enrolment, date: string): ChildDay {
     const isEnrolled = isEnrolledOn(child, date);
     const closedDay = closedDays.find((day) => day.date === date) ?? null;
     const mark = marksByChild.get(child.id)?.find((candidate) => candidate.date === date);

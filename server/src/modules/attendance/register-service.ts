@@ -1,4 +1,3 @@
-import type { ChildRow } from '../../db/tables/children.ts';
 import type { ClassRow } from '../../db/tables/classes.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
@@ -50,12 +49,14 @@ export async function getRegister(
   classId: string,
   date = getSchoolDate(dependencies.clock.getTime()),
 ): Promise<ClassRegister> {
-  const [schoolClass, attendance] = await Promise.all([
+  const range = { startDate: date, endDate: date };
+  const [schoolClass, children] = await Promise.all([
     findClass(dependencies.database, user.schoolId, classId),
-    loadSchoolAttendance(dependencies, user, { startDate: date }),
+    selectEnrolledChildren(dependencies.database, user.schoolId, range, classId),
   ]);
   if (!schoolClass) throw new NotFoundError('classId', classId);
-  return buildRegister(attendance, schoolClass, date);
+  const period = await loadAttendancePeriod(dependencies, user, { ...range, childIds: children.map(({ id }) => id) });
+  return buildRegister({ ...period, children }, schoolClass, date);
 }
 
 export async function getRegisterOverview(dependencies: Dependencies, user: CurrentUser): Promise<RegisterOverview> {

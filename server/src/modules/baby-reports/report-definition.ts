@@ -2,7 +2,7 @@ import { ApiError } from '../../http/errors.ts';
 import { formatLongDate } from '../../i18n/translator.ts';
 import { getChild } from '../children/service.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
-import { type BabyPdfContent, buildBabyPdfContent, drawBabyPdf } from './pdf.ts';
+import { type BabyPdfContent, buildBabyPdfContent } from './pdf.ts';
 import { findBabyReportActionError } from './permissions.ts';
 import { insertBabyReport, selectBabyReportRow } from './queries.ts';
 import { getBabyReport } from './service.ts';
@@ -12,7 +12,6 @@ export const babyReportDefinition: ReportDefinition<BabyPdfContent> = {
   path: '/baby-reports',
   operationNoun: 'BabyReport',
   findActionError: findBabyReportActionError,
-  drawPdf: drawBabyPdf,
   async validateSubmission(transaction, user, { id }) {
     const { entries } = await getBabyReport(transaction, user, id);
     if (entries.length === 0) throw new ApiError('NO_ENTRIES', `reportId=${id} has no entries`);

@@ -1,12 +1,22 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { type ClosureRow, closures } from '../../db/tables/closures.ts';
 
+const getClosuresQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(closures)
+    .where(isAnyOf(closures.schoolId, sql.placeholder('schoolIds')))
+    .orderBy(closures.startDate)
+    .prepare('select_closures'),
+);
+
 export function selectClosures(database: Database, schoolIds: string[]): Promise<ClosureRow[]> {
-  return database.select().from(closures).where(isAnyOf(closures.schoolId, schoolIds)).orderBy(closures.startDate);
+  return getClosuresQuery(database).execute({ schoolIds });
 }
 
 export async function insertClosure(database: Database, values: typeof closures.$inferInsert): Promise<ClosureRow> {

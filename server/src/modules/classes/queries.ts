@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically } from '../../db/expressions.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { attendanceMarks } from '../../db/tables/attendance.ts';
 import { children } from '../../db/tables/children.ts';
@@ -9,6 +10,14 @@ import { classes, type ClassRow } from '../../db/tables/classes.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import { AGE_BANDS } from '../../lib/enums.ts';
 import type { ArchivedClass, ClassSummary } from './schemas.ts';
+
+const getClassQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(classes)
+    .where(and(eq(classes.schoolId, sql.placeholder('schoolId')), eq(classes.id, sql.placeholder('classId'))))
+    .prepare('select_class'),
+);
 
 const ageBandIndex = sql`array_position(${sql.param(AGE_BANDS)}::text[], ${classes.ageBand})`;
 
@@ -51,10 +60,7 @@ export function selectArchivedClasses(database: Database, schoolId: string): Pro
 }
 
 export async function findClass(database: Database, schoolId: string, classId: string): Promise<ClassRow | undefined> {
-  const [row] = await database
-    .select()
-    .from(classes)
-    .where(and(eq(classes.schoolId, schoolId), eq(classes.id, classId)));
+  const [row] = await getClassQuery(database).execute({ schoolId, classId });
   return row;
 }
 

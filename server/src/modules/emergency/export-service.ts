@@ -4,12 +4,11 @@ import type { FileResponse } from '../../http/route-definition.ts';
 import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
 import { buildFileName } from '../../lib/names.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
-import { type PageFrame, renderPdf } from '../../pdf/page-frame.ts';
+import type { PageFrame } from '../../pdf/page-frame.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { getOpenClass } from '../classes/service.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { readLogo } from '../schools/logo.ts';
-import { drawEmergencyList } from './pdf.ts';
 import { listEmergencyProfiles } from './service.ts';
 
 /** A printed list can be seen by parents and visitors, so it has no custody note, ID number or medical aid. */
@@ -32,7 +31,11 @@ export async function exportEmergencyList(
     subtitle: title,
     footer: t('emergency.footer', { className, date }),
   };
-  const { content } = await renderPdf(frame, (document) => drawEmergencyList(document, t, profiles));
+  const { content } = await dependencies.pdfRenderer.renderPdf({
+    frame,
+    documentType: 'emergency_list',
+    content: { profiles, language },
+  });
   await recordAuditEvents(dependencies, user, [{ action: 'emergency_list_exported', refId: classId }]);
   return { content, contentType: 'application/pdf', fileName: buildFileName(title, 'pdf') };
 }

@@ -1,9 +1,9 @@
 import type { ReportRow } from '../../db/tables/reports.ts';
-import { type Dependencies, runInTransaction } from '../../dependencies.ts';
+import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { findUser } from '../accounts/queries.ts';
 import { notifyStaff } from '../notifications/delivery.ts';
-import { freezePdfs } from '../reports/documents.ts';
+import { freezePdfs, runInPdfTransaction } from '../reports/documents.ts';
 import { type Report, updateReportRow } from '../reports/queries.ts';
 import { lockReportWithGuard } from '../reports/service.ts';
 import { selectIncidentRow } from './queries.ts';
@@ -26,7 +26,7 @@ export function acknowledgeIncident(
   reportId: string,
   mediaId: string,
 ): Promise<ReportRow> {
-  return runInTransaction(dependencies, async (transaction) => {
+  return runInPdfTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction;
     const report = await lockReportWithGuard(transaction, guardian, incidentReportDefinition, reportId, 'acknowledge');
     const { signatures } = await selectIncidentRow(database, reportId);

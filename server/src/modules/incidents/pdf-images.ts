@@ -20,12 +20,12 @@ export const SIGNATURE_ROW_HEIGHT = SIGNATURE_HEIGHT + TEXT_HEIGHT;
 /** Draws a frame with the image fitted into it, and returns the box below it. */
 function drawFramedImage(
   document: PDFKit.PDFDocument,
-  image: Buffer | undefined,
+  image: Uint8Array | undefined,
   { x, y, width }: Cell,
   height: number,
 ): Cell {
   if (image) {
-    document.image(image, x + IMAGE_PADDING, y + IMAGE_PADDING, {
+    document.image(Buffer.from(image), x + IMAGE_PADDING, y + IMAGE_PADDING, {
       fit: [width - 2 * IMAGE_PADDING, height - 2 * IMAGE_PADDING],
       align: 'center',
       valign: 'center',

@@ -1,7 +1,7 @@
 import { updateReportRow } from '../reports/queries.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
 import { assertSectionsComplete } from './completeness.ts';
-import { buildIncidentPdfContent, drawIncidentPdf, type IncidentPdfContent } from './pdf.ts';
+import { buildIncidentPdfContent, type IncidentPdfContent } from './pdf.ts';
 import { findIncidentActionError } from './permissions.ts';
 import { insertIncident, selectIncidentRow } from './queries.ts';
 import { getFormattedIncident, getIncident, saveIncidentContent } from './service.ts';
@@ -13,7 +13,6 @@ export const incidentReportDefinition: ReportDefinition<IncidentPdfContent> = {
   hasFixedAuthor: true,
   returnedStatus: 'draft',
   findActionError: findIncidentActionError,
-  drawPdf: drawIncidentPdf,
   handleReturn: (transaction, user, report) => saveIncidentContent(transaction, user, report, { signatures: [] }),
   getNotificationParams: (_transaction, { authorName }) => Promise.resolve({ authorName }),
   async validateSubmission(transaction, user, { id }) {

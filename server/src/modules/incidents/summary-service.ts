@@ -7,13 +7,11 @@ import { formatLongDate, formatMonth, getTranslator } from '../../i18n/translato
 import type { Language } from '../../lib/enums.ts';
 import { buildFileName } from '../../lib/names.ts';
 import { getMonthRange, getSchoolDate } from '../../lib/school-time.ts';
-import { renderPdf } from '../../pdf/page-frame.ts';
 import { readLogo } from '../schools/logo.ts';
 import { countByDimension, countByStage } from './breakdowns.ts';
 import { presentIncident } from './presentation.ts';
 import { selectReportedIncidents } from './queries.ts';
 import type { IncidentSummary, MonthlySummary } from './schemas.ts';
-import { drawSummaryPdf } from './summary-pdf.ts';
 
 const TREND_MONTH_COUNT = 6;
 
@@ -72,6 +70,10 @@ export async function getMonthlySummaryPdf(
     subtitle: title,
     footer: `${user.name} · ${formatLongDate(getSchoolDate(dependencies.clock.getTime()), language)}`,
   };
-  const { content } = await renderPdf(frame, (document) => drawSummaryPdf(document, summary, language));
+  const { content } = await dependencies.pdfRenderer.renderPdf({
+    frame,
+    documentType: 'incident_summary',
+    content: { summary, language },
+  });
   return { content, contentType: 'application/pdf', fileName: summary.fileName };
 }

@@ -1,8 +1,9 @@
-import { and, count, desc, eq, getTableColumns, inArray, lt, ne, not, or } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, lt, ne, not, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children, guardianLinks } from '../../db/tables/children.ts';
 import { type NotificationRow, notifications } from '../../db/tables/notifications.ts';
@@ -27,34 +28,43 @@ const hasAudienceRole = or(
 
 const isRecipientInAudience = and(hasAudienceRole, not(isHiddenReportId(notifications.refId, users)));
 
-export function selectNotificationPage(
-  database: Database,
-  userId: string,
-  cursor?: number,
-): Promise<NotificationWithChild[]> {
-  return database
+const getNotificationPageQuery = cachePreparedQuery((database) =>
+  database
     .select(notificationColumns)
     .from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId))
     .leftJoin(children, eq(children.id, notifications.childId))
     .where(
       and(
-        eq(notifications.userId, userId),
+        eq(notifications.userId, sql.placeholder('userId')),
         isRecipientInAudience,
-        cursor ? lt(notifications.sequenceNumber, cursor) : undefined,
+        lt(notifications.sequenceNumber, sql.placeholder('cursor')),
       ),
     )
     .orderBy(desc(notifications.sequenceNumber))
-    .limit(PAGE_SIZE + 1);
+    .limit(PAGE_SIZE + 1)
+    .prepare('select_notification_page'),
+);
+
+export function selectNotificationPage(
+  database: Database,
+  userId: string,
+  cursor = Number.MAX_SAFE_INTEGER,
+): Promise<NotificationWithChild[]> {
+  return getNotificationPageQuery(database).execute({ userId, cursor });
 }
 
-export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
-  const rows = await database
+const getUnreadCountQuery = cachePreparedQuery((database) =>
+  database
     .select({ unreadCount: count() })
     .from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId))
-    .where(and(eq(notifications.userId, userId), not(notifications.isRead), isRecipientInAudience));
-  return getSingleRow(rows).unreadCount;
+    .where(and(eq(notifications.userId, sql.placeholder('userId')), not(notifications.isRead), isRecipientInAudience))
+    .prepare('count_unread_notifications'),
+);
+
+export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+  return getSingleRow(await getUnreadCountQuery(database).execute({ userId })).unreadCount;
 }
 
 export async function findDeliverableNotification(

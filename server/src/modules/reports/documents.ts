@@ -1,17 +1,18 @@
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 
-import type { Dependencies } from '../../dependencies.ts';
+import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
 import { type Language, LANGUAGES } from '../../lib/enums.ts';
 import { computeSha256 } from '../../lib/hash.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
-import { type RenderedPdf, renderPdf } from '../../pdf/page-frame.ts';
+import type { RenderedPdf } from '../../pdf/page-frame.ts';
 import { readPdfImages } from '../media/renditions.ts';
 import { readLogo } from '../schools/logo.ts';
 import { insertReportPdf, type Report, selectReportPdfs } from './queries.ts';
-import type { PdfContent, ReportDefinition } from './report-definition.ts';
+import type { ReportDefinition, ReportPdfContent } from './report-definition.ts';
 import { PUBLISHED_STATUSES } from './state-machine.ts';
 
 export interface ReportPdf {
@@ -24,7 +25,7 @@ export interface ReportPdf {
 
 interface PdfInput {
   school: Pick<CurrentUser['school'], 'id' | 'name' | 'logoMediaId'>;
-  content: PdfContent;
+  content: ReportPdfContent;
   language: Language;
   approvalText: string;
   version: string;
@@ -55,9 +56,20 @@ async function renderReportPdf(
     footer: `${approvalText} · ${getTranslator(language)('pdf.version', { version })}`,
   };
   const images = await readPdfImages(dependencies, school.id, content.imageIds ?? []);
-  return renderPdf(frame, (document) => {
-    definition.drawPdf(document, content, images);
-  });
+  return dependencies.pdfRenderer.renderPdf({ frame, documentType: definition.reportType, content, images });
+}
+
+const limitPdfTransactions = pLimit(3);
+
+/**
+ * Runs a transaction that calls `freezePdfs`. Such a transaction holds its connection while it waits for the PDF
+ * worker, so without a limit a burst of approvals would take the whole pool.
+ */
+export function runInPdfTransaction<Result>(
+  dependencies: Dependencies,
+  callback: (transaction: Dependencies) => Promise<Result>,
+): Promise<Result> {
+  return limitPdfTransactions(() => runInTransaction(dependencies, callback));
 }
 
 export async function freezePdfs(

@@ -3,6 +3,7 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import type { ApiError } from '../../http/errors.ts';
 import type { NotificationParams } from '../../i18n/notification-text.ts';
 import type { Language } from '../../lib/enums.ts';
+import type { PdfContents } from '../../pdf/document-types.ts';
 import type { Report } from './queries.ts';
 import type { Submission } from './schemas.ts';
 import type { ReportAction } from './state-machine.ts';
@@ -10,18 +11,20 @@ import type { ReportAction } from './state-machine.ts';
 export interface PdfContent {
   title: string;
   subtitle: string;
-  /** The media ids of the images that `drawPdf` needs. */
+  /** The media ids of the images that the PDF shows. */
   imageIds?: string[];
 }
 
 /** Image files by media id. */
-export type PdfImages = Map<string, Buffer>;
+export type PdfImages = Map<string, Uint8Array>;
+
+export type ReportPdfContent = PdfContents[Report['reportType']];
 
 /** Returns the reason for which `user` may not take an `action` that the state machine allows, if there is one. */
 export type ActionGuard = (user: CurrentUser, report: Report, action: ReportAction, now: Date) => ApiError | undefined;
 
 /** What a report type supplies to the shared approval workflow. */
-export interface ReportDefinition<Content extends PdfContent = PdfContent> {
+export interface ReportDefinition<Content extends ReportPdfContent = ReportPdfContent> {
   reportType: Report['reportType'];
   /** The route prefix, such as `/assessments`. */
   path: string;
@@ -44,7 +47,6 @@ export interface ReportDefinition<Content extends PdfContent = PdfContent> {
   getNotificationParams(transaction: Dependencies, report: Report): Promise<NotificationParams>;
   /** Copies the content of the approved `report` to its next version. */
   copyContent(transaction: Dependencies, report: Report, nextVersionId: string): Promise<void>;
-  /** Returns everything that `drawPdf` prints, as JSON-serialisable data. */
+  /** Returns everything that the PDF shows, as JSON-serialisable data. */
   loadPdfContent(dependencies: Dependencies, user: CurrentUser, report: Report, language: Language): Promise<Content>;
-  drawPdf(document: PDFKit.PDFDocument, content: Content, images: PdfImages): void;
 }

@@ -6,7 +6,6 @@ import { NotFoundError } from '../../http/errors.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
 import type { Language } from '../../lib/enums.ts';
 import { buildFileName } from '../../lib/names.ts';
-import { renderPageImage } from '../../pdf/page-images.ts';
 import { isStaff } from '../accounts/roles.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { loadReportPdf, type ReportPdf } from './documents.ts';
@@ -84,7 +83,9 @@ export async function getReportPage(
   const { pdf } = await openReport(dependencies, user, definition, request);
   if (pageNumber > pdf.pageCount) throw new NotFoundError('pageNumber', pageNumber);
   const cacheKey = `${pdf.revision}/${pageNumber}`;
-  const content = pageImageCache.get(cacheKey) ?? (await renderPageImage(await pdf.readContent(), pageNumber));
+  const content =
+    pageImageCache.get(cacheKey) ??
+    (await dependencies.pdfRenderer.renderPageImage({ pdf: await pdf.readContent(), pageNumber }));
   pageImageCache.set(cacheKey, content);
   return { content, contentType: 'image/webp' };
 }

@@ -5,7 +5,7 @@ import { recordAuditEvents } from '../audit/service.ts';
 import { type NotificationEvent, notifyGuardians, notifyPrincipals, notifyStaff } from '../notifications/delivery.ts';
 import { deleteNotificationsAbout } from '../notifications/queries.ts';
 import { deleteUnattachedMedia } from './attachments.ts';
-import { freezePdfs } from './documents.ts';
+import { freezePdfs, runInPdfTransaction } from './documents.ts';
 import { deleteLatestVersion, type Report, supersedeEarlierVersions, updateReportRow } from './queries.ts';
 import type { ReportDefinition } from './report-definition.ts';
 import type { Submission } from './schemas.ts';
@@ -82,7 +82,7 @@ export function approveReport(
   definition: ReportDefinition,
   reportId: string,
 ): Promise<ReportRow> {
-  return runInTransaction(dependencies, async (transaction) => {
+  return runInPdfTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction;
     const report = await lockReportWithGuard(transaction, user, definition, reportId, 'approve');
     const approvedAt = clock.getTime();

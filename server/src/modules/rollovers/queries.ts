@@ -1,7 +1,8 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, isAnyOfOptionalIds } from '../../db/expressions.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { splitIntoInsertBatches } from '../../db/rows.ts';
 import { children, type ChildRow } from '../../db/tables/children.ts';
 import { type RolloverMoveRow, rolloverMoves, type RolloverRow, rollovers } from '../../db/tables/rollovers.ts';
@@ -20,16 +21,26 @@ export async function insertRollover(
   for (const batch of splitIntoInsertBatches(moves)) await database.insert(rolloverMoves).values(batch);
 }
 
+const getRolloverMovesQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(rolloverMoves)
+    .where(
+      and(
+        eq(rolloverMoves.schoolId, sql.placeholder('schoolId')),
+        isAnyOfOptionalIds(rolloverMoves.childId, sql.placeholder('childIds')),
+      ),
+    )
+    .orderBy(rolloverMoves.date)
+    .prepare('select_rollover_moves'),
+);
+
 /** Returns the earliest move first. */
 export function selectRolloverMoves(
   database: Database,
   { schoolId, childIds }: { schoolId: string; childIds?: string[] },
 ): Promise<RolloverMoveRow[]> {
-  return database
-    .select()
-    .from(rolloverMoves)
-    .where(and(eq(rolloverMoves.schoolId, schoolId), childIds && isAnyOf(rolloverMoves.childId, childIds)))
-    .orderBy(rolloverMoves.date);
+  return getRolloverMovesQuery(database).execute({ schoolId, childIds });
 }
 
 export async function updateChildRows(

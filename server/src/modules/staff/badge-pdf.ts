@@ -10,11 +10,11 @@ const CARD_PADDING = 18;
 const BARCODE_HEIGHT = 56;
 const CORNER_RADIUS = 9;
 
-interface Badge {
+export interface Badge {
   schoolName: string;
   name: string;
   employeeNumber: string | null;
-  barcodeImage: Buffer;
+  barcodeImage: Uint8Array;
   instructions: string;
 }
 
@@ -27,7 +27,7 @@ export function drawBadge(document: PDFKit.PDFDocument, badge: Badge): void {
   if (badge.employeeNumber) drawText(document, badge.employeeNumber, 'caption', { ...box, y: document.y });
 
   const barcodeTop = Math.max(document.y, top + CARD_HEIGHT - CARD_PADDING - BARCODE_HEIGHT);
-  document.image(badge.barcodeImage, box.x, barcodeTop, { width: box.width, height: BARCODE_HEIGHT });
+  document.image(Buffer.from(badge.barcodeImage), box.x, barcodeTop, { width: box.width, height: BARCODE_HEIGHT });
 
   const bottom = barcodeTop + BARCODE_HEIGHT + CARD_PADDING;
   document

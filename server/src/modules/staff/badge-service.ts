@@ -7,10 +7,9 @@ import type { FileResponse } from '../../http/route-definition.ts';
 import { getTranslator } from '../../i18n/translator.ts';
 import { buildFileName } from '../../lib/names.ts';
 import { generateRandomDigits } from '../../lib/random-digits.ts';
-import { type PageFrame, renderPdf } from '../../pdf/page-frame.ts';
+import type { PageFrame } from '../../pdf/page-frame.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { readLogo } from '../schools/logo.ts';
-import { drawBadge } from './badge-pdf.ts';
 import { getEmployee } from './employee-service.ts';
 import { upsertStaffProfile } from './profile-queries.ts';
 
@@ -49,6 +48,6 @@ export async function getBadgePdf(
   };
   const barcodeImage = await code128({ bcid: 'code128', text: barcode, scaleX: 8, scaleY: 1 });
   const badge = { schoolName, name, employeeNumber, barcodeImage, instructions: t('staff.badgeInstructions') };
-  const { content } = await renderPdf(frame, (document) => drawBadge(document, badge));
+  const { content } = await dependencies.pdfRenderer.renderPdf({ frame, documentType: 'badge', content: badge });
   return { content, contentType: 'application/pdf', fileName: buildFileName(title, 'pdf') };
 }

@@ -77,7 +77,7 @@ describe('PIN', () => {
 describe('badge', () => {
   async function decodeBarcode(pdf) {
     const { BinaryBitmap, Code128Reader, DecodeHintType, HybridBinarizer, RGBLuminanceSource } = zxing;
-    const pageImage = sharp(await renderPageImage(pdf, 1));
+    const pageImage = sharp(await renderPageImage({ pdf, pageNumber: 1 }));
     const { data, info } = await pageImage.greyscale().raw().toBuffer({ resolveWithObject: true });
     const source = new RGBLuminanceSource(new Uint8ClampedArray(data), info.width, info.height);
     const hints = new Map([[DecodeHintType.TRY_HARDER, true]]);

@@ -1,0 +1,38 @@
+import { getTranslator } from '../i18n/translator.ts';
+import type { Language } from '../lib/enums.ts';
+import { type AssessmentPdfContent, drawAssessmentPdf } from '../modules/assessments/pdf.ts';
+import type { MonthlyRegister } from '../modules/attendance/monthly-register.ts';
+import { drawMonthlyRegister } from '../modules/attendance/pdf.ts';
+import { type BabyPdfContent, drawBabyPdf } from '../modules/baby-reports/pdf.ts';
+import { drawEmergencyList } from '../modules/emergency/pdf.ts';
+import type { EmergencyProfile } from '../modules/emergency/schemas.ts';
+import { drawIncidentPdf, type IncidentPdfContent } from '../modules/incidents/pdf.ts';
+import type { MonthlySummary } from '../modules/incidents/schemas.ts';
+import { drawSummaryPdf } from '../modules/incidents/summary-pdf.ts';
+import type { PdfImages } from '../modules/reports/report-definition.ts';
+import { type Badge, drawBadge } from '../modules/staff/badge-pdf.ts';
+
+/** The content of each document type. It is copied to a worker thread, so it holds no functions. */
+export interface PdfContents {
+  assessment: AssessmentPdfContent;
+  baby_report: BabyPdfContent;
+  badge: Badge;
+  emergency_list: { profiles: EmergencyProfile[]; language: Language };
+  incident: IncidentPdfContent;
+  incident_summary: { summary: MonthlySummary; language: Language };
+  monthly_register: MonthlyRegister;
+}
+
+export type DocumentType = keyof PdfContents;
+
+export const DRAW_FUNCTIONS: {
+  [Type in DocumentType]: (document: PDFKit.PDFDocument, content: PdfContents[Type], images: PdfImages) => void;
+} = {
+  assessment: drawAssessmentPdf,
+  baby_report: drawBabyPdf,
+  badge: drawBadge,
+  emergency_list: (document, { profiles, language }) => drawEmergencyList(document, getTranslator(language), profiles),
+  incident: drawIncidentPdf,
+  incident_summary: (document, { summary, language }) => drawSummaryPdf(document, summary, language),
+  monthly_register: drawMonthlyRegister,
+};
