@@ -1,25 +1,13 @@
-import { once } from 'node:events';
-
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { createSmtpMailer } from '../../src/adapters/mailer.ts';
+import { startSmtpServer } from '../support/smtp-server.ts';
 
 async function sendThroughSmtp(overrides) {
   let receivedEmail;
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, _session, callback) {
-      receivedEmail = await simpleParser(stream);
-      callback();
-    },
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => smtpServer.close());
-  const mailer = createSmtpMailer(`smtp://127.0.0.1:${listener.address().port}`, 'dassie@example.com');
+  const smtpServer = await startSmtpServer((email) => (receivedEmail = email));
+  onTestFinished(smtpServer.stopServer);
+  const mailer = createSmtpMailer(smtpServer.url, 'dassie@example.com');
   await mailer.sendEmail({
     to: 'marli@example.com',
     senderName: 'Sunflower',

@@ -1,10 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
-
 import { onTestFinished } from 'vitest';
 
 import { createAiAdapters } from '../../src/adapters/ai-adapters.ts';
+import { startAiServer } from './ai-server.ts';
 import { dependencies } from './server.ts';
 
 /** Replaces some of the server's dependencies until the test ends. */
@@ -18,16 +15,9 @@ export function overrideDependencies(overrides) {
  * Points the real adapters at a loopback server until the test ends, and returns the requests that it receives.
  * Without a `body`, the server never answers.
  */
-export async function startAiEndpoint({ body, status = 200, headers = {}, timeoutSeconds = 30 }) {
-  const requests = [];
-  const server = createServer(async (request, response) => {
-    requests.push({ url: request.url, headers: request.headers, body: await text(request) });
-    if (body) response.writeHead(status, headers).end(typeof body === 'string' ? body : JSON.stringify(body));
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-
-  const origin = `http://127.0.0.1:${server.address().port}`;
+export async function startAiEndpoint({ timeoutSeconds = 30, ...response }) {
+  const { origin, requests, stopServer } = await startAiServer(response);
+  onTestFinished(stopServer);
   overrideDependencies(
     createAiAdapters({
       AI_CHAT_URL: `${origin}/v1/chat/completions`,

@@ -2,9 +2,16 @@ import supertest from 'supertest';
 
 import { httpServer } from './server.ts';
 
-export function createApiClient(token?) {
+let defaultTarget = httpServer;
+
+/** Sends the requests of every client without a `target` of its own to the server at `origin`. */
+export function setDefaultTarget(origin) {
+  defaultTarget = origin;
+}
+
+export function createApiClient(token?, target?) {
   function createRequest(method, path) {
-    const request = supertest(httpServer)[method](path);
+    const request = supertest(target ?? defaultTarget)[method](path);
     return token ? request.auth(token, { type: 'bearer' }) : request;
   }
   return {

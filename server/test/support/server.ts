@@ -7,15 +7,14 @@ import { join } from 'node:path';
 
 import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from '../../dev/database.ts';
 import { createDevDependencies } from '../../dev/dependencies.ts';
-import { runAllJobs } from '../../dev/jobs.ts';
+import { finishQueuedJobs, runAllJobs } from '../../dev/jobs.ts';
 import { createApp } from '../../src/app.ts';
-import { drainJobQueue } from '../../src/jobs/worker.ts';
 import { prepareDatabase } from '../../src/startup.ts';
 
 /** A Tuesday in term 1. Every test starts at this time. */
 export const TEST_TIME = '2027-03-02T08:00:00+02:00';
 
-const databaseUrl = getSiblingDatabaseUrl(`test_${process.env.VITEST_POOL_ID ?? 'bench'}`);
+export const databaseUrl = getSiblingDatabaseUrl(`test_${process.env.VITEST_POOL_ID ?? 'bench'}`);
 export const mediaDirectory = mkdtempSync(join(tmpdir(), 'dassie-media-'));
 
 export const dependencies = createDevDependencies({ databaseUrl, mediaDirectory });
@@ -45,7 +44,7 @@ export function runJobs() {
 
 /** Drains the queue and returns the e-mails sent to `address`. */
 export async function getEmails(address) {
-  await drainJobQueue(dependencies);
+  await finishQueuedJobs(dependencies);
   return dependencies.mailer.emails.filter((email) => email.to === address);
 }
 
