@@ -15,7 +15,7 @@ export function waitUntil(isConditionMet) {
 }
 
 export function waitForEmptyQueue() {
-  return waitUntil(async () => (await queryRows('select from graphile_worker.jobs')).length === 0);
+  return waitUntil(async () => (await countJobs()) === 0);
 }
 
 /** Returns a school, an SMTP server and a server process, all of which stop when the test ends. */
@@ -43,4 +43,8 @@ export async function createDeployment(environment = {}) {
   });
   deployment.server = await deployment.startInstance();
   return deployment;
+}
+
+export async function countJobs(condition = 'true') {
+  return (await queryRows(`select from graphile_worker.jobs where ${condition}`)).length;
 }

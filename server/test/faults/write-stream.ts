@@ -3,11 +3,11 @@ import { setTimeout } from 'node:timers/promises';
 
 import { expect, onTestFinished } from 'vitest';
 
-import { createApiClient, readBody } from '../support/api-client.ts';
+import { createApiClient } from '../support/api-client.ts';
 import { createSubmittedAssessment } from '../support/assessments.ts';
 import { buildObservation, createTemplate } from '../support/learning.ts';
 import { dependencies, queryRows } from '../support/server.ts';
-import { waitUntil } from './fixtures.ts';
+import { createDeployment, waitUntil } from './fixtures.ts';
 
 const OBSERVATION_WRITER_COUNT = 4;
 const RETRY_DELAY_MS = 25;
@@ -85,4 +85,11 @@ export async function expectWritesStoredOnce({ childId, parent }, { observationT
     expect(files.map((file) => file.includes('%%EOF'))).toEqual([true, true]);
     expect(notificationCount).toBe(1);
   }
+}
+
+export async function startBusyDeployment(environment?) {
+  const deployment = await createDeployment(environment);
+  const stream = startWriteStream(deployment);
+  await stream.waitForProgress();
+  return { deployment, stream, school: deployment.school };
 }

@@ -2,7 +2,10 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
+import packageJson from '../../package.json' with { type: 'json' };
 import { clock, databaseUrl, dependencies, mediaDirectory } from './server.ts';
+
+const START_SCRIPT = packageJson.scripts.start;
 
 /** Forks a module that logs its listening `address` as a JSON line, and resolves once it has. */
 export async function forkHttpServer(moduleUrl, options) {
@@ -32,8 +35,9 @@ function getClockOffset() {
 /** Starts the compiled production server on a free loopback port, with the test server's data, secret and time. */
 export async function startServerProcess(environment) {
   const server = await forkHttpServer(new URL('server-entry.js', import.meta.url), {
+    execArgv: START_SCRIPT.match(/--\S+/g),
     env: {
-      NODE_ENV: 'production',
+      MALLOC_ARENA_MAX: START_SCRIPT.match(/MALLOC_ARENA_MAX=(\d+)/)[1],
       DATABASE_URL: databaseUrl,
       JWT_SECRET: dependencies.settings.jwtSecret,
       PUBLIC_URL: dependencies.settings.publicUrl,

@@ -185,3 +185,9 @@ describe('progress report', () => {
     expect(await readReport()).not.toContain('Days present');
   });
 });
+
+it.each(['2000-01', '2099-12'])('charts the months around %s, the edge of the accepted range', async (month) => {
+  const { principal } = await createAttendanceSchool();
+
+  expect((await principal.get(`/attendance/dashboard?month=${month}`)).body.months).toHaveLength(6);
+});
