@@ -37,7 +37,15 @@ async function selectBabyReports(
     .innerJoin(reports, eq(reports.id, babyReports.id))
     .innerJoin(children, eq(children.id, reports.childId))
     .innerJoin(users, eq(users.id, reports.authorId))
-    .where(and(eq(babyReports.schoolId, user.schoolId), isReportVisibleTo(user), condition))
+    // The join implies `reportType`. Stating it lets a page be read in order from `reports_type_index`.
+    .where(
+      and(
+        eq(babyReports.schoolId, user.schoolId),
+        eq(reports.reportType, 'baby_report'),
+        isReportVisibleTo(user),
+        condition,
+      ),
+    )
     .orderBy(desc(reports.sequenceNumber));
   return limit ? query.limit(limit) : query;
 }
