@@ -14,7 +14,7 @@ import { processTrials } from '../modules/plans/jobs.ts';
 import { sendExpiryAlerts } from '../modules/qualifications/jobs.ts';
 import { purgeRetainedRecords } from '../modules/retention/jobs.ts';
 import { processClosedSchools, schoolFilesDeletionJob } from '../modules/schools/jobs.ts';
-import type { QueuedJob } from './queue.ts';
+import { type QueuedJob, unlockAbandonedJobs } from './queue.ts';
 
 interface ScheduledJob {
   name: string;
@@ -45,4 +45,5 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'process_deletion_requests', schedule: '0 1 * * *', run: processDeletionRequests },
   { name: 'process_closed_schools', schedule: '0 1 * * *', run: processClosedSchools },
   { name: 'purge_retained_records', schedule: '0 1 * * *', run: purgeRetainedRecords },
+  { name: 'unlock_abandoned_jobs', schedule: '*/5 * * * *', run: unlockAbandonedJobs },
 ];

@@ -49,12 +49,14 @@ export async function getRegister(
   classId: string,
   date = getSchoolDate(dependencies.clock.getTime()),
 ): Promise<ClassRegister> {
-  const [schoolClass, attendance] = await Promise.all([
+  const range = { startDate: date, endDate: date };
+  const [schoolClass, children] = await Promise.all([
     findClass(dependencies.database, user.schoolId, classId),
-    loadSchoolAttendance(dependencies, user, { startDate: date }),
+    selectEnrolledChildren(dependencies.database, user.schoolId, range, classId),
   ]);
   if (!schoolClass) throw new NotFoundError('classId', classId);
-  return buildRegister(attendance, schoolClass, date);
+  const period = await loadAttendancePeriod(dependencies, user, { ...range, childIds: children.map(({ id }) => id) });
+  return buildRegister({ ...period, children }, schoolClass, date);
 }
 
 export async function getRegisterOverview(dependencies: Dependencies, user: CurrentUser): Promise<RegisterOverview> {

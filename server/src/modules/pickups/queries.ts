@@ -1,7 +1,8 @@
 import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOfOptionalIds } from '../../db/expressions.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children, type ChildRow } from '../../db/tables/children.ts';
 import { classes } from '../../db/tables/classes.ts';
@@ -49,22 +50,24 @@ export async function lockScannedChild(database: Database, childId: string): Pro
   );
 }
 
-/** Returns the newest pickup first, voided ones included. */
-export function selectPickups(
-  database: Database,
-  { schoolId, startDate, endDate, childIds }: AttendanceScope,
-): Promise<PickupRow[]> {
-  return database
+const getPickupsQuery = cachePreparedQuery((database) =>
+  database
     .select()
     .from(pickups)
     .where(
       and(
-        eq(pickups.schoolId, schoolId),
-        between(pickups.date, startDate, endDate),
-        childIds && isAnyOf(pickups.childId, childIds),
+        eq(pickups.schoolId, sql.placeholder('schoolId')),
+        between(pickups.date, sql.placeholder('startDate'), sql.placeholder('endDate')),
+        isAnyOfOptionalIds(pickups.childId, sql.placeholder('childIds')),
       ),
     )
-    .orderBy(desc(pickups.occurredAt));
+    .orderBy(desc(pickups.occurredAt))
+    .prepare('select_pickups'),
+);
+
+/** Returns the newest pickup first, voided ones included. */
+export function selectPickups(database: Database, scope: AttendanceScope): Promise<PickupRow[]> {
+  return getPickupsQuery(database).execute({ childIds: null, ...scope });
 }
 
 export async function findPickup(
