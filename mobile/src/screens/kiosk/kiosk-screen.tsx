@@ -3,6 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ClockConfirmation } from '@/api/types';
 import { Button } from '@/components/button';
@@ -48,12 +49,14 @@ export function KioskScreen(): ReactNode {
       confirmation={confirmation && <ConfirmationCard confirmation={confirmation} />}
       actions={
         <>
-          <Button
-            variant="secondary"
-            icon={ScanLine}
-            label={t('pickups.scan')}
-            onPress={() => router.push('/kiosk/pickup')}
-          />
+          <View style={styles.scanButton}>
+            <Button
+              variant="secondary"
+              icon={ScanLine}
+              label={t('pickups.scan')}
+              onPress={() => router.push('/kiosk/pickup')}
+            />
+          </View>
           <LanguageButton />
           <ExitButton lockedUntil={lockedUntil} />
         </>
@@ -73,3 +76,5 @@ export function KioskScreen(): ReactNode {
     </KioskFrame>
   );
 }
+
+const styles = StyleSheet.create({ scanButton: { flexShrink: 1 } });
