@@ -124,3 +124,11 @@ test('a change of language applies at once', async ({ openApp }) => {
 
   await expect(findText(page, 'My rekening')).toBeVisible();
 });
+
+test('the dev entry signs in to the demo school with one tap', async ({ openApp }) => {
+  const page = await openApp();
+
+  await tapButton(page, 'Principal');
+
+  await expect(page.getByRole('tab', { name: 'Approve' })).toBeVisible();
+});
