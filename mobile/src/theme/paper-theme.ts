@@ -19,5 +19,5 @@ const THEME_OVERRIDES = {
 
 /** Extends Paper's default theme. Importing `MD3LightTheme` instead would put all of Paper into the bundle. */
 export function usePaperTheme(): MD3Theme {
-  return useTheme<MD3Theme>(THEME_OVERRIDES);
+  return useTheme(THEME_OVERRIDES);
 }
