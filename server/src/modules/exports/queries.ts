@@ -2,7 +2,7 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
-import { children,type ChildRow } from '../../db/tables/children.ts';
+import { children, type ChildRow } from '../../db/tables/children.ts';
 import { media, type MediaRow } from '../../db/tables/media.ts';
 import { type ReportPdfRow, reportPdfs } from '../../db/tables/reports.ts';
 import type { TableSelection } from './table-selection.ts';
