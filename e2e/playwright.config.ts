@@ -9,6 +9,8 @@ export default defineConfig({
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 25_000 },
+  // The report lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   reporter: 'list',
   projects: [

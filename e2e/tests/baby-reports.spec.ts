@@ -61,6 +61,8 @@ test('a sleep is started, ended and deleted', async ({ openApp }) => {
   const page = await openTimeline(openApp, school);
   await tapButton(page, 'Sleep');
   await tapButton(page, 'Save');
+  // The form has a "Woke up at" button until it closes.
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await tapButton(page, 'Woke up');
 
   await findText(page, 'Slept').click();
