@@ -33,7 +33,7 @@ export function createApp(dependencies: Dependencies): Express {
     next();
   });
   app.use(express.json({ limit: '1mb' }));
-  app.use(createApiRouter(dependencies).expressRouter);
+  app.use(createApiRouter(dependencies).handleRequest);
   app.use(handleUnknownRoute);
   app.use(createErrorHandler(dependencies.logger));
   return app;

@@ -1,13 +1,13 @@
-import { subtle, type webcrypto } from 'node:crypto';
-
-import { addDays } from 'date-fns';
+import { addDays, getUnixTime } from 'date-fns';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 import type { UserRow } from '../db/tables/users.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from './errors.ts';
 
 const TOKEN_LIFETIME_DAYS = 30;
+const CACHED_TOKEN_COUNT = 5000;
 
 export interface AccessTokenClaims {
   /** The id of a kiosk if `isKiosk` is set, and otherwise of a user. */
@@ -16,16 +16,7 @@ export interface AccessTokenClaims {
   tokenVersion?: number;
 }
 
-const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
-
-/** Given the secret's bytes, jose would import the key again for every token. */
-function getSigningKey(jwtSecret: string): Promise<webcrypto.CryptoKey> {
-  const key =
-    keysBySecret.get(jwtSecret) ??
-    subtle.importKey('raw', Buffer.from(jwtSecret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
-  keysBySecret.set(jwtSecret, key);
-  return key;
-}
+type VerifiedClaims = AccessTokenClaims & { exp: number };
 
 async function signToken({ clock, settings }: Dependencies, claims: AccessTokenClaims): Promise<{ token: string }> {
   const now = clock.getTime();
@@ -33,7 +24,7 @@ async function signToken({ clock, settings }: Dependencies, claims: AccessTokenC
     .setProtectedHeader({ alg: 'HS256' })
     .setIssuedAt(now)
     .setExpirationTime(addDays(now, TOKEN_LIFETIME_DAYS))
-    .sign(await getSigningKey(settings.jwtSecret));
+    .sign(Buffer.from(settings.jwtSecret));
   return { token };
 }
 
@@ -48,13 +39,25 @@ export function issueKioskToken(dependencies: Dependencies, kioskId: string): Pr
   return signToken(dependencies, { sub: kioskId, isKiosk: true });
 }
 
-export async function verifyAccessToken({ clock, settings }: Dependencies, token: string): Promise<AccessTokenClaims> {
+async function verifyAccessToken({ clock, settings }: Dependencies, token: string): Promise<VerifiedClaims> {
   try {
-    const options = { algorithms: ['HS256'], currentDate: clock.getTime() };
-    const { payload } = await jwtVerify<AccessTokenClaims>(token, await getSigningKey(settings.jwtSecret), options);
+    const options = { algorithms: ['HS256'], requiredClaims: ['exp'], currentDate: clock.getTime() };
+    const { payload } = await jwtVerify<VerifiedClaims>(token, Buffer.from(settings.jwtSecret), options);
     return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) throw new ApiError('UNAUTHENTICATED', `Invalid bearer token: ${error.code}`);
     throw error;
   }
+}
+
+/** Checks a token's signature once, and its expiry on every call. */
+export function createTokenVerifier(dependencies: Dependencies): (token: string) => Promise<AccessTokenClaims> {
+  const claimsByToken = new LRUCache<string, VerifiedClaims>({ max: CACHED_TOKEN_COUNT });
+  return async (token) => {
+    const cachedClaims = claimsByToken.get(token);
+    if (cachedClaims && getUnixTime(dependencies.clock.getTime()) < cachedClaims.exp) return cachedClaims;
+    const claims = await verifyAccessToken(dependencies, token);
+    claimsByToken.set(token, claims);
+    return claims;
+  };
 }

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream';
 
-import { type Request, type Response, Router } from 'express';
+import { type Request, type RequestHandler, type Response, Router } from 'express';
 
 import type { Clock } from '../adapters/clock.ts';
 import { assertProfessionalFeatures } from '../modules/plans/plan.ts';
@@ -27,8 +27,9 @@ type RouteRegistrar = <const Definition extends RouteDefinition>(
 
 /** Derives access control, validation, handler types and the OpenAPI entry of a route from one definition. */
 export class ApiRouter {
-  readonly expressRouter = Router();
   readonly operations: Operation[] = [];
+  /** Express tries a router's paths one by one, so each first path segment has a router of its own. */
+  private readonly routersBySegment = new Map<string | undefined, Router>();
 
   readonly get = this.createRegistrar('get');
   readonly post = this.createRegistrar('post');
@@ -41,10 +42,18 @@ export class ApiRouter {
     private readonly clock: Clock,
   ) {}
 
+  readonly handleRequest: RequestHandler = (request, response, next) => {
+    const router = this.routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
+
   private createRegistrar(method: HttpMethod): RouteRegistrar {
     return (path, definition, handler) => {
       this.operations.push({ ...definition, method, path });
-      this.expressRouter[method](path, async (request, response) => {
+      const router = this.routersBySegment.get(getFirstSegment(path)) ?? Router();
+      this.routersBySegment.set(getFirstSegment(path), router);
+      router[method](path, async (request, response) => {
         const caller = await this.authorizeRequest(request, definition);
         const file = definition.maxUploadBytes && (await readUpload(request, response, definition.maxUploadBytes));
         const context = {
@@ -75,6 +84,10 @@ export class ApiRouter {
     if (isProfessional) assertProfessionalFeatures(caller.school, this.clock.getTime());
     return caller;
   }
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/')[1];
 }
 
 function sendResult(response: Response, definition: RouteDefinition, result: unknown): void {

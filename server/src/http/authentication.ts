@@ -6,7 +6,7 @@ import { type UserRow, users } from '../db/tables/users.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Role } from '../lib/enums.ts';
 import { hasSchoolAccess } from '../modules/schools/access.ts';
-import { type AccessTokenClaims, verifyAccessToken } from './access-token.ts';
+import { type AccessTokenClaims, createTokenVerifier } from './access-token.ts';
 import { ApiError } from './errors.ts';
 
 export interface CurrentUser extends UserRow {
@@ -29,6 +29,7 @@ export type Authenticator = (authorizationHeader: string | undefined) => Promise
 
 /** Loads the caller on every request, so a revocation, deactivation, role change or password reset applies at once. */
 export function createAuthenticator(dependencies: Dependencies): Authenticator {
+  const verifyToken = createTokenVerifier(dependencies);
   const userQuery = dependencies.database
     .select({ user: users, school: schools })
     .from(users)
@@ -61,7 +62,7 @@ export function createAuthenticator(dependencies: Dependencies): Authenticator {
   return async (authorizationHeader) => {
     const token = authorizationHeader?.match(/^Bearer (.+)$/)?.[1];
     if (!token) throw new ApiError('UNAUTHENTICATED', 'The Authorization header has no bearer token');
-    const claims = await verifyAccessToken(dependencies, token);
+    const claims = await verifyToken(token);
     const caller = await (claims.isKiosk ? loadKiosk(claims) : loadUser(claims));
     // A 401, unlike a 403, makes the app delete its cached copy of the school's data.
     if (!hasSchoolAccess(caller.school, caller.role)) {

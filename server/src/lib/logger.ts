@@ -1,4 +1,7 @@
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { destination, type DestinationStream, type Logger, pino } from 'pino';
+
+/** One write per line would cost every request a system call. pino flushes the buffer when the process exits. */
+const BUFFERED_OUTPUT = { sync: false, minLength: 8192, periodicFlush: 200 };
 
 interface SerializedError {
   type: string;
@@ -19,6 +22,6 @@ export function serializeError(error: unknown): SerializedError {
 }
 
 /** Log an error under the `error` key, with a message of its own. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError } }, destination);
+export function createLogger(level: string, stream: DestinationStream = destination(BUFFERED_OUTPUT)): Logger {
+  return pino({ level, serializers: { error: serializeError } }, stream);
 }

@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import {
   addDays,
   addHours,
@@ -14,7 +13,10 @@ import {
 } from 'date-fns';
 
 export const SCHOOL_TIME_ZONE_NAME = 'Africa/Johannesburg';
-const SCHOOL_TIME_ZONE = tz(SCHOOL_TIME_ZONE_NAME);
+
+/** South Africa has no daylight saving time, so a constant offset replaces a slow time zone lookup. */
+const UTC_OFFSET_HOURS = 2;
+const UTC_OFFSET = `+0${UTC_OFFSET_HOURS}:00`;
 
 /** Includes both dates. */
 export interface DateRange {
@@ -24,7 +26,7 @@ export interface DateRange {
 
 /** Returns the `YYYY-MM-DD` date in South Africa at `instant`, independent of the process time zone. */
 export function getSchoolDate(instant: Date): string {
-  return formatISO(instant, { representation: 'date', in: SCHOOL_TIME_ZONE });
+  return formatSchoolInstant(instant).slice(0, 10);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
@@ -35,9 +37,9 @@ export function addYearsToDate(date: string, yearCount: number): string {
   return formatISO(addYears(parseISO(date), yearCount), { representation: 'date' });
 }
 
-/** Returns ISO 8601 in South African time. Its offset is constant, which spares an export a time zone lookup per cell. */
+/** Returns ISO 8601 in South African time. */
 export function formatSchoolInstant(instant: Date): string {
-  return `${addHours(instant, 2).toISOString().slice(0, 19)}+02:00`;
+  return `${addHours(instant, UTC_OFFSET_HOURS).toISOString().slice(0, 19)}${UTC_OFFSET}`;
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
@@ -50,12 +52,12 @@ export function getYearOfDate(date: string): number {
 
 /** Returns the `HH:mm` time in South Africa at `instant`. */
 export function getSchoolTime(instant: Date): string {
-  return format(instant, 'HH:mm', { in: SCHOOL_TIME_ZONE });
+  return formatSchoolInstant(instant).slice(11, 16);
 }
 
 /** Returns the instant of a South African `YYYY-MM-DD` date and `HH:mm` time. */
 export function parseSchoolDateTime(date: string, time: string): Date {
-  return new Date(parseISO(`${date}T${time}`, { in: SCHOOL_TIME_ZONE }).getTime());
+  return parseISO(`${date}T${time}${UTC_OFFSET}`);
 }
 
 /** Returns the first and last date of a `YYYY-MM` month. */

@@ -96,6 +96,7 @@ describe('sign-in', () => {
 describe('access token', () => {
   it('expires after 30 days', async () => {
     const principal = await registerPrincipal();
+    await principal.get('/me').expect(200);
 
     clock.setTime('2027-04-01T08:01:00+02:00');
 
