@@ -1,7 +1,7 @@
 import { addMinutes, subDays } from 'date-fns';
 
 import { addDaysToDate, getSchoolDate, parseSchoolDateTime } from '../../src/lib/school-time.ts';
-import { selectMarks } from '../../src/modules/attendance/queries.ts';
+import { selectPeriodRows } from '../../src/modules/attendance/period-query.ts';
 import { listSchoolDays } from '../../src/modules/calendar/school-days.ts';
 import { loadSchoolCalendar } from '../../src/modules/calendar/service.ts';
 import { uploadMedia } from '../../src/modules/media/service.ts';
@@ -58,7 +58,7 @@ function getPickupTime(date: string, index: number): Date {
 async function seedPickupLog(dependencies: DevDependencies, school: SeededSchool, date: string): Promise<void> {
   const { database, clock } = dependencies;
   const { child, teacher } = getDemoChild(school, 'Carli');
-  const marks = await selectMarks(database, { schoolId: child.schoolId, startDate: date, endDate: date });
+  const { marks } = await selectPeriodRows(database, { schoolId: child.schoolId, startDate: date, endDate: date });
   const presentMarks = marks.filter(({ classId, status }) => classId === child.classId && status !== 'absent');
   const people: (Person | undefined)[] = [];
   for (const { childId } of presentMarks.slice(0, PICKUP_COUNT)) {

@@ -19,3 +19,10 @@ export function isAnyOfOptionalIds(column: SQLWrapper, ids: Placeholder): SQL {
 export function hasRow(table: Table, condition: SQL | undefined): SQL<boolean> {
   return sql<boolean>`exists (select from ${table} where ${condition})`;
 }
+
+export function pickColumns<Columns extends Table, Name extends keyof Columns>(
+  table: Columns,
+  names: Name[],
+): Pick<Columns, Name> {
+  return Object.fromEntries(names.map((name) => [name, table[name]])) as Pick<Columns, Name>;
+}

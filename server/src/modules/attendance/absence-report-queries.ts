@@ -1,33 +1,9 @@
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { isAnyOfOptionalIds } from '../../db/expressions.ts';
-import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { type AbsenceReportRow, absenceReports } from '../../db/tables/attendance.ts';
 import { isGuardianOfChild } from '../children/visibility.ts';
-import type { AttendanceScope } from './queries.ts';
-
-const getAbsenceReportsQuery = cachePreparedQuery((database) =>
-  database
-    .select()
-    .from(absenceReports)
-    .where(
-      and(
-        eq(absenceReports.schoolId, sql.placeholder('schoolId')),
-        gte(absenceReports.endDate, sql.placeholder('startDate')),
-        lte(absenceReports.startDate, sql.placeholder('endDate')),
-        isAnyOfOptionalIds(absenceReports.childId, sql.placeholder('childIds')),
-      ),
-    )
-    .orderBy(absenceReports.createdAt)
-    .prepare('select_absence_reports'),
-);
-
-/** Returns the reports that overlap the range, oldest first. */
-export function selectAbsenceReports(database: Database, scope: AttendanceScope): Promise<AbsenceReportRow[]> {
-  return getAbsenceReportsQuery(database).execute({ childIds: null, ...scope });
-}
 
 export function selectOpenAbsenceReports(
   database: Database,

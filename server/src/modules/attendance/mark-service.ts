@@ -2,43 +2,20 @@ import { min } from 'date-fns';
 
 import { claimClientIds } from '../../db/idempotence.ts';
 import type { MarkRow } from '../../db/tables/attendance.ts';
-import type { ChildRow } from '../../db/tables/children.ts';
-import type { ClassRow } from '../../db/tables/classes.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { getSchoolDate, getSchoolTime } from '../../lib/school-time.ts';
-import { selectChildrenByIds } from '../children/queries.ts';
 import { isEnrolledOn } from './enrolment.ts';
 import { notifyOfCorrections } from './notifications.ts';
-import { selectAllClasses, upsertStaffMarks } from './queries.ts';
+import { type MarkTargets, selectMarkTargets, upsertStaffMarks } from './queries.ts';
 import type { MarkResult, NewMark } from './schemas.ts';
 
-interface MarkContext {
-  childrenById: Map<string, ChildRow>;
-  classes: ClassRow[];
-  today: string;
-}
-
-type ValidMark = NewMark & { classId: string; errorCode?: undefined };
-
-function validateMark(mark: NewMark, { childrenById, classes, today }: MarkContext): ValidMark | Required<MarkResult> {
-  const { clientId, childId, date } = mark;
-  const child = childrenById.get(childId);
-  const schoolClass = classes.find(({ id }) => id === (mark.classId ?? child?.classId));
-  if (!child || !schoolClass) return { clientId, errorCode: 'NOT_FOUND' };
-  if (date > today) return { clientId, errorCode: 'DATE_IN_FUTURE' };
-  if (!isEnrolledOn(child, date)) return { clientId, errorCode: 'CHILD_NOT_ENROLLED' };
-  return { ...mark, classId: schoolClass.id };
-}
-
-/** Keeps the latest mark of each child and date, in the order that `upsertStaffMarks` applies to stored marks. */
-function pickLatestMarks(marks: ValidMark[]): ValidMark[] {
-  const sortedMarks = marks.toSorted(
-    (first, second) =>
-      Date.parse(first.markedAt) - Date.parse(second.markedAt) || first.clientId.localeCompare(second.clientId),
-  );
-  return [...new Map(sortedMarks.map((mark) => [`${mark.childId}:${mark.date}`, mark])).values()];
+interface ValidMark {
+  clientId: string;
+  /** The mark's `markedAt` before clamping, which still orders two marks from a phone whose clock is ahead. */
+  timestamp: number;
+  row: MarkRow;
 }
 
 /** A late mark without a time takes the time at which it was made, if that was on its own date. */
@@ -47,16 +24,48 @@ function resolveTime({ status, time, date }: NewMark, markedAt: Date): string | 
   return time ?? (status === 'late' && getSchoolDate(markedAt) === date ? getSchoolTime(markedAt) : null);
 }
 
-function buildMarkRow(mark: ValidMark, user: CurrentUser, now: Date): MarkRow {
+function buildMarkRow(mark: NewMark, classId: string, user: CurrentUser, now: Date): MarkRow {
+  const { clientId, childId, date, status } = mark;
   const markedAt = min([mark.markedAt, now]);
   return {
-    ...mark,
     schoolId: user.schoolId,
+    childId,
+    date,
+    classId,
+    status,
+    time: resolveTime(mark, markedAt),
+    reason: status === 'absent' ? (mark.reason ?? null) : null,
     markedBy: user.id,
     markedAt,
-    time: resolveTime(mark, markedAt),
-    reason: mark.status === 'absent' ? (mark.reason ?? null) : null,
+    clientId,
   };
+}
+
+function validateMarks(
+  marks: NewMark[],
+  { children, classes }: MarkTargets,
+  user: CurrentUser,
+  now: Date,
+): (ValidMark | Required<MarkResult>)[] {
+  const childrenById = new Map(children.map((child) => [child.id, child]));
+  const today = getSchoolDate(now);
+  return marks.map((mark) => {
+    const { clientId, childId, date } = mark;
+    const child = childrenById.get(childId);
+    const schoolClass = classes.find(({ id }) => id === (mark.classId ?? child?.classId));
+    if (!child || !schoolClass) return { clientId, errorCode: 'NOT_FOUND' };
+    if (date > today) return { clientId, errorCode: 'DATE_IN_FUTURE' };
+    if (!isEnrolledOn(child, date)) return { clientId, errorCode: 'CHILD_NOT_ENROLLED' };
+    return { clientId, timestamp: Date.parse(mark.markedAt), row: buildMarkRow(mark, schoolClass.id, user, now) };
+  });
+}
+
+/** Keeps the latest mark of each child and date, in the order that `upsertStaffMarks` applies to stored marks. */
+function pickLatestRows(marks: ValidMark[]): MarkRow[] {
+  const sortedMarks = marks.toSorted(
+    (first, second) => first.timestamp - second.timestamp || first.clientId.localeCompare(second.clientId),
+  );
+  return [...new Map(sortedMarks.map(({ row }) => [`${row.childId}:${row.date}`, row])).values()];
 }
 
 /** Each mark is accepted or rejected on its own. The request is a 404 only if none of its children is visible. */
@@ -65,27 +74,17 @@ export async function saveMarks(
   user: CurrentUser,
   marks: NewMark[],
 ): Promise<{ results: MarkResult[] }> {
-  const now = dependencies.clock.getTime();
   const childIds = [...new Set(marks.map((mark) => mark.childId))];
-  const [children, classes] = await Promise.all([
-    selectChildrenByIds(dependencies.database, user, childIds),
-    selectAllClasses(dependencies.database, user.schoolId),
-  ]);
-  if (children.length === 0) throw new NotFoundError('childId', childIds.join());
+  const targets = await selectMarkTargets(dependencies.database, user.schoolId, childIds);
+  if (targets.children.length === 0) throw new NotFoundError('childId', childIds.join());
 
-  const context = {
-    childrenById: new Map(children.map((child) => [child.id, child])),
-    classes,
-    today: getSchoolDate(now),
-  };
-  const results = marks.map((mark) => validateMark(mark, context));
-  const validMarks = results.filter((result) => result.errorCode === undefined);
+  const results = validateMarks(marks, targets, user, dependencies.clock.getTime());
+  const validMarks = results.filter((result) => 'row' in result);
 
   await runInTransaction(dependencies, async (transaction) => {
     const clientIds = validMarks.map((mark) => mark.clientId);
     const claimedIds = await claimClientIds(transaction.database, user.schoolId, clientIds);
-    const newMarks = pickLatestMarks(validMarks.filter((mark) => claimedIds.has(mark.clientId)));
-    const rows = newMarks.map((mark) => buildMarkRow(mark, user, now));
+    const rows = pickLatestRows(validMarks.filter((mark) => claimedIds.has(mark.clientId)));
     await notifyOfCorrections(transaction, await upsertStaffMarks(transaction.database, rows));
   });
   return { results };

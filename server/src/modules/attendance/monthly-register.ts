@@ -8,10 +8,9 @@ import type { ClosedDay } from '../calendar/schemas.ts';
 import { disambiguateClassNames } from '../classes/school-year.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import type { CellType } from './cell-types.ts';
-import type { ChildDay } from './period.ts';
-import { type EnrolledChild, selectAllClasses } from './queries.ts';
+import { type ChildDay, loadAttendancePeriod } from './period.ts';
+import type { EnrolledChild } from './period-query.ts';
 import { countStatuses } from './rates.ts';
-import { loadSchoolAttendance } from './register-service.ts';
 import type { AttendanceFilter, StatusCounts } from './schemas.ts';
 
 export interface MonthlyRow {
@@ -64,10 +63,8 @@ export async function loadMonthlyRegister(
   const today = getSchoolDate(dependencies.clock.getTime());
   const range = getMonthRange(month ?? getMonthOfDate(today));
   const language = getOutputLanguage(school, userLanguage);
-  const [classes, attendance] = await Promise.all([
-    selectAllClasses(dependencies.database, school.id),
-    loadSchoolAttendance(dependencies, { school, language }, range),
-  ]);
+  const attendance = await loadAttendancePeriod(dependencies, { school, language }, range);
+  const { classes } = attendance;
   const selectedClass = classes.find(({ id }) => id === classId);
   if (classId && !selectedClass) throw new NotFoundError('classId', classId);
 

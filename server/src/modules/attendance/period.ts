@@ -1,18 +1,20 @@
-import type { AbsenceReportRow, MarkRow } from '../../db/tables/attendance.ts';
-import type { PickupRow } from '../../db/tables/pickups.ts';
-import type { RolloverMoveRow } from '../../db/tables/rollovers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { groupBy } from '../../lib/group-by.ts';
 import { isDateInRange } from '../../lib/school-time.ts';
 import type { ClosedDay } from '../calendar/schemas.ts';
 import { listClosedDays } from '../calendar/school-days.ts';
-import { loadSchoolCalendar } from '../calendar/service.ts';
-import { selectPickups } from '../pickups/queries.ts';
-import { selectRolloverMoves } from '../rollovers/queries.ts';
-import { selectAbsenceReports } from './absence-report-queries.ts';
 import { type Enrolment, isEnrolledOn } from './enrolment.ts';
-import { type AttendanceScope, selectMarks } from './queries.ts';
+import {
+  type EnrolledChild,
+  type PeriodClass,
+  type PeriodMark,
+  type PeriodMove,
+  type PeriodPickup,
+  type PeriodReport,
+  type PeriodScope,
+  selectPeriodRows,
+} from './period-query.ts';
 import type { Attendance, AttendanceDay } from './schemas.ts';
 
 export interface ChildDay extends AttendanceDay {
@@ -25,37 +27,33 @@ export interface ChildDay extends AttendanceDay {
 
 /** The marks, absence reports, pickups and closed days of a date range. */
 export interface AttendancePeriod {
+  /** Includes archived classes, which past marks name. */
+  classes: PeriodClass[];
+  /** Those who were enrolled during the range, also if they have since been archived. */
+  children: EnrolledChild[];
   closedDays: ClosedDay[];
   getDay(child: Enrolment, date: string): ChildDay;
 }
 
-const UNMARKED: Attendance = {
-  status: null,
-  source: null,
-  isAutomatic: false,
-  time: null,
-  reason: null,
-  note: null,
-  markedAt: null,
-  pickup: null,
-};
+type Resolution = Omit<Attendance, 'isAutomatic' | 'pickup'>;
+
+const UNMARKED: Resolution = { status: null, source: null, time: null, reason: null, note: null, markedAt: null };
 
 /** A staff member's mark takes precedence over a guardian's report, and a report over an automatic mark. */
-function resolveAttendance(mark: MarkRow | undefined, report: AbsenceReportRow | undefined): Attendance {
+function resolveAttendance(mark: PeriodMark | undefined, report: PeriodReport | undefined): Resolution {
   if (mark?.markedBy) {
     const { status, time, markedAt } = mark;
-    const absence = status === 'absent' && {
-      reason: mark.reason ?? report?.reason ?? null,
-      note: report?.note ?? null,
-    };
-    return { ...UNMARKED, ...absence, source: 'staff', status, time, markedAt };
+    const isAbsent = status === 'absent';
+    const reason = isAbsent ? (mark.reason ?? report?.reason ?? null) : null;
+    const note = isAbsent ? (report?.note ?? null) : null;
+    return { status, source: 'staff', time, reason, note, markedAt };
   }
   if (report) return { ...UNMARKED, source: 'guardian', status: 'absent', reason: report.reason, note: report.note };
-  return mark ? { ...UNMARKED, source: 'automatic', status: mark.status, isAutomatic: true } : UNMARKED;
+  return mark ? { ...UNMARKED, source: 'automatic', status: mark.status } : UNMARKED;
 }
 
 /** A present or late mark that was made after the pickup means that the child is back. */
-function resolvePickup(mark: MarkRow | undefined, latestPickup: PickupRow | undefined): Attendance['pickup'] {
+function resolvePickup(mark: PeriodMark | undefined, latestPickup: PeriodPickup | undefined): Attendance['pickup'] {
   if (!latestPickup) return null;
   const hasReturned = mark !== undefined && mark.status !== 'absent' && mark.markedAt > latestPickup.occurredAt;
   return hasReturned ? null : latestPickup;
@@ -64,8 +62,8 @@ function resolvePickup(mark: MarkRow | undefined, latestPickup: PickupRow | unde
 function resolveClassIds(
   child: Enrolment,
   date: string,
-  mark: MarkRow | undefined,
-  moves: RolloverMoveRow[] = [],
+  mark: PeriodMark | undefined,
+  moves: PeriodMove[] = [],
 ): Pick<ChildDay, 'classId' | 'activeClassId'> {
   const classId = mark?.classId ?? moves.find((move) => date <= move.date)?.fromClassId ?? child.classId;
   const isRolledOver = moves.some((move) => move.fromClassId === classId && move.date <= date);
@@ -73,19 +71,13 @@ function resolveClassIds(
 }
 
 export async function loadAttendancePeriod(
-  dependencies: Dependencies,
+  { database }: Dependencies,
   { school, language }: Pick<CurrentUser, 'school' | 'language'>,
-  range: Omit<AttendanceScope, 'schoolId'>,
+  scope: Omit<PeriodScope, 'schoolId'>,
 ): Promise<AttendancePeriod> {
-  const scope = { ...range, schoolId: school.id };
-  const [calendar, marks, reports, pickups, moves] = await Promise.all([
-    loadSchoolCalendar(dependencies, school),
-    selectMarks(dependencies.database, scope),
-    selectAbsenceReports(dependencies.database, scope),
-    selectPickups(dependencies.database, scope),
-    selectRolloverMoves(dependencies.database, scope),
-  ]);
-  const closedDays = listClosedDays(calendar, range, language);
+  const rows = await selectPeriodRows(database, { schoolId: school.id, ...scope });
+  const { classes, closures, children, marks, reports, pickups, moves } = rows;
+  const closedDays = listClosedDays({ openWeekdays: school.openWeekdays, closures }, scope, language);
   const marksByChild = groupBy(marks, (mark) => mark.childId);
   const reportsByChild = groupBy(reports, (report) => report.childId);
   const pickupsByChild = groupBy(pickups, (pickup) => pickup.childId);
@@ -96,14 +88,28 @@ export async function loadAttendancePeriod(
     const closedDay = closedDays.find((day) => day.date === date) ?? null;
     const mark = marksByChild.get(child.id)?.find((candidate) => candidate.date === date);
     const report = reportsByChild.get(child.id)?.findLast((candidate) => isDateInRange(date, candidate));
-    const attendance = isEnrolled ? resolveAttendance(mark, closedDay ? undefined : report) : UNMARKED;
-    const latestPickup = pickupsByChild
-      .get(child.id)
-      ?.find((candidate) => candidate.date === date && !candidate.voidedAt);
-    const pickup = resolvePickup(mark, latestPickup);
-    const classIds = resolveClassIds(child, date, mark, movesByChild.get(child.id));
-    return { childId: child.id, ...classIds, date, isEnrolled, closedDay, ...attendance, pickup };
+    const latestPickup = pickupsByChild.get(child.id)?.find((candidate) => candidate.date === date);
+    const { status, source, time, reason, note, markedAt } = isEnrolled
+      ? resolveAttendance(mark, closedDay ? undefined : report)
+      : UNMARKED;
+    const { classId, activeClassId } = resolveClassIds(child, date, mark, movesByChild.get(child.id));
+    return {
+      childId: child.id,
+      classId,
+      activeClassId,
+      date,
+      isEnrolled,
+      closedDay,
+      status,
+      source,
+      isAutomatic: source === 'automatic',
+      time,
+      reason,
+      note,
+      markedAt,
+      pickup: resolvePickup(mark, latestPickup),
+    };
   }
 
-  return { closedDays, getDay };
+  return { classes, children, closedDays, getDay };
 }

@@ -3,7 +3,7 @@ import { addDaysToDate, getWeekday } from '../../lib/school-time.ts';
 
 type HolidayKey = keyof typeof calendar.holidays;
 
-interface StatutoryHoliday {
+export interface StatutoryHoliday {
   key: HolidayKey;
   date: string;
   /** True for the Monday after a holiday that falls on a Sunday. */

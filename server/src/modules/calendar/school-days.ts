@@ -2,24 +2,30 @@ import type { ClosureRow } from '../../db/tables/closures.ts';
 import { getTranslator } from '../../i18n/translator.ts';
 import type { Language } from '../../lib/enums.ts';
 import { type DateRange, getWeekday, getYearOfDate, isDateInRange, listDates } from '../../lib/school-time.ts';
-import { getObservedDate, getStatutoryHolidays } from './public-holidays.ts';
+import { getObservedDate, getStatutoryHolidays, type StatutoryHoliday } from './public-holidays.ts';
 import type { ClosedDay } from './schemas.ts';
+
+type Closure = Omit<ClosureRow, 'id' | 'schoolId'>;
 
 export interface SchoolCalendar {
   /** ISO weekdays: Monday is 1. */
   openWeekdays: number[];
-  closures: ClosureRow[];
+  closures: Closure[];
 }
 
-function isDateInClosure(date: string, closure: ClosureRow): boolean {
+function isDateInClosure(date: string, closure: Closure): boolean {
   if (isDateInRange(date, closure)) return true;
   return closure.type === 'public_holiday' && getObservedDate(closure.endDate) === date;
+}
+
+function findStatutoryHoliday(date: string): StatutoryHoliday | undefined {
+  return getStatutoryHolidays(getYearOfDate(date)).find((holiday) => holiday.date === date);
 }
 
 /** Covers the statutory holidays and the proclaimed ones that the principal added. */
 export function isPublicHoliday({ closures }: SchoolCalendar, date: string): boolean {
   return (
-    getStatutoryHolidays(getYearOfDate(date)).some((holiday) => holiday.date === date) ||
+    findStatutoryHoliday(date) !== undefined ||
     closures.some((closure) => closure.type === 'public_holiday' && isDateInClosure(date, closure))
   );
 }
@@ -36,21 +42,22 @@ export function listSchoolDays(calendar: SchoolCalendar, range: DateRange): stri
   return listDates(range).filter((date) => isSchoolDay(calendar, date));
 }
 
-export function listNamedHolidays(year: number, language: Language): { date: string; name: string }[] {
+function getHolidayName({ key, isObserved }: StatutoryHoliday, language: Language): string {
   const t = getTranslator(language);
-  return getStatutoryHolidays(year).map(({ key, date, isObserved }) => {
-    const name = t(`calendar.holidays.${key}`);
-    return { date, name: isObserved ? t('calendar.observed', { name }) : name };
-  });
+  const name = t(`calendar.holidays.${key}`);
+  return isObserved ? t('calendar.observed', { name }) : name;
+}
+
+export function listNamedHolidays(year: number, language: Language): { date: string; name: string }[] {
+  return getStatutoryHolidays(year).map((holiday) => ({ date: holiday.date, name: getHolidayName(holiday, language) }));
 }
 
 export function listClosedDays(calendar: SchoolCalendar, range: DateRange, language: Language): ClosedDay[] {
-  const closedDates = listDates(range).filter((date) => !isSchoolDay(calendar, date));
-  const holidays = [...new Set(closedDates.map(getYearOfDate))].flatMap((year) => listNamedHolidays(year, language));
-  return closedDates.map((date) => {
-    const cause =
-      holidays.find((holiday) => holiday.date === date) ??
-      calendar.closures.find((closure) => isDateInClosure(date, closure));
-    return { date, name: cause?.name ?? null };
-  });
+  return listDates(range)
+    .filter((date) => !isSchoolDay(calendar, date))
+    .map((date) => {
+      const holiday = findStatutoryHoliday(date);
+      const closure = calendar.closures.find((candidate) => isDateInClosure(date, candidate));
+      return { date, name: holiday ? getHolidayName(holiday, language) : (closure?.name ?? null) };
+    });
 }

@@ -36,7 +36,7 @@ export async function getCalendarYear(
   user: CurrentUser,
   year: number,
 ): Promise<CalendarYear> {
-  const { closures } = await loadSchoolCalendar(dependencies, user.school);
+  const closures = await selectClosures(dependencies.database, [user.schoolId]);
   return {
     closures: closures.filter(
       ({ startDate, endDate }) => getYearOfDate(startDate) <= year && year <= getYearOfDate(endDate),

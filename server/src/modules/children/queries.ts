@@ -19,8 +19,8 @@ export interface Child extends ChildRow {
 }
 
 /** The thumbnail of the profile photo, for a query on `children`. It is null without photo consent. */
-export const childPhotoUrl: SQL<string | null> =
-  sql`case when ${children.hasPhotoConsent} then ${children.photoMediaId} end`.mapWith(buildThumbnailUrl);
+export const childPhotoUrl = sql<string | null>`case when ${children.hasPhotoConsent}
+  then replace(${buildThumbnailUrl(':mediaId')}, ':mediaId', ${children.photoMediaId}::text) end`;
 
 function selectVisibleChildren(database: Database, user: UserRow, condition: SQL | undefined): Promise<Child[]> {
   return database

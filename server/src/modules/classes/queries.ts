@@ -21,13 +21,13 @@ const getClassQuery = cachePreparedQuery((database) =>
 
 const ageBandIndex = sql`array_position(${sql.param(AGE_BANDS)}::text[], ${classes.ageBand})`;
 
-/** Returns the user's own class first, then the others from youngest to oldest. */
-export function selectClassSummaries(database: Database, user: UserRow): Promise<ClassSummary[]> {
-  const isOwnClass = sql<boolean>`${classes.id} is not distinct from ${user.classId}`;
+const getClassSummariesQuery = cachePreparedQuery((database) => {
+  const schoolId = sql.placeholder('schoolId');
+  const isOwnClass = sql<boolean>`${classes.id} is not distinct from ${sql.placeholder('classId')}`;
   const staffNames = database
     .select({ name: users.name })
     .from(users)
-    .where(and(eq(users.schoolId, user.schoolId), eq(users.classId, classes.id), eq(users.status, 'active')))
+    .where(and(eq(users.schoolId, schoolId), eq(users.classId, classes.id), eq(users.status, 'active')))
     .orderBy(users.name);
   return database
     .select({
@@ -37,8 +37,14 @@ export function selectClassSummaries(database: Database, user: UserRow): Promise
       staffNames: sql<string[]>`array${staffNames}`,
     })
     .from(classes)
-    .where(and(eq(classes.schoolId, user.schoolId), eq(classes.isArchived, false)))
-    .orderBy(sql`${isOwnClass} desc`, classes.year, ageBandIndex, collateAlphabetically(classes.name));
+    .where(and(eq(classes.schoolId, schoolId), eq(classes.isArchived, false)))
+    .orderBy(sql`${isOwnClass} desc`, classes.year, ageBandIndex, collateAlphabetically(classes.name))
+    .prepare('select_class_summaries');
+});
+
+/** Returns the user's own class first, then the others from youngest to oldest. */
+export function selectClassSummaries(database: Database, { schoolId, classId }: UserRow): Promise<ClassSummary[]> {
+  return getClassSummariesQuery(database).execute({ schoolId, classId });
 }
 
 export function selectOpenClasses(database: Database, schoolId: string): Promise<ClassRow[]> {

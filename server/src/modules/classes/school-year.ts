@@ -14,7 +14,7 @@ export function isBabyAgeBand(ageBand: AgeBand): boolean {
 }
 
 /** The month of a rollover can list two classes of one name. The later one gets its year appended. */
-export function disambiguateClassNames(classes: ClassRow[]): ClassRow[] {
+export function disambiguateClassNames<Class extends Pick<ClassRow, 'name' | 'year'>>(classes: Class[]): Class[] {
   return classes.map((schoolClass) => {
     const { name, year } = schoolClass;
     const isAmbiguous = classes.some((other) => other.name === name && other.year < year);

@@ -2,10 +2,10 @@ import { differenceInDays } from 'date-fns';
 
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
+import { getSchoolDate } from '../../lib/school-time.ts';
 import { listAssessments } from '../assessments/list-service.ts';
 import { getTermProgress, sumReportCounts } from '../assessments/progress-service.ts';
-import { getRegisterOverview } from '../attendance/register-service.ts';
-import { selectOpenClasses } from '../classes/queries.ts';
+import { buildRegisterOverview, loadOverviewPeriod } from '../attendance/register-service.ts';
 import { countGuardianLinks } from '../guardians/queries.ts';
 import { getPlanStatus } from '../plans/plan.ts';
 import { getPlanUsage } from '../plans/service.ts';
@@ -21,16 +21,16 @@ const SETUP_PERIOD_DAYS = 30;
 async function getSetupChecklist(
   dependencies: Dependencies,
   { role, school }: CurrentUser,
+  classCount: number,
 ): Promise<SetupChecklist | null> {
   const { database, clock } = dependencies;
   if (role !== 'principal' || differenceInDays(clock.getTime(), school.createdAt) > SETUP_PERIOD_DAYS) return null;
-  const [classes, usage, guardianLinkCount] = await Promise.all([
-    selectOpenClasses(database, school.id),
+  const [usage, guardianLinkCount] = await Promise.all([
     getPlanUsage(dependencies, school.id),
     countGuardianLinks(database, school.id),
   ]);
   const checklist = {
-    hasClass: classes.length > 0,
+    hasClass: classCount > 0,
     hasChild: usage.children > 0,
     hasTeacher: usage.teachers > 0,
     hasGuardian: guardianLinkCount > 0,
@@ -41,24 +41,19 @@ async function getSetupChecklist(
 
 export async function getStaffHome(dependencies: Dependencies, user: CurrentUser): Promise<StaffHome> {
   const isPrincipal = user.role === 'principal';
-  const [
-    { classes, ...currentTerm },
-    returnedAssessments,
-    approvalCount,
-    setupChecklist,
-    attendance,
-    redFlagCount,
-    care,
-    staffing,
-  ] = await Promise.all([
-    getTermProgress(dependencies, user),
-    listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
-    isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
-    getSetupChecklist(dependencies, user),
-    getRegisterOverview(dependencies, user),
-    countUnresolvedRedFlags(dependencies.database, user.schoolId),
-    getStaffCare(dependencies, user),
-    getStaffingOverview(dependencies, user),
+  const date = getSchoolDate(dependencies.clock.getTime());
+  const [{ classes, ...currentTerm }, period, returnedAssessments, approvalCount, redFlagCount, care] =
+    await Promise.all([
+      getTermProgress(dependencies, user),
+      loadOverviewPeriod(dependencies, user, date),
+      listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
+      isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
+      countUnresolvedRedFlags(dependencies.database, user.schoolId),
+      getStaffCare(dependencies, user),
+    ]);
+  const [setupChecklist, staffing] = await Promise.all([
+    getSetupChecklist(dependencies, user, classes.length),
+    getStaffingOverview(dependencies, user, { date, classes, period }),
   ]);
   const ownClass = isPrincipal ? undefined : classes.find((schoolClass) => schoolClass.isOwnClass);
   return {
@@ -72,7 +67,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     care,
     returnedAssessments: returnedAssessments.items,
     setupChecklist,
-    attendance,
+    attendance: buildRegisterOverview(period, user, date),
     staffing,
   };
 }

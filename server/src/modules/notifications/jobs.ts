@@ -28,6 +28,6 @@ export const notificationPushJob: QueuedJob<{ notificationId: string }> = {
     const notification = await findDeliverableNotification(database, notificationId);
     if (!notification || !hasSchoolAccess(notification.school, notification.user.role)) return;
     const { title, body } = formatNotification(notification, notification.user.language);
-    await pushSender?.send(notification.userId, title, body, notification.refId);
+    await pushSender?.send(notification.user.id, title, body, notification.refId);
   },
 };

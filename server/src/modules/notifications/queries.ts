@@ -1,7 +1,8 @@
-import { and, count, desc, eq, getTableColumns, inArray, lt, ne, not, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, lt, ne, not, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { isAnyOf } from '../../db/expressions.ts';
+import { isAnyOf, pickColumns } from '../../db/expressions.ts';
+import { selectJsonRows } from '../../db/json-rows.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
 import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
@@ -15,9 +16,23 @@ import { isHiddenReportId } from '../reports/restriction.ts';
 import type { NotificationFilter } from './schemas.ts';
 
 export type NewNotification = typeof notifications.$inferInsert;
-type NotificationWithChild = NotificationRow & { childName: string | null };
+type ListedNotification = Omit<NotificationRow, 'schoolId' | 'userId' | 'audience' | 'deduplicationKey'> & {
+  childName: string | null;
+};
 
-const notificationColumns = { ...getTableColumns(notifications), childName: children.firstName };
+const listedColumns = {
+  ...pickColumns(notifications, [
+    'id',
+    'sequenceNumber',
+    'notificationType',
+    'refId',
+    'childId',
+    'params',
+    'isRead',
+    'createdAt',
+  ]),
+  childName: sql<string | null>`${children.firstName}`,
+};
 
 /** A condition on `notifications` joined to `users`: the recipient still has the role or guardian link. */
 const hasAudienceRole = or(
@@ -28,30 +43,30 @@ const hasAudienceRole = or(
 
 const isRecipientInAudience = and(hasAudienceRole, not(isHiddenReportId(notifications.refId, users)));
 
-const getNotificationPageQuery = cachePreparedQuery((database) =>
-  database
-    .select(notificationColumns)
-    .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .leftJoin(children, eq(children.id, notifications.childId))
-    .where(
-      and(
-        eq(notifications.userId, sql.placeholder('userId')),
-        isRecipientInAudience,
-        lt(notifications.sequenceNumber, sql.placeholder('cursor')),
-      ),
-    )
-    .orderBy(desc(notifications.sequenceNumber))
-    .limit(PAGE_SIZE + 1)
-    .prepare('select_notification_page'),
-);
+const getNotificationPageQuery = cachePreparedQuery((database) => {
+  const rows = selectJsonRows(listedColumns, {
+    from: sql`${notifications} left join ${children} on ${eq(children.id, notifications.childId)}`,
+    where: and(
+      eq(notifications.userId, users.id),
+      isRecipientInAudience,
+      lt(notifications.sequenceNumber, sql.placeholder('cursor')),
+    ),
+    orderBy: [desc(notifications.sequenceNumber)],
+    limit: PAGE_SIZE + 1,
+  });
+  return database
+    .select({ rows })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('select_notification_page');
+});
 
-export function selectNotificationPage(
+export async function selectNotificationPage(
   database: Database,
   userId: string,
   cursor = Number.MAX_SAFE_INTEGER,
-): Promise<NotificationWithChild[]> {
-  return getNotificationPageQuery(database).execute({ userId, cursor });
+): Promise<ListedNotification[]> {
+  return getSingleRow(await getNotificationPageQuery(database).execute({ userId, cursor })).rows;
 }
 
 const getUnreadCountQuery = cachePreparedQuery((database) =>
@@ -70,9 +85,9 @@ export async function countUnreadNotifications(database: Database, userId: strin
 export async function findDeliverableNotification(
   database: Database,
   notificationId: string,
-): Promise<(NotificationWithChild & { user: UserRow; school: SchoolRow }) | undefined> {
+): Promise<(ListedNotification & { user: UserRow; school: SchoolRow }) | undefined> {
   const [row] = await database
-    .select({ ...notificationColumns, user: users, school: schools })
+    .select({ ...listedColumns, user: users, school: schools })
     .from(notifications)
     .innerJoin(users, eq(users.id, notifications.userId))
     .innerJoin(schools, eq(schools.id, notifications.schoolId))
@@ -147,13 +162,23 @@ export function selectClassStaffIds(
     .where(and(isAnyOf(users.schoolId, schoolIds), inArray(users.role, STAFF_ROLES), eq(users.status, 'active')));
 }
 
+const getRecipientIdsQuery = cachePreparedQuery((database) =>
+  database
+    .select({ userId: notifications.userId, deduplicationKey: notifications.deduplicationKey })
+    .from(notifications)
+    .where(
+      and(
+        isAnyOf(notifications.childId, sql.placeholder('childIds')),
+        isAnyOf(notifications.deduplicationKey, sql.placeholder('deduplicationKeys')),
+      ),
+    )
+    .prepare('select_recipient_ids'),
+);
+
 export function selectRecipientIds(
   database: Database,
   childIds: string[],
   deduplicationKeys: string[],
 ): Promise<Pick<NotificationRow, 'userId' | 'deduplicationKey'>[]> {
-  return database
-    .select({ userId: notifications.userId, deduplicationKey: notifications.deduplicationKey })
-    .from(notifications)
-    .where(and(isAnyOf(notifications.childId, childIds), isAnyOf(notifications.deduplicationKey, deduplicationKeys)));
+  return getRecipientIdsQuery(database).execute({ childIds, deduplicationKeys });
 }

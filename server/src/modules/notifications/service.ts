@@ -10,8 +10,13 @@ export async function listNotifications(
   user: CurrentUser,
   cursor?: number,
 ): Promise<Page<UserNotification>> {
-  const rows = await selectNotificationPage(database, user.id, cursor);
-  return createPage(rows.map((row) => ({ ...row, ...formatNotification(row, user.language) })));
+  const { items: rows, nextCursor } = createPage(await selectNotificationPage(database, user.id, cursor));
+  const items = rows.map((row) => {
+    const { id, notificationType, refId, childId, isRead, createdAt } = row;
+    const { title, body } = formatNotification(row, user.language);
+    return { id, notificationType, refId, childId, title, body, isRead, createdAt };
+  });
+  return { items, nextCursor };
 }
 
 export async function getUnreadCount({ database }: Dependencies, user: CurrentUser): Promise<{ unreadCount: number }> {

@@ -1,8 +1,7 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { isAnyOf, isAnyOfOptionalIds } from '../../db/expressions.ts';
-import { cachePreparedQuery } from '../../db/prepared-queries.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import { splitIntoInsertBatches } from '../../db/rows.ts';
 import { children, type ChildRow } from '../../db/tables/children.ts';
 import { type RolloverMoveRow, rolloverMoves, type RolloverRow, rollovers } from '../../db/tables/rollovers.ts';
@@ -19,28 +18,6 @@ export async function insertRollover(
 ): Promise<void> {
   await database.insert(rollovers).values(rollover);
   for (const batch of splitIntoInsertBatches(moves)) await database.insert(rolloverMoves).values(batch);
-}
-
-const getRolloverMovesQuery = cachePreparedQuery((database) =>
-  database
-    .select()
-    .from(rolloverMoves)
-    .where(
-      and(
-        eq(rolloverMoves.schoolId, sql.placeholder('schoolId')),
-        isAnyOfOptionalIds(rolloverMoves.childId, sql.placeholder('childIds')),
-      ),
-    )
-    .orderBy(rolloverMoves.date)
-    .prepare('select_rollover_moves'),
-);
-
-/** Returns the earliest move first. */
-export function selectRolloverMoves(
-  database: Database,
-  { schoolId, childIds }: { schoolId: string; childIds?: string[] },
-): Promise<RolloverMoveRow[]> {
-  return getRolloverMovesQuery(database).execute({ schoolId, childIds });
 }
 
 export async function updateChildRows(

@@ -1,22 +1,17 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
-import { getSchoolDate } from '../../lib/school-time.ts';
 import { listLeave } from '../leave/service.ts';
 import { hasProfessionalFeatures } from '../plans/plan.ts';
 import { listExpiringQualifications } from '../qualifications/service.ts';
-import { selectStaffPresence } from '../ratios/queries.ts';
-import { getRatios } from '../ratios/service.ts';
+import { selectStaffPresence, type StaffPresence } from '../ratios/queries.ts';
+import { buildRatios, type RatioInput } from '../ratios/service.ts';
 import { getScheduleDay } from '../schedule/service.ts';
 import { canSeeEmployee } from '../staff/employee-service.ts';
 import { getEventType } from '../timekeeping/pairing.ts';
 import type { StaffingOverview } from './schemas.ts';
 
-async function findLastClockEvent(
-  { database, clock }: Dependencies,
-  user: CurrentUser,
-): Promise<StaffingOverview['lastClockEvent']> {
-  const staff = await selectStaffPresence(database, user.schoolId, clock.getTime());
-  const clockTimes = staff.find((member) => member.userId === user.id)?.clockTimes ?? [];
+function findLastClockEvent(staffPresence: StaffPresence[], userId: string): StaffingOverview['lastClockEvent'] {
+  const clockTimes = staffPresence.find((member) => member.userId === userId)?.clockTimes ?? [];
   const time = clockTimes.at(-1);
   return time ? { time, eventType: getEventType(clockTimes.length - 1) } : null;
 }
@@ -25,20 +20,20 @@ async function findLastClockEvent(
 export async function getStaffingOverview(
   dependencies: Dependencies,
   user: CurrentUser,
+  { date, classes, period }: Omit<RatioInput, 'staffPresence'>,
 ): Promise<StaffingOverview | null> {
   const now = dependencies.clock.getTime();
   if (!hasProfessionalFeatures(user.school, now)) return null;
-  const [workday, lastClockEvent, ratios, pendingLeave, qualifications] = await Promise.all([
-    getScheduleDay(dependencies, user, getSchoolDate(now)),
-    findLastClockEvent(dependencies, user),
-    getRatios(dependencies, user),
+  const [workday, staffPresence, pendingLeave, qualifications] = await Promise.all([
+    getScheduleDay(dependencies, user, date),
+    selectStaffPresence(dependencies.database, user.schoolId, now),
     user.role === 'principal' ? listLeave(dependencies, user, { status: 'pending' }) : { items: [] },
     listExpiringQualifications(dependencies, user.schoolId),
   ]);
   return {
     workday,
-    lastClockEvent,
-    ratios: ratios.items,
+    lastClockEvent: findLastClockEvent(staffPresence, user.id),
+    ratios: buildRatios(user, { date, classes, period, staffPresence }).items,
     pendingLeave: pendingLeave.items,
     expiringQualifications: qualifications.filter(({ userId }) => canSeeEmployee(user, userId)),
   };

@@ -1,11 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 
-import { listPresentChildren } from '../../../src/modules/attendance/register-service.ts';
-import { readBody } from '../../support/api-client.ts';
+import { listItems, readBody } from '../../support/api-client.ts';
 import { getRegisterItem, markChild, TODAY } from '../../support/attendance.ts';
 import { collectChild, setTimeOfDay } from '../../support/pickup.ts';
 import { createTestSchool } from '../../support/school.ts';
-import { dependencies } from '../../support/server.ts';
 
 let school;
 let pickup;
@@ -19,8 +17,8 @@ beforeEach(async () => {
 });
 
 async function countPresentChildren() {
-  const reader = { school: await readBody(school.principal.get('/school')), language: 'en' };
-  return (await listPresentChildren(dependencies, reader, TODAY)).length;
+  const [ratio] = await listItems(school.principal, '/ratios');
+  return ratio.childCount;
 }
 
 it('shows the pickup on the register beside the mark', async () => {
