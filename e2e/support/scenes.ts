@@ -1,34 +1,47 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import * as af from '../../mobile/src/i18n/af';
 import * as en from '../../mobile/src/i18n/en';
 import { signInToDemoSchool } from './api';
 import { test } from './fixtures';
+import { applyFontScale } from './font-scale';
+import { listSeriousViolations, listTextDefects } from './screen-checks';
 
 const PHONE_VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 360, height: 740 },
 ];
-const LAYOUT_DELAY_MS = 300;
+const LAYOUT_DELAY_MS = 250;
+const LARGE_FONT_SCALE = 1.3;
 
-async function listSeriousViolations(page) {
-  // React Native's scroll views are scrolled by touch, and have no keyboard focus to test.
-  const { violations } = await new AxeBuilder({ page })
-    .disableRules('scrollable-region-focusable')
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
+export const STRINGS_BY_LANGUAGE = { en, af };
+
+/**
+ * Captures `screenshots/<name>.<width>.png` for each viewport, and `<name>.large-text.png` for the last one.
+ * A text defect or a serious axe-core violation fails the test once it ends.
+ */
+export async function captureScreen(page, name, viewports = PHONE_VIEWPORTS) {
+  const defects = await listSeriousViolations(page);
+  async function captureVariant(variant) {
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+    defects.push(...(await listTextDefects(page)).map((defect) => `${variant}: ${defect}`));
+  }
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await captureVariant(viewport.width);
+  }
+  await applyFontScale(page, LARGE_FONT_SCALE);
+  await captureVariant('large-text');
+  expect.soft(defects, name).toEqual([]);
 }
 
 /**
- * Captures `screenshots/<name>.<language>.<width>.png` and checks the screen with axe-core. `arrange` returns the page,
- * and receives `openAs(userOrDemoRole, path)`, the app's `strings` in that language, and `language`.
+ * Captures a screen in each language. `arrange` returns the page, and receives `openAs(userOrDemoRole, path)`, the
+ * app's `strings` in that language, and `language`.
  */
 export function defineScene(name, arrange, { viewports = PHONE_VIEWPORTS, isLoading = false } = {}) {
-  for (const [language, strings] of Object.entries({ en, af })) {
+  for (const [language, strings] of Object.entries(STRINGS_BY_LANGUAGE)) {
     test(`${name}.${language}`, async ({ openApp }) => {
       async function openAs(userOrRole, path) {
         const user = typeof userOrRole === 'string' ? await signInToDemoSchool(userOrRole) : userOrRole;
@@ -42,13 +55,7 @@ export function defineScene(name, arrange, { viewports = PHONE_VIEWPORTS, isLoad
       const page = await arrange({ openAs, strings, language });
       await expect(page.getByRole('heading').or(page.getByRole('progressbar')).first()).toBeVisible();
       await expect(page.getByRole('progressbar')).toHaveCount(isLoading ? 1 : 0);
-
-      for (const viewport of viewports) {
-        await page.setViewportSize(viewport);
-        await page.waitForTimeout(LAYOUT_DELAY_MS);
-        await page.screenshot({ path: `screenshots/${name}.${language}.${viewport.width}.png` });
-      }
-      expect(await listSeriousViolations(page)).toEqual([]);
+      await captureScreen(page, `${name}.${language}`, viewports);
     });
   }
 }
