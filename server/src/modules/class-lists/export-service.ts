@@ -9,7 +9,7 @@ import type { Language } from '../../lib/enums.ts';
 import { groupBy } from '../../lib/group-by.ts';
 import { buildIdentityReadEvents, recordAuditEvents } from '../audit/service.ts';
 import { type Child, selectChildren } from '../children/queries.ts';
-import { type GuardianContact, selectGuardianContacts } from './queries.ts';
+import { type GuardianContact, selectGuardianContacts } from '../guardians/queries.ts';
 import { GUARDIAN_FIELDS, type ImportField, importFieldSchema } from './schemas.ts';
 
 type ExportRow = Partial<Record<ImportField, string | null>>;
@@ -53,7 +53,7 @@ function createClassListFile(title: string, rows: ExportRow[], language: Languag
   );
 }
 
-export function createTemplate({ language }: CurrentUser): FileResponse {
+export function createClassListTemplate({ language }: CurrentUser): FileResponse {
   return createClassListFile(getTranslator(language)('classLists.templateTitle'), [], language);
 }
 
@@ -66,7 +66,10 @@ export async function exportClassList(dependencies: Dependencies, user: CurrentU
   const identityReads = buildIdentityReadEvents(children);
   await recordAuditEvents(dependencies, user, [{ action: 'class_list_exported' }, ...identityReads]);
 
-  const guardiansByChild = groupBy(guardians, (guardian) => guardian.childId);
+  const guardiansByChild = groupBy(
+    guardians.filter(({ status }) => status !== 'deactivated'),
+    (guardian) => guardian.childId,
+  );
   const rows = children
     .toSorted((first, second) => first.className.localeCompare(second.className))
     .flatMap((child) => buildChildRows(child, guardiansByChild.get(child.id) ?? [], user.language));

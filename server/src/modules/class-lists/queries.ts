@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically } from '../../db/expressions.ts';
@@ -15,7 +15,6 @@ export interface ImportRecords {
   guardianLinks: (typeof guardianLinks.$inferInsert)[];
 }
 
-export type GuardianContact = Pick<UserRow, 'name' | 'email' | 'phone'> & { childId: string };
 export type UninvitedGuardian = UserRow & { childNames: string[] };
 
 export function selectSchoolAccounts(database: Database, schoolId: string): Promise<UserRow[]> {
@@ -27,15 +26,6 @@ export async function insertImportRecords(database: Database, records: ImportRec
   for (const batch of splitIntoInsertBatches(records.children)) await database.insert(children).values(batch);
   for (const batch of splitIntoInsertBatches(records.users)) await database.insert(users).values(batch);
   for (const batch of splitIntoInsertBatches(records.guardianLinks)) await database.insert(guardianLinks).values(batch);
-}
-
-export function selectGuardianContacts(database: Database, schoolId: string): Promise<GuardianContact[]> {
-  return database
-    .select({ childId: guardianLinks.childId, name: users.name, email: users.email, phone: users.phone })
-    .from(guardianLinks)
-    .innerJoin(users, eq(users.id, guardianLinks.userId))
-    .where(and(eq(guardianLinks.schoolId, schoolId), ne(users.status, 'deactivated')))
-    .orderBy(collateAlphabetically(users.name), users.email);
 }
 
 /** Leaves out a guardian whose children are all archived. */

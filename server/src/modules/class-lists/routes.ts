@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import type { ApiRouter } from '../../http/api-router.ts';
-import { createTemplate, exportClassList } from './export-service.ts';
+import { createClassListTemplate, exportClassList } from './export-service.ts';
 import { importClassList, previewImport } from './import-service.ts';
 import { listUnsentInvites, sendUnsentInvites } from './invite-service.ts';
 import {
@@ -29,7 +29,7 @@ export function registerClassListRoutes(router: ApiRouter, dependencies: Depende
   router.get(
     '/class-list/template',
     { operationId: 'getClassListTemplate', roles: ['principal'], response: 'file' },
-    ({ user }) => Promise.resolve(createTemplate(user)),
+    ({ user }) => Promise.resolve(createClassListTemplate(user)),
   );
   router.get(
     '/class-list/csv',

@@ -31,20 +31,21 @@ export async function selectGuardianLanguages(database: Database, childId: strin
   return rows.map((row) => row.language);
 }
 
-export interface GuardianContact extends Pick<UserRow, 'id' | 'name' | 'phone'> {
+export interface GuardianContact extends Pick<UserRow, 'id' | 'name' | 'email' | 'phone' | 'status'> {
   childId: string;
   relation: GuardianRelation;
 }
 
 function selectContactsWhere(database: Database, condition: SQL | undefined): Promise<GuardianContact[]> {
+  const { id, name, email, phone, status } = users;
   const { childId, relation } = guardianLinks;
   return database
-    .select({ id: users.id, name: users.name, phone: users.phone, childId, relation })
+    .select({ id, name, email, phone, status, childId, relation })
     .from(guardianLinks)
     .innerJoin(users, eq(users.id, guardianLinks.userId))
     .innerJoin(children, eq(children.id, childId))
     .where(condition)
-    .orderBy(collateAlphabetically(users.name));
+    .orderBy(collateAlphabetically(name), email);
 }
 
 /** Returns the guardians of the school's enrolled children. */
