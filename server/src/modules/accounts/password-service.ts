@@ -6,7 +6,7 @@ import { issueAccessToken } from '../../http/access-token.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { FieldError } from '../../http/errors.ts';
 import { deleteLinkTokens } from '../links/queries.ts';
-import { getLinkRecipient, sendLink } from '../links/service.ts';
+import { getLinkRecipient, sendLinks } from '../links/service.ts';
 import { assertSchoolAccess } from '../schools/access.ts';
 import { NEXT_TOKEN_VERSION, selectActiveAccounts, updateUserRow } from './queries.ts';
 import { consumeAttempt, consumePasswordAttempt, refundPasswordAttempt } from './rate-limits.ts';
@@ -44,9 +44,7 @@ export async function requestPasswordReset(
   await consumeAttempt(dependencies, 'address', ipAddress);
   await consumeAttempt(dependencies, 'reset', email);
   await runInTransaction(dependencies, async (transaction) => {
-    for (const account of await selectActiveAccounts(transaction.database, email)) {
-      await sendLink(transaction, account, 'reset-password');
-    }
+    await sendLinks(transaction, await selectActiveAccounts(transaction.database, email), 'reset-password');
   });
 }
 

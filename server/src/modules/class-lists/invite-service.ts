@@ -1,6 +1,6 @@
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
-import { sendLink } from '../links/service.ts';
+import { sendLinks } from '../links/service.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { selectSchoolAccounts, selectUninvitedGuardians, type UninvitedGuardian } from './queries.ts';
 
@@ -27,7 +27,7 @@ export function sendUnsentInvites(
     const guardians = (await selectUninvitedGuardians(database, schoolId)).filter(
       ({ id }) => userIds?.includes(id) ?? true,
     );
-    for (const guardian of guardians) await sendLink(transaction, guardian, 'invite');
+    await sendLinks(transaction, guardians, 'invite');
     return { sentCount: guardians.length };
   });
 }

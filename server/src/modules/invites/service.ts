@@ -1,3 +1,4 @@
+import { getSingleRow } from '../../db/rows.ts';
 import type { UserRow } from '../../db/tables/users.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
@@ -8,7 +9,7 @@ import { isStaff } from '../accounts/roles.ts';
 import { getOpenClass } from '../classes/service.ts';
 import { hasGuardianLinks } from '../guardians/queries.ts';
 import { linkGuardian } from '../guardians/service.ts';
-import { getLinkRecipient, sendLink } from '../links/service.ts';
+import { getLinkRecipient, sendLinks } from '../links/service.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { upsertStaffProfile } from '../staff/profile-queries.ts';
@@ -19,7 +20,7 @@ import { withdrawInvitedAccount } from './withdrawal.ts';
 type InviteeProfile = Omit<NewInvite, 'childIds' | 'relation'>;
 
 async function sendInvite(transaction: Dependencies, invitee: UserRow): Promise<Invite> {
-  const { token, url } = await sendLink(transaction, invitee, 'invite');
+  const { token, url } = getSingleRow(await sendLinks(transaction, [invitee], 'invite'));
   return { userId: invitee.id, inviteToken: token, inviteUrl: url };
 }
 

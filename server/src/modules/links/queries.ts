@@ -1,6 +1,7 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { splitIntoInsertBatches } from '../../db/rows.ts';
 import { type SchoolRow, schools } from '../../db/tables/schools.ts';
 import { type LinkPurpose, linkTokens, type UserRow, users } from '../../db/tables/users.ts';
 import { computeSha256 } from '../../lib/hash.ts';
@@ -10,19 +11,29 @@ export interface LinkRecipient {
   school: SchoolRow;
 }
 
-/** Replaces the user's previous token for the same purpose. */
-export async function upsertLinkToken(
+/** Replaces each user's previous token for the same purpose. */
+export async function upsertLinkTokens(
   database: Database,
-  user: UserRow,
+  links: { user: UserRow; token: string }[],
   purpose: LinkPurpose,
-  token: string,
   expiresAt: Date,
 ): Promise<void> {
-  const values = { tokenHash: computeSha256(token), expiresAt };
-  await database
-    .insert(linkTokens)
-    .values({ ...values, schoolId: user.schoolId, userId: user.id, purpose })
-    .onConflictDoUpdate({ target: [linkTokens.userId, linkTokens.purpose], set: values });
+  const rows = links.map(({ user, token }) => ({
+    schoolId: user.schoolId,
+    userId: user.id,
+    tokenHash: computeSha256(token),
+    purpose,
+    expiresAt,
+  }));
+  for (const batch of splitIntoInsertBatches(rows)) {
+    await database
+      .insert(linkTokens)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [linkTokens.userId, linkTokens.purpose],
+        set: { tokenHash: sql`excluded.token_hash`, expiresAt },
+      });
+  }
 }
 
 /** Locks the token's row, so of two concurrent transactions only one can use it. */
