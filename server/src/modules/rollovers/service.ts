@@ -1,4 +1,5 @@
-import type { Database } from '../../db/connection.ts';
+import { randomUUID } from 'node:crypto';
+
 import type { RolloverRow } from '../../db/tables/rollovers.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
@@ -6,9 +7,10 @@ import { ApiError, NotFoundError } from '../../http/errors.ts';
 import { getSchoolDate, getYearOfDate } from '../../lib/school-time.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { selectChildren } from '../children/queries.ts';
-import { insertClass, reassignStaff, selectOpenClasses, updateClassRow } from '../classes/queries.ts';
+import { selectOpenClasses } from '../classes/queries.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { getCurrentTerm } from '../schools/terms.ts';
+import { applyClassChanges, type ClassChanges } from './class-queries.ts';
 import { insertRollover, selectRollovers, updateChildRows } from './queries.ts';
 import { planRollover, type RolloverContext, type RolloverPlan, type SourceClass } from './rollover-plan.ts';
 import type { NewRollover, RolloverPreview } from './schemas.ts';
@@ -74,19 +76,19 @@ function getStaffTargetKey(plan: RolloverPlan, { successor, nextBandTarget }: So
   return followsChildren ? nextBandTarget.key : successor.key;
 }
 
-/** Creates next year's classes, moves children and staff into them, and archives the old classes. */
-async function replaceClasses(database: Database, schoolId: string, plan: RolloverPlan): Promise<void> {
+function buildClassChanges(schoolId: string, plan: RolloverPlan): ClassChanges {
+  const archivedClassIds = plan.sourceClasses.map(({ id }) => id);
+  const changes: ClassChanges = { newClasses: [], childMoves: [], staffMoves: [], archivedClassIds };
   for (const { key, origin, ...values } of plan.targetClasses) {
     const childIds = listChildIds(plan, key);
     if (origin === 'generated' && childIds.length === 0) continue;
-    const classId =
-      origin === 'existing' ? key : (await insertClass(database, { ...values, schoolId, year: plan.fromYear + 1 })).id;
-    await updateChildRows(database, childIds, { classId });
-    for (const source of plan.sourceClasses) {
-      if (getStaffTargetKey(plan, source) === key) await reassignStaff(database, schoolId, source.id, classId);
-    }
+    const toClassId = origin === 'existing' ? key : randomUUID();
+    if (origin !== 'existing') changes.newClasses.push({ ...values, id: toClassId, schoolId, year: plan.fromYear + 1 });
+    const staffSources = plan.sourceClasses.filter((source) => getStaffTargetKey(plan, source) === key);
+    changes.childMoves.push(...childIds.map((id) => ({ id, toClassId })));
+    changes.staffMoves.push(...staffSources.map(({ id }) => ({ id, toClassId })));
   }
-  for (const { id } of plan.sourceClasses) await updateClassRow(database, id, { isArchived: true });
+  return changes;
 }
 
 export function runRollover(
@@ -108,7 +110,7 @@ export function runRollover(
     }
 
     const plan = applyOverrides(planRollover(fromYear, context), overrides);
-    await replaceClasses(database, schoolId, plan);
+    await applyClassChanges(database, schoolId, buildClassChanges(schoolId, plan));
     const archivedIds = listChildIds(plan, null);
     await updateChildRows(database, archivedIds, { status: 'archived', leavingDate: date });
 
