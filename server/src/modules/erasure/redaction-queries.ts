@@ -5,6 +5,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { isAnyOf } from '../../db/expressions.ts';
+import { splitIntoInsertBatches } from '../../db/rows.ts';
 import { assessments, skillRatings } from '../../db/tables/assessments.ts';
 import { absenceReports } from '../../db/tables/attendance.ts';
 import { babyReports } from '../../db/tables/baby-reports.ts';
@@ -55,25 +56,40 @@ const FREE_TEXT_COLUMNS = [
   ...defineColumns(skillRatings, ['note'], skillRatings.assessmentId),
 ];
 
+async function replaceColumnValues(
+  database: Database,
+  schoolId: string,
+  { table, columnName, column }: FreeTextColumn,
+  replacements: { value: unknown; redactedValue: unknown }[],
+): Promise<void> {
+  for (const batch of splitIntoInsertBatches(replacements)) {
+    const values = batch.map(({ value }) => value);
+    const cases = batch.map(
+      ({ value, redactedValue }) => sql`when ${eq(column, value)} then ${sql.param(redactedValue, column)}`,
+    );
+    await database
+      .update(table)
+      .set({ [columnName]: sql`case ${sql.join(cases, sql` `)} else ${column} end` })
+      .where(and(eq(table.schoolId, schoolId), inArray(column, values)));
+  }
+}
+
 /** Returns the ids of the reports whose text changed. */
 export async function redactFreeText(database: Database, schoolId: string, redaction: Redaction): Promise<string[]> {
   const terms = [...redaction.names, ...redaction.identifiers];
   const reportIds: string[] = [];
-  for (const { table, columnName, column, reportId } of FREE_TEXT_COLUMNS) {
-    const isInSchool = eq(table.schoolId, schoolId);
+  for (const freeTextColumn of FREE_TEXT_COLUMNS) {
+    const { table, column, reportId } = freeTextColumn;
+    const hasTerm = or(...terms.map((term) => sql`strpos(lower(${column}::text), lower(${term})) > 0`));
     const rows = await database
       .selectDistinct({ value: column, reportId: sql<string | null>`${reportId ?? null}::uuid` })
       .from(table)
-      .where(and(isInSchool, or(...terms.map((term) => sql`strpos(lower(${column}::text), lower(${term})) > 0`))));
-    for (const row of rows) {
-      const redactedValue = redactValue(row.value, redaction);
-      if (isDeepStrictEqual(redactedValue, row.value)) continue;
-      await database
-        .update(table)
-        .set({ [columnName]: redactedValue })
-        .where(and(isInSchool, eq(column, row.value)));
-      if (row.reportId) reportIds.push(row.reportId);
-    }
+      .where(and(eq(table.schoolId, schoolId), hasTerm));
+    const changedRows = rows
+      .map((row) => ({ ...row, redactedValue: redactValue(row.value, redaction) }))
+      .filter(({ value, redactedValue }) => !isDeepStrictEqual(redactedValue, value));
+    await replaceColumnValues(database, schoolId, freeTextColumn, changedRows);
+    reportIds.push(...changedRows.flatMap((row) => row.reportId ?? []));
   }
   return reportIds;
 }
