@@ -41,8 +41,8 @@ export function selectAssessedSkills(
     .orderBy(sql`listed.position`);
 }
 
-export async function insertAssessment(database: Database, values: typeof assessments.$inferInsert): Promise<void> {
-  await database.insert(assessments).values(values);
+export async function insertAssessments(database: Database, rows: (typeof assessments.$inferInsert)[]): Promise<void> {
+  await database.insert(assessments).values(rows);
 }
 
 export async function updateAssessmentRow(

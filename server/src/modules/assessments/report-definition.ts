@@ -14,7 +14,7 @@ import type { ReportDefinition } from '../reports/report-definition.ts';
 import type { Submission } from '../reports/schemas.ts';
 import { freezeSuggestions, loadPrintedSuggestions } from './parent-suggestions.ts';
 import type { AssessmentPdfContent } from './pdf.ts';
-import { insertAssessment, selectAssessmentRow, selectSkillRatings, upsertSkillRatings } from './queries.ts';
+import { insertAssessments, selectAssessmentRow, selectSkillRatings, upsertSkillRatings } from './queries.ts';
 import { getAssessedAreas, getAssessment } from './service.ts';
 
 async function assertComplete(
@@ -94,7 +94,7 @@ export const assessmentReportDefinition: ReportDefinition<AssessmentPdfContent> 
     return { term, templateNameEn, templateNameAf };
   },
   async copyContent({ database }, report, nextVersionId) {
-    await insertAssessment(database, { ...(await selectAssessmentRow(database, report.id)), id: nextVersionId });
+    await insertAssessments(database, [{ ...(await selectAssessmentRow(database, report.id)), id: nextVersionId }]);
     const ratings = await selectSkillRatings(database, report.id);
     await upsertSkillRatings(
       database,

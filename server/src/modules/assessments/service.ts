@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getSingleRow } from '../../db/rows.ts';
 import type { AssessmentRow, SkillRatingRow } from '../../db/tables/assessments.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
@@ -12,7 +14,7 @@ import { getChild } from '../children/service.ts';
 import { selectGuardianLanguages } from '../guardians/queries.ts';
 import { listTermObservations } from '../observations/service.ts';
 import { selectUnresolvedRedFlags } from '../red-flags/queries.ts';
-import { createDraftReport, editDraftOnce } from '../reports/service.ts';
+import { createDraftReports, editDraftOnce } from '../reports/service.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { getCurrentTerm, type SchoolTerm } from '../schools/terms.ts';
@@ -20,7 +22,7 @@ import { getAreaName } from '../skills/areas.ts';
 import { getTemplate } from '../templates/service.ts';
 import { selectLatestRatings } from './history-queries.ts';
 import {
-  insertAssessment,
+  insertAssessments,
   selectAssessedSkills,
   selectAssessmentRow,
   selectSkillRatings,
@@ -99,14 +101,23 @@ export async function startMissingAssessments(
     const { database } = transaction;
     await lockSchool(database, schoolId);
     const termAssessments = await selectTermAssessments(database, schoolId, schoolTerm);
-    const assessmentIds: string[] = [];
-    for (const { id: childId, classId } of children) {
+    const childAssessments = children.map(({ id: childId, classId }) => {
       const existing = termAssessments.find((row) => row.childId === childId && row.templateId === templateId);
-      const { id } = existing ?? (await createDraftReport(transaction, user, { reportType: 'assessment', childId }));
-      if (!existing) await insertAssessment(database, { ...content, id, classId });
-      assessmentIds.push(id);
+      return { id: existing?.id ?? randomUUID(), childId, classId, isNew: !existing };
+    });
+    const drafts = childAssessments.filter(({ isNew }) => isNew);
+    if (drafts.length > 0) {
+      await createDraftReports(
+        transaction,
+        user,
+        drafts.map(({ id, childId }) => ({ id, childId, reportType: 'assessment' })),
+      );
+      await insertAssessments(
+        database,
+        drafts.map(({ id, classId }) => ({ ...content, id, classId })),
+      );
     }
-    return assessmentIds;
+    return childAssessments.map(({ id }) => id);
   });
 }
 

@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { type BabyEntry, type BabyReportRow, babyReports } from '../../db/tables/baby-reports.ts';
@@ -54,12 +55,12 @@ function isChildDay(childId: string, date: string): SQL | undefined {
   return and(eq(reports.childId, childId), eq(babyReports.date, date));
 }
 
-export async function findBabyReport(
+export function selectBabyReportsByIds(
   database: Database,
   user: UserRow,
-  reportId: string,
-): Promise<StoredBabyReport | undefined> {
-  return (await selectBabyReports(database, user, eq(reports.id, reportId)))[0];
+  reportIds: string[],
+): Promise<StoredBabyReport[]> {
+  return selectBabyReports(database, user, isAnyOf(reports.id, reportIds));
 }
 
 export async function findLatestVersion(

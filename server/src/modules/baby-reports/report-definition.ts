@@ -1,11 +1,10 @@
-import { ApiError } from '../../http/errors.ts';
 import { formatLongDate } from '../../i18n/translator.ts';
 import { getChild } from '../children/service.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
 import { type BabyPdfContent, buildBabyPdfContent } from './pdf.ts';
 import { findBabyReportActionError } from './permissions.ts';
 import { insertBabyReport, selectBabyReportRow } from './queries.ts';
-import { getBabyReport } from './service.ts';
+import { assertHasEntries, getBabyReport } from './service.ts';
 
 export const babyReportDefinition: ReportDefinition<BabyPdfContent> = {
   reportType: 'baby_report',
@@ -13,8 +12,7 @@ export const babyReportDefinition: ReportDefinition<BabyPdfContent> = {
   operationNoun: 'BabyReport',
   findActionError: findBabyReportActionError,
   async validateSubmission(transaction, user, { id }) {
-    const { entries } = await getBabyReport(transaction, user, id);
-    if (entries.length === 0) throw new ApiError('NO_ENTRIES', `reportId=${id} has no entries`);
+    assertHasEntries(await getBabyReport(transaction, user, id));
   },
   async loadPdfContent(dependencies, user, { id, childId }, language) {
     const report = await getBabyReport(dependencies, user, id);

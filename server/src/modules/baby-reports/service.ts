@@ -1,7 +1,8 @@
 import { createPage, type Page } from '../../db/pagination.ts';
+import { getSingleRow } from '../../db/rows.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
-import { NotFoundError } from '../../http/errors.ts';
+import { ApiError, NotFoundError } from '../../http/errors.ts';
 import { addDaysToDate, getSchoolDate } from '../../lib/school-time.ts';
 import { getChild } from '../children/service.ts';
 import type { ReportFilter } from '../reports/schemas.ts';
@@ -9,8 +10,8 @@ import { getPermittedActions } from '../reports/service.ts';
 import { computeTotals, getPhotoIds } from './entries.ts';
 import { findBabyReportActionError } from './permissions.ts';
 import {
-  findBabyReport,
   selectBabyReportPage,
+  selectBabyReportsByIds,
   selectFamilyBabyReports,
   selectReportsOfDay,
   selectReturnedBabyReports,
@@ -22,7 +23,11 @@ import type { BabyReport } from './schemas.ts';
 const RECENT_DAY_COUNT = 7;
 
 /** Leaves the photo entries out while there is no photo consent, and from a superseded version. */
-export function presentBabyReport(dependencies: Dependencies, user: CurrentUser, report: StoredBabyReport): BabyReport {
+export function presentBabyReport(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  report: StoredBabyReport,
+): StoredBabyReport & BabyReport {
   const showsPhotos = report.hasPhotoConsent && !report.isSuperseded;
   const entries = report.entries.filter((entry) => showsPhotos || entry.type !== 'photo');
   return {
@@ -38,14 +43,28 @@ function presentBabyReports(dependencies: Dependencies, user: CurrentUser, repor
   return reports.map((report) => presentBabyReport(dependencies, user, report));
 }
 
+/** Returns each report once, and throws a 404 error if `user` may not see one of them. */
+export async function getBabyReports(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  reportIds: string[],
+): Promise<(StoredBabyReport & BabyReport)[]> {
+  const reports = await selectBabyReportsByIds(dependencies.database, user, reportIds);
+  const unknownId = reportIds.find((reportId) => !reports.some(({ id }) => id === reportId));
+  if (unknownId) throw new NotFoundError('reportId', unknownId);
+  return reports.map((report) => presentBabyReport(dependencies, user, report));
+}
+
 export async function getBabyReport(
   dependencies: Dependencies,
   user: CurrentUser,
   reportId: string,
 ): Promise<BabyReport> {
-  const report = await findBabyReport(dependencies.database, user, reportId);
-  if (!report) throw new NotFoundError('reportId', reportId);
-  return presentBabyReport(dependencies, user, report);
+  return getSingleRow(await getBabyReports(dependencies, user, [reportId]));
+}
+
+export function assertHasEntries({ id, entries }: BabyReport): void {
+  if (entries.length === 0) throw new ApiError('NO_ENTRIES', `reportId=${id} has no entries`);
 }
 
 export async function listBabyReports(

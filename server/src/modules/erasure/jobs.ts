@@ -5,7 +5,7 @@ import { assessmentReportDefinition } from '../assessments/report-definition.ts'
 import { babyReportDefinition } from '../baby-reports/report-definition.ts';
 import { fileDeletionJob } from '../media/storage.ts';
 import { freezePdfs } from '../reports/documents.ts';
-import { findReport, lockReportRow } from '../reports/queries.ts';
+import { findReport, lockReportRows } from '../reports/queries.ts';
 import { deleteReportPdfs, findActivePrincipal, type ReportReference } from './redaction-queries.ts';
 
 /** Replaces the frozen PDFs of an assessment or a baby report that print an erased person's name. */
@@ -14,7 +14,7 @@ export const pdfRedactionJob: QueuedJob<ReportReference> = {
   run: (dependencies, { schoolId, reportId, reportType }) =>
     runInTransaction(dependencies, async (transaction) => {
       const { database } = transaction;
-      await lockReportRow(database, schoolId, reportId);
+      await lockReportRows(database, schoolId, [reportId]);
       const reader = await findActivePrincipal(database, schoolId);
       const report = reader && (await findReport(database, reader, reportType, reportId));
       // The child or the school has been erased since.

@@ -1,33 +1,22 @@
-import type { Dependencies } from '../../dependencies.ts';
-import type { CurrentUser } from '../../http/authentication.ts';
 import { ApiError, ERROR_STATUSES } from '../../http/errors.ts';
-import type { ReportType } from '../../lib/enums.ts';
 import type { BatchResult } from './schemas.ts';
-import { getReport } from './service.ts';
 
 /**
- * Calls `applyTransition` for each report. An id that `user` may not see fails the batch before anything changes.
- * A report for which the transition is a conflict, for example because someone else made it first, is skipped.
+ * Calls `processReport` for each report in turn. A report for which it throws a 409 error, for example because
+ * someone else made the transition first, is skipped.
  */
-export async function transitionReports(
-  dependencies: Dependencies,
-  user: CurrentUser,
-  reportType: ReportType,
-  reportIds: string[],
-  applyTransition: (reportId: string) => Promise<unknown>,
+export async function processReportBatch<Report extends { id: string }>(
+  reports: Report[],
+  processReport: (report: Report) => unknown,
 ): Promise<BatchResult> {
-  // A fixed lock order keeps concurrent batches from deadlocking.
-  const sortedIds = [...new Set(reportIds)].sort();
-  for (const reportId of sortedIds) await getReport(dependencies, user, reportType, reportId);
-
   const result: BatchResult = { completedIds: [], skippedIds: [] };
-  for (const reportId of sortedIds) {
+  for (const report of reports) {
     try {
-      await applyTransition(reportId);
-      result.completedIds.push(reportId);
+      await processReport(report);
+      result.completedIds.push(report.id);
     } catch (error) {
       if (!(error instanceof ApiError) || ERROR_STATUSES[error.code] !== 409) throw error;
-      result.skippedIds.push(reportId);
+      result.skippedIds.push(report.id);
     }
   }
   return result;

@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { hasRow } from '../../db/expressions.ts';
+import { hasRow, isAnyOf } from '../../db/expressions.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children } from '../../db/tables/children.ts';
 import { notifications } from '../../db/tables/notifications.ts';
@@ -91,11 +91,13 @@ export async function findReport(
   return report;
 }
 
-export async function lockReportRow(database: Database, schoolId: string, reportId: string): Promise<void> {
+/** A fixed lock order keeps concurrent batches from deadlocking. */
+export async function lockReportRows(database: Database, schoolId: string, reportIds: string[]): Promise<void> {
   await database
     .select({ id: reports.id })
     .from(reports)
-    .where(and(eq(reports.schoolId, schoolId), eq(reports.id, reportId)))
+    .where(and(eq(reports.schoolId, schoolId), isAnyOf(reports.id, reportIds)))
+    .orderBy(reports.id)
     .for('update');
 }
 
@@ -148,8 +150,8 @@ export async function isMediaInVisibleReport(
   return rows.length > 0;
 }
 
-export async function insertReport(database: Database, values: typeof reports.$inferInsert): Promise<ReportRow> {
-  return getSingleRow(await database.insert(reports).values(values).returning());
+export function insertReports(database: Database, rows: (typeof reports.$inferInsert)[]): Promise<ReportRow[]> {
+  return database.insert(reports).values(rows).returning();
 }
 
 export async function updateReportRow(
@@ -158,6 +160,19 @@ export async function updateReportRow(
   changes: Partial<typeof reports.$inferInsert>,
 ): Promise<ReportRow> {
   return getSingleRow(await database.update(reports).set(changes).where(eq(reports.id, reportId)).returning());
+}
+
+export function setReportsSubmitted(
+  database: Database,
+  reportIds: string[],
+  authorId: string,
+  submittedAt: Date,
+): Promise<ReportRow[]> {
+  return database
+    .update(reports)
+    .set({ status: 'submitted', submittedAt, authorId, returnReason: null })
+    .where(isAnyOf(reports.id, reportIds))
+    .returning();
 }
 
 /** A restriction extends to the earlier versions, and is never lifted from them. */

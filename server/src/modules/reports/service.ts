@@ -1,10 +1,11 @@
 import { claimClientId } from '../../db/idempotence.ts';
+import { getSingleRow } from '../../db/rows.ts';
 import type { ReportRow } from '../../db/tables/reports.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import type { ReportType } from '../../lib/enums.ts';
-import { findReport, insertReport, lockReportRow, type Report } from './queries.ts';
+import { findReport, insertReports, lockReportRows, type Report } from './queries.ts';
 import type { ActionGuard } from './report-definition.ts';
 import { assertValidTransition, getAllowedActions, type ReportAction } from './state-machine.ts';
 
@@ -13,6 +14,9 @@ interface ReportAccess {
   reportType: ReportType;
   findActionError?: ActionGuard;
 }
+
+type NewDraft = Pick<ReportRow, 'reportType' | 'childId'> &
+  Partial<Pick<ReportRow, 'id' | 'seriesId' | 'version' | 'authorId' | 'isRestricted' | 'mediaIds'>>;
 
 /** Returns the actions that both the state machine and the report type's guard allow. */
 export function getPermittedActions(
@@ -36,41 +40,49 @@ export async function getReport(
   return report;
 }
 
+/** Throws a 409 error unless the report's status allows `action`, and otherwise any error of its type's guard. */
+export function assertPermittedAction(
+  { clock }: Dependencies,
+  user: CurrentUser,
+  { findActionError }: ReportAccess,
+  report: Report,
+  action: ReportAction,
+): void {
+  assertValidTransition(report, action);
+  const error = findActionError?.(user, report, action, clock.getTime());
+  if (error) throw error;
+}
+
 /** Locks the report until the transaction ends, and throws unless its status and its type's guard allow `action`. */
 export async function lockReportWithGuard(
   transaction: Dependencies,
   user: CurrentUser,
-  { reportType, findActionError }: ReportAccess,
+  access: ReportAccess,
   reportId: string,
   action: ReportAction,
 ): Promise<Report> {
-  const report = await lockReportFor(transaction, user, reportType, reportId, action);
-  const error = findActionError?.(user, report, action, transaction.clock.getTime());
-  if (error) throw error;
+  await lockReportRows(transaction.database, user.schoolId, [reportId]);
+  const report = await getReport(transaction, user, access.reportType, reportId);
+  assertPermittedAction(transaction, user, access, report, action);
   return report;
 }
 
-/** Locks the report until the transaction ends, and throws a 409 error unless its status allows `action`. */
-export async function lockReportFor(
-  transaction: Dependencies,
-  user: CurrentUser,
-  reportType: ReportType,
-  reportId: string,
-  action: ReportAction,
-): Promise<Report> {
-  await lockReportRow(transaction.database, user.schoolId, reportId);
-  const report = await getReport(transaction, user, reportType, reportId);
-  assertValidTransition(report, action);
-  return report;
-}
-
-export function createDraftReport(
+export function createDraftReports(
   { database, clock }: Dependencies,
   user: CurrentUser,
-  values: Pick<ReportRow, 'reportType' | 'childId'> &
-    Partial<Pick<ReportRow, 'id' | 'seriesId' | 'version' | 'authorId' | 'isRestricted' | 'mediaIds'>>,
+  drafts: NewDraft[],
+): Promise<ReportRow[]> {
+  const createdAt = clock.getTime();
+  const rows = drafts.map((draft) => ({ authorId: user.id, ...draft, schoolId: user.schoolId, createdAt }));
+  return insertReports(database, rows);
+}
+
+export async function createDraftReport(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  draft: NewDraft,
 ): Promise<ReportRow> {
-  return insertReport(database, { authorId: user.id, ...values, schoolId: user.schoolId, createdAt: clock.getTime() });
+  return getSingleRow(await createDraftReports(dependencies, user, [draft]));
 }
 
 /** Applies an outbox write to a draft. A replayed `clientId` succeeds without effect, also after submission. */
