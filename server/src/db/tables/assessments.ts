@@ -52,6 +52,7 @@ export const skillRatings = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.assessmentId, table.skillId] }),
+    index('skill_ratings_school_index').on(table.schoolId),
     createTenantForeignKey('skill_ratings_report_fk', [table.schoolId, table.assessmentId], reports).onDelete(
       'cascade',
     ),

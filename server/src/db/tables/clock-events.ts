@@ -40,6 +40,7 @@ export const clockCorrections = pgTable(
   },
   (table) => [
     index('clock_corrections_user_index').on(table.userId, table.date),
+    index('clock_corrections_author_index').on(table.schoolId, table.authorId),
     createTenantForeignKey('clock_corrections_user_fk', [table.schoolId, table.userId], users),
     createTenantForeignKey('clock_corrections_author_fk', [table.schoolId, table.authorId], users),
   ],

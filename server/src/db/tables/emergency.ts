@@ -21,6 +21,7 @@ export const emergencyContacts = pgTable(
   },
   (table) => [
     index('emergency_contacts_child_index').on(table.childId),
+    index('emergency_contacts_user_index').on(table.schoolId, table.guardianId),
     createTenantForeignKey('emergency_contacts_child_fk', [table.schoolId, table.childId], children).onDelete(
       'cascade',
     ),

@@ -31,6 +31,7 @@ export const notifications = pgTable(
       .where(sql`not is_read`),
     index('notifications_child_index').on(table.childId),
     unique('notifications_deduplication_key').on(table.userId, table.deduplicationKey),
+    index('notifications_school_index').on(table.schoolId),
     createTenantForeignKey('notifications_user_fk', [table.schoolId, table.userId], users).onDelete('cascade'),
     createTenantForeignKey('notifications_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
   ],

@@ -22,6 +22,7 @@ export const observations = pgTable(
   (table) => [
     index('observations_child_index').on(table.childId, table.sequenceNumber),
     unique('observations_audio_key').on(table.audioMediaId),
+    index('observations_author_index').on(table.schoolId, table.authorId),
     createTenantForeignKey('observations_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
     createTenantForeignKey('observations_author_fk', [table.schoolId, table.authorId], users),
     createTenantForeignKey('observations_audio_fk', [table.schoolId, table.audioMediaId], media),

@@ -21,6 +21,7 @@ export const photoConsents = pgTable(
   },
   (table) => [
     index('photo_consents_child_index').on(table.childId),
+    index('photo_consents_user_index').on(table.schoolId, table.userId),
     createTenantForeignKey('photo_consents_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
     createTenantForeignKey('photo_consents_user_fk', [table.schoolId, table.userId], users),
   ],

@@ -37,6 +37,7 @@ export const pickupPeople = pgTable(
     uniqueIndex('pickup_people_guardian_key')
       .on(table.guardianId, table.childId)
       .where(sql`is_guardian`),
+    index('pickup_people_user_index').on(table.schoolId, table.guardianId),
     createTenantForeignKey('pickup_people_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
     createTenantForeignKey('pickup_people_user_fk', [table.schoolId, table.guardianId], users).onDelete('cascade'),
     createTenantForeignKey('pickup_people_media_fk', [table.schoolId, table.photoMediaId], media),
@@ -91,6 +92,7 @@ export const pickupRefusals = pgTable(
   },
   (table) => [
     index('pickup_refusals_date_index').on(table.schoolId, table.date),
+    index('pickup_refusals_person_index').on(table.personId),
     createTenantForeignKey('pickup_refusals_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
     createTenantForeignKey('pickup_refusals_user_fk', [table.schoolId, table.staffId], users),
   ],

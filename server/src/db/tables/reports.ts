@@ -37,12 +37,12 @@ export const reports = pgTable(
   (table) => [
     unique('reports_tenant_key').on(table.schoolId, table.id),
     unique('reports_version_key').on(table.seriesId, table.version),
-    index('reports_status_index').on(table.schoolId, table.status),
+    index('reports_status_index').on(table.schoolId, table.status, table.reportType),
     index('reports_type_index').on(table.schoolId, table.reportType, table.sequenceNumber),
     index('reports_restricted_index')
       .on(table.id)
       .where(sql`is_restricted`),
-    index('reports_child_index').on(table.childId, table.sequenceNumber),
+    index('reports_child_index').on(table.childId, table.reportType, table.sequenceNumber),
     createTenantForeignKey('reports_child_fk', [table.schoolId, table.childId], children).onDelete('cascade'),
     createTenantForeignKey('reports_author_fk', [table.schoolId, table.authorId], users),
     createTenantForeignKey('reports_approver_fk', [table.schoolId, table.approverId], users),
@@ -66,6 +66,7 @@ export const reportPdfs = pgTable(
   },
   (table) => [
     unique('report_pdfs_version_key').on(table.reportId, table.language, table.minorVersion),
+    index('report_pdfs_school_index').on(table.schoolId),
     createTenantForeignKey('report_pdfs_report_fk', [table.schoolId, table.reportId], reports).onDelete('cascade'),
   ],
 );
