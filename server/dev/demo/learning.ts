@@ -6,7 +6,7 @@ import { createObservation } from '../../src/modules/observations/service.ts';
 import type { NewRedFlag } from '../../src/modules/red-flags/schemas.ts';
 import { createRedFlag } from '../../src/modules/red-flags/service.ts';
 import { buildBundledId } from '../../src/modules/skills/data-files.ts';
-import { listSkills } from '../../src/modules/skills/service.ts';
+import { SKILL_LIST } from '../../src/modules/skills/service.ts';
 import { createTemplate } from '../../src/modules/templates/service.ts';
 import type { DevDependencies } from '../dependencies.ts';
 import type { SeededSchool } from './school.ts';
@@ -52,7 +52,7 @@ export async function seedLearningRecords(
   { principal, classes }: SeededSchool,
   now: Date,
 ): Promise<void> {
-  const skillIds = (await listSkills(dependencies)).items
+  const skillIds = SKILL_LIST.items
     .filter((skill) => skill.bracketOrSubject === 'grade_r' && TEMPLATE_AREAS.includes(skill.area))
     .map((skill) => skill.id);
   await createTemplate(dependencies, principal, { name: 'Ready for Grade 1', skillIds });

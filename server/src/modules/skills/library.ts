@@ -17,7 +17,7 @@ const skillRowSchema = z.object({
 });
 
 /** Reads every `<framework>/<bracketOrSubject>.psv`. Skills keep their order within a file. */
-export function readSkillLibrary(): SkillRow[] {
+function readSkillLibrary(): SkillRow[] {
   const paths = readdirSync(SKILL_DATA_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter(
     (path) => path.endsWith('.psv') && dirname(path) !== '.',
   );
@@ -31,6 +31,9 @@ export function readSkillLibrary(): SkillRow[] {
   });
 }
 
+/** The files change only with a release, so they are read once. */
+export const SKILL_LIBRARY = readSkillLibrary();
+
 export function loadSkillLibrary(database: Database): Promise<void> {
-  return upsertSkills(database, readSkillLibrary());
+  return upsertSkills(database, SKILL_LIBRARY);
 }

@@ -4,10 +4,6 @@ import type { Database } from '../../db/connection.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { type SkillRow, skills } from '../../db/tables/skills.ts';
 
-export function selectSkills(database: Database): Promise<SkillRow[]> {
-  return database.select().from(skills).orderBy(skills.id);
-}
-
 export function selectSkillsByIds(database: Database, skillIds: string[]): Promise<SkillRow[]> {
   return database.select().from(skills).where(isAnyOf(skills.id, skillIds));
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/connection.ts';
 import { AGE_BANDS } from '../../lib/enums.ts';
 import { buildBundledId, readDataFile } from '../skills/data-files.ts';
-import { readSkillLibrary } from '../skills/library.ts';
+import { SKILL_LIBRARY } from '../skills/library.ts';
 import { upsertTemplates } from './queries.ts';
 
 const templateRowSchema = z.object({
@@ -17,15 +17,14 @@ const templateRowSchema = z.object({
 
 /** A built-in template holds all the skills of one bracket or subject. */
 export async function loadBuiltInTemplates(database: Database): Promise<void> {
-  const library = readSkillLibrary();
   const rows = readDataFile('templates.psv', templateRowSchema).map(
     ({ number, framework, bracketOrSubject, ...template }) => ({
       ...template,
       id: buildBundledId(number),
       schoolId: null,
-      skillIds: library
-        .filter((skill) => skill.framework === framework && skill.bracketOrSubject === bracketOrSubject)
-        .map((skill) => skill.id),
+      skillIds: SKILL_LIBRARY.filter(
+        (skill) => skill.framework === framework && skill.bracketOrSubject === bracketOrSubject,
+      ).map((skill) => skill.id),
     }),
   );
   await upsertTemplates(database, rows);

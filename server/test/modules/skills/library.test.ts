@@ -4,11 +4,11 @@ import { expect, it } from 'vitest';
 
 import { groupBy } from '../../../src/lib/group-by.ts';
 import { SKILL_AREAS } from '../../../src/modules/skills/areas.ts';
-import { readSkillLibrary } from '../../../src/modules/skills/library.ts';
+import { SKILL_LIBRARY } from '../../../src/modules/skills/library.ts';
 import { prepareDatabase } from '../../../src/startup.ts';
 import { listItems, readBody } from '../../support/api-client.ts';
 import { createTestSchool, registerPrincipal } from '../../support/school.ts';
-import { dependencies } from '../../support/server.ts';
+import { dependencies, queryRows } from '../../support/server.ts';
 
 it('offers the 98 Grade R skills as three templates, named in the language of the user', async () => {
   const principal = await registerPrincipal({ language: 'af' });
@@ -49,14 +49,14 @@ it.each([
 });
 
 it('names exactly the areas that its skills use', () => {
-  expect(new Set(readSkillLibrary().map(({ area }) => area))).toEqual(new Set(SKILL_AREAS.map(({ area }) => area)));
+  expect(new Set(SKILL_LIBRARY.map(({ area }) => area))).toEqual(new Set(SKILL_AREAS.map(({ area }) => area)));
 });
 
 it.each([
   ['textEn', /\b(he|she|him|his|hers?|himself|herself)\b/i],
   ['textAf', /\b(hy|sy|hom|haar|homself|haarself)\b/i],
 ])('has no gendered pronoun in %s', (field, pattern) => {
-  expect(readSkillLibrary().filter((skill) => pattern.test(skill[field]))).toEqual([]);
+  expect(SKILL_LIBRARY.filter((skill) => pattern.test(skill[field]))).toEqual([]);
 });
 
 it('is under 100 KB with gzip', async () => {
@@ -74,20 +74,19 @@ it('answers 304 to its own ETag', async () => {
 });
 
 it.each(['id', 'textEn', 'textAf'])('has no duplicate %s, ignoring case and punctuation', (field) => {
-  const values = readSkillLibrary().map((skill) => skill[field].toLowerCase().replace(/\p{Punctuation}/gu, ''));
+  const values = SKILL_LIBRARY.map((skill) => skill[field].toLowerCase().replace(/\p{Punctuation}/gu, ''));
 
   expect(new Set(values).size).toBe(values.length);
 });
 
 it('has no text over 110 characters', () => {
-  expect(readSkillLibrary().filter((skill) => Math.max(skill.textEn.length, skill.textAf.length) > 110)).toEqual([]);
+  expect(SKILL_LIBRARY.filter((skill) => Math.max(skill.textEn.length, skill.textAf.length) > 110)).toEqual([]);
 });
 
 it('is unchanged when two instances start together', async () => {
-  const principal = await registerPrincipal();
-  const skills = await listItems(principal, '/skills');
+  const skills = await queryRows('select * from skills order by id');
 
   await Promise.all([prepareDatabase(dependencies), prepareDatabase(dependencies)]);
 
-  expect(await listItems(principal, '/skills')).toEqual(skills);
+  expect(await queryRows('select * from skills order by id')).toEqual(skills);
 });
