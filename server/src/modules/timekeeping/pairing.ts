@@ -1,4 +1,4 @@
-import { countMinutesBetween, sumAsHours } from '../../lib/durations.ts';
+import { formatMinuteOfDay, getMinuteOfDay, sumAsHours } from '../../lib/durations.ts';
 import type { ClockEventType } from './schemas.ts';
 
 export interface PairedDay {
@@ -11,19 +11,24 @@ export function getEventType(index: number): ClockEventType {
   return index % 2 === 0 ? 'in' : 'out';
 }
 
-/** `times` are the `HH:mm` times of one person's events on one date, in order. */
-export function pairClockTimes(times: string[]): PairedDay {
+/** `minutes` are the minutes since midnight of one person's events on one date, in order. */
+export function pairClockMinutes(minutes: number[]): PairedDay {
   let minuteCount = 0;
-  let clockInTime: string | null = null;
-  for (const time of times) {
-    if (clockInTime === null) {
-      clockInTime = time;
+  let clockInMinute: number | null = null;
+  for (const minute of minutes) {
+    if (clockInMinute === null) {
+      clockInMinute = minute;
     } else {
-      minuteCount += countMinutesBetween(clockInTime, time);
-      clockInTime = null;
+      minuteCount += minute - clockInMinute;
+      clockInMinute = null;
     }
   }
-  return { minuteCount, unpairedTime: clockInTime };
+  return { minuteCount, unpairedTime: clockInMinute === null ? null : formatMinuteOfDay(clockInMinute) };
+}
+
+/** Like `pairClockMinutes`, for `HH:mm` times. */
+export function pairClockTimes(times: string[]): PairedDay {
+  return pairClockMinutes(times.map(getMinuteOfDay));
 }
 
 export function sumPairedDays(days: PairedDay[]): { totalHours: number; dayCount: number } {

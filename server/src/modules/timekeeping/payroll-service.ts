@@ -3,16 +3,16 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
 import { getTranslator } from '../../i18n/translator.ts';
 import { createCsvFile } from '../../lib/csv.ts';
-import { sumAsHours } from '../../lib/durations.ts';
+import { MINUTES_PER_DAY, sumAsHours } from '../../lib/durations.ts';
 import { groupBy } from '../../lib/group-by.ts';
-import type { DateRange } from '../../lib/school-time.ts';
+import { addDaysToDate, type DateRange } from '../../lib/school-time.ts';
 import { recordAuditEvents } from '../audit/service.ts';
 import { validateDateRange } from '../calendar/date-range.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { getEmployee } from '../staff/employee-service.ts';
 import { type Employee, selectPayrollEmployees } from '../staff/profile-queries.ts';
-import { getEventType, pairClockTimes, type PairedDay, sumPairedDays } from './pairing.ts';
-import { selectClockEvents, selectCorrections, selectDailyClockTimes } from './queries.ts';
+import { getEventType, pairClockMinutes, pairClockTimes, type PairedDay, sumPairedDays } from './pairing.ts';
+import { selectClockEvents, selectClockMinuteOffsets, selectCorrections } from './queries.ts';
 import type { Payroll, PayrollItem, Timesheet } from './schemas.ts';
 
 const MAX_RANGE_DAYS = 366;
@@ -20,8 +20,27 @@ const MAX_RANGE_DAYS = 366;
 /** Payroll software reads the employee number from the first column. */
 const CSV_COLUMNS = ['employeeNumber', 'name', 'totalHours', 'dayCount', 'unpairedCount', 'unpairedEvents'] as const;
 
-function buildPayrollItem({ id, name, employeeNumber }: Employee, days: (PairedDay & { date: string })[]): PayrollItem {
-  const unpairedEvents = days.flatMap(({ date, unpairedTime }) => (unpairedTime ? [{ date, time: unpairedTime }] : []));
+/** `dayIndex` counts from the first date of the pay period. */
+type PayrollDay = PairedDay & { dayIndex: number };
+
+/** South Africa has no daylight saving time, so every date has `MINUTES_PER_DAY`. */
+function pairMinuteOffsets(minuteOffsets: number[]): PayrollDay[] {
+  const sortedOffsets = minuteOffsets.toSorted((first, second) => first - second);
+  const offsetsByDay = groupBy(sortedOffsets, (offset) => Math.floor(offset / MINUTES_PER_DAY));
+  return Array.from(offsetsByDay, ([dayIndex, offsets]) => ({
+    dayIndex,
+    ...pairClockMinutes(offsets.map((offset) => offset % MINUTES_PER_DAY)),
+  }));
+}
+
+function buildPayrollItem(
+  { id, name, employeeNumber }: Employee,
+  { startDate }: DateRange,
+  days: PayrollDay[] = [],
+): PayrollItem {
+  const unpairedEvents = days.flatMap(({ dayIndex, unpairedTime }) =>
+    unpairedTime ? [{ date: addDaysToDate(startDate, dayIndex), time: unpairedTime }] : [],
+  );
   return {
     ...sumPairedDays(days),
     userId: id,
@@ -35,13 +54,12 @@ function buildPayrollItem({ id, name, employeeNumber }: Employee, days: (PairedD
 /** Lists the active staff, and anyone else who has clock events in `range`. */
 export async function getPayroll({ database }: Dependencies, schoolId: string, range: DateRange): Promise<Payroll> {
   validateDateRange(range, MAX_RANGE_DAYS);
-  const rows = await selectDailyClockTimes(database, schoolId, range);
-  const days = rows.map(({ userId, date, times }) => ({ userId, date, ...pairClockTimes(times) }));
-  const daysByUser = groupBy(days, (day) => day.userId);
+  const rows = await selectClockMinuteOffsets(database, schoolId, range);
+  const daysByUser = new Map(rows.map(({ userId, minuteOffsets }) => [userId, pairMinuteOffsets(minuteOffsets)]));
   const employees = await selectPayrollEmployees(database, schoolId, [...daysByUser.keys()]);
   return {
-    items: employees.map((employee) => buildPayrollItem(employee, daysByUser.get(employee.id) ?? [])),
-    totalHours: sumPairedDays(days).totalHours,
+    items: employees.map((employee) => buildPayrollItem(employee, range, daysByUser.get(employee.id))),
+    totalHours: sumPairedDays([...daysByUser.values()].flat()).totalHours,
   };
 }
 

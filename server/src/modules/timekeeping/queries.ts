@@ -4,7 +4,7 @@ import type { Database } from '../../db/connection.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { clockCorrections, type ClockEventRow, clockEvents } from '../../db/tables/clock-events.ts';
 import { users } from '../../db/tables/users.ts';
-import { type DateRange, SCHOOL_TIME_ZONE_NAME } from '../../lib/school-time.ts';
+import { type DateRange, parseSchoolDateTime, SCHOOL_TIME_ZONE_NAME } from '../../lib/school-time.ts';
 import type { Employee } from '../staff/profile-queries.ts';
 import type { ClockCorrection } from './schemas.ts';
 
@@ -34,18 +34,19 @@ export function selectClockEvents(
     .orderBy(clockEvents.occurredAt);
 }
 
-export function selectDailyClockTimes(
+/** Returns each person's events, unordered, as whole minutes since the midnight at which `range` starts. */
+export function selectClockMinuteOffsets(
   database: Database,
   schoolId: string,
   range: DateRange,
-): Promise<{ userId: string; date: string; times: string[] }[]> {
-  const { userId, date } = clockEvents;
+): Promise<{ userId: string; minuteOffsets: number[] }[]> {
+  const startInstant = parseSchoolDateTime(range.startDate, '00:00');
+  const minuteOffset = sql`floor(date_part('epoch', ${clockEvents.occurredAt} - ${startInstant}) / 60)::int`;
   return database
-    .select({ userId, date, times: orderedEventTimes })
+    .select({ userId: clockEvents.userId, minuteOffsets: sql<number[]>`json_agg(${minuteOffset})` })
     .from(clockEvents)
     .where(isEventInRange(schoolId, range))
-    .groupBy(userId, date)
-    .orderBy(userId, date);
+    .groupBy(clockEvents.userId);
 }
 
 export async function findClockEvent(

@@ -49,6 +49,17 @@ describe('hours', () => {
     expect(await getPayrollItem(school)).toMatchObject({ totalHours: 8.5, unpairedCount: 1 });
   });
 
+  it('keep the events on either side of midnight on their own dates', async () => {
+    const school = await createTestSchool();
+    await addClockTimes(school, MONDAY, ['00:00', '01:30']);
+    await addClockTimes(school, '2027-02-28', ['23:59']);
+
+    expect(await getPayrollItem(school)).toMatchObject({
+      totalHours: 1.5,
+      unpairedEvents: [{ date: '2027-02-28', time: '23:59' }],
+    });
+  });
+
   it('are rounded once, after the minutes are summed', async () => {
     const school = await createTestSchool();
 
