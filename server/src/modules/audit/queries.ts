@@ -1,5 +1,5 @@
-import { and, desc, eq, getTableColumns, inArray, lt, not, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, desc, eq, getTableColumns, inArray, lt, not, type SQL, sql, type Table } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
@@ -9,12 +9,20 @@ import { classes } from '../../db/tables/classes.ts';
 import { pickupPeople } from '../../db/tables/pickups.ts';
 import { reports } from '../../db/tables/reports.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
+import type { ReportType } from '../../lib/enums.ts';
 import { isHiddenReportId } from '../reports/restriction.ts';
 import { isHiddenRetainedReportId } from '../retention/queries.ts';
 import { CATEGORY_BY_ACTION } from './categories.ts';
 import type { AuditEntry, AuditFilter } from './schemas.ts';
 
-const subjects = alias(users, 'subjects');
+/** A scalar subquery. Six left joins in its place take PostgreSQL several times as long to plan as to run. */
+function selectById<Value>(
+  value: PgColumn | SQL,
+  table: Table & { id: PgColumn },
+  id: PgColumn | SQL,
+): SQL<Value | null> {
+  return sql`(select ${value} from ${table} where ${eq(table.id, id)})`;
+}
 
 export function isAuditEntryVisibleTo(principal: UserRow): SQL | undefined {
   return and(
@@ -29,25 +37,24 @@ export function selectAuditPage(
   principal: UserRow,
   { category, cursor }: AuditFilter,
 ): Promise<Omit<AuditEntry, 'category'>[]> {
-  const { sequenceNumber, refId } = auditEntries;
+  const { sequenceNumber, actorId, childId, refId } = auditEntries;
   const actions = category && AUDIT_ACTIONS.filter((action) => CATEGORY_BY_ACTION[action] === category);
   // A guardian's own pickup row has no name, and takes that of the account.
-  const subjectId = sql`coalesce(${pickupPeople.guardianId}, ${refId})`;
+  const subjectId = sql`coalesce(${selectById(pickupPeople.guardianId, pickupPeople, refId)}, ${refId})`;
+  const subjectNames = [
+    selectById(pickupPeople.name, pickupPeople, refId),
+    selectById(users.name, users, subjectId),
+    selectById(classes.name, classes, refId),
+  ];
   return database
     .select({
       ...getTableColumns(auditEntries),
-      actorName: users.name,
-      childName: sql<string | null>`${children.firstName} || ' ' || ${children.lastName}`,
-      subjectName: sql<string | null>`coalesce(${pickupPeople.name}, ${subjects.name}, ${classes.name})`,
-      reportType: reports.reportType,
+      actorName: selectById<string>(users.name, users, actorId),
+      childName: selectById<string>(sql`${children.firstName} || ' ' || ${children.lastName}`, children, childId),
+      subjectName: sql<string | null>`coalesce(${sql.join(subjectNames, sql`, `)})`,
+      reportType: selectById<ReportType>(reports.reportType, reports, refId),
     })
     .from(auditEntries)
-    .leftJoin(users, eq(users.id, auditEntries.actorId))
-    .leftJoin(children, eq(children.id, auditEntries.childId))
-    .leftJoin(pickupPeople, eq(pickupPeople.id, refId))
-    .leftJoin(subjects, eq(subjects.id, subjectId))
-    .leftJoin(classes, eq(classes.id, refId))
-    .leftJoin(reports, eq(reports.id, refId))
     .where(
       and(
         isAuditEntryVisibleTo(principal),
