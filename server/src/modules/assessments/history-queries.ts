@@ -1,12 +1,17 @@
-import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { isAnyOf } from '../../db/expressions.ts';
 import { assessments, type SkillRatingRow, skillRatings } from '../../db/tables/assessments.ts';
 import { reports } from '../../db/tables/reports.ts';
 import { skills } from '../../db/tables/skills.ts';
+import { hasReportType } from '../reports/queries.ts';
 import type { SchoolTerm } from '../schools/terms.ts';
 import type { AreaProgress } from './schemas.ts';
+
+function isLatestAssessmentOf(childId: string): SQL | undefined {
+  return and(eq(reports.childId, childId), hasReportType('assessment'), reports.isLatestVersion);
+}
 
 /** Returns the child's most recent rating of each skill, from any template, optionally of terms before `beforeTerm`. */
 export function selectLatestRatings(
@@ -22,8 +27,7 @@ export function selectLatestRatings(
     .innerJoin(skillRatings, eq(skillRatings.assessmentId, reports.id))
     .where(
       and(
-        eq(reports.childId, childId),
-        reports.isLatestVersion,
+        isLatestAssessmentOf(childId),
         isAnyOf(skillRatings.skillId, skillIds),
         isNotNull(skillRatings.rating),
         beforeTerm && sql`(${assessments.year}, ${assessments.term}) < (${beforeTerm.year}, ${beforeTerm.term})`,
@@ -50,7 +54,7 @@ export function selectAreaProgress(
     .crossJoin(sql`unnest(${assessments.skillIds}) as listed(skill_id)`)
     .innerJoin(skills, eq(skills.id, sql`listed.skill_id`))
     .leftJoin(skillRatings, and(eq(skillRatings.assessmentId, reports.id), eq(skillRatings.skillId, skills.id)))
-    .where(and(eq(reports.childId, childId), reports.isLatestVersion))
+    .where(isLatestAssessmentOf(childId))
     .orderBy(
       assessments.year,
       assessments.term,

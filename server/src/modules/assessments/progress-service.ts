@@ -4,12 +4,13 @@ import type { AgeBand, ReportStatus } from '../../lib/enums.ts';
 import { groupBy } from '../../lib/group-by.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
 import { listChildren } from '../children/service.ts';
+import type { ClassSummary } from '../classes/schemas.ts';
 import { getOpenClass, listClasses } from '../classes/service.ts';
 import { getCurrentTerm, type SchoolTerm } from '../schools/terms.ts';
 import type { TemplateSummary } from '../templates/schemas.ts';
 import { listTemplates } from '../templates/service.ts';
 import { getSuggestedAgeBand } from '../templates/suggestion.ts';
-import { selectTermAssessments } from './queries.ts';
+import { selectActiveChildClasses, selectTermAssessments } from './queries.ts';
 import type { ClassAssessments, ReportCounts, TermProgress } from './schemas.ts';
 import { selectClassAssessments } from './summary-queries.ts';
 
@@ -57,17 +58,17 @@ export async function getTermProgress(
   const schoolTerm = { ...getCurrentTerm(user.school, dependencies.clock.getTime()), ...requestedTerm };
   const [classes, children, templates, assessments] = await Promise.all([
     listClasses(dependencies, user),
-    listChildren(dependencies, user, {}),
+    selectActiveChildClasses(dependencies.database, user.schoolId),
     listTemplates(dependencies, user),
     selectTermAssessments(dependencies.database, user.schoolId, schoolTerm),
   ]);
   const assessmentsByChild = groupBy(assessments, (assessment) => assessment.childId);
-  function countClassReports({ id, year }: { id: string; year: number }): ReportCounts {
+  function countClassReports({ id, year, ageBand }: ClassSummary): ReportCounts {
     const expectedTemplates = listExpectedTemplates(templates.items, year, schoolTerm);
     return sumReportCounts(
-      children.items
+      children
         .filter((child) => child.classId === id)
-        .map((child) => countChildReports(child.ageBand, expectedTemplates, assessmentsByChild.get(child.id))),
+        .map(({ childId }) => countChildReports(ageBand, expectedTemplates, assessmentsByChild.get(childId))),
     );
   }
   return {

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { type AssessmentRow, assessments, type SkillRatingRow, skillRatings } from '../../db/tables/assessments.ts';
 import { children } from '../../db/tables/children.ts';
@@ -14,16 +15,41 @@ export async function selectAssessmentRow(database: Database, assessmentId: stri
   return getSingleRow(await database.select().from(assessments).where(eq(assessments.id, assessmentId)));
 }
 
+const getTermAssessmentsQuery = cachePreparedQuery((database) =>
+  database
+    .select({ id: reports.id, childId: reports.childId, status: reports.status, templateId: assessments.templateId })
+    .from(assessments)
+    .innerJoin(reports, eq(reports.id, assessments.id))
+    .where(
+      isLatestVersionInTerm(sql.placeholder('schoolId'), {
+        year: sql.placeholder('year'),
+        term: sql.placeholder('term'),
+      }),
+    )
+    .prepare('select_term_assessments'),
+);
+
 export function selectTermAssessments(
   database: Database,
   schoolId: string,
   schoolTerm: SchoolTerm,
 ): Promise<(Pick<ReportRow, 'id' | 'childId' | 'status'> & { templateId: string })[]> {
-  return database
-    .select({ id: reports.id, childId: reports.childId, status: reports.status, templateId: assessments.templateId })
-    .from(assessments)
-    .innerJoin(reports, eq(reports.id, assessments.id))
-    .where(and(eq(assessments.schoolId, schoolId), isLatestVersionInTerm(schoolTerm)));
+  return getTermAssessmentsQuery(database).execute({ schoolId, ...schoolTerm });
+}
+
+const getChildClassesQuery = cachePreparedQuery((database) =>
+  database
+    .select({ childId: children.id, classId: children.classId })
+    .from(children)
+    .where(and(eq(children.schoolId, sql.placeholder('schoolId')), eq(children.status, 'active')))
+    .prepare('select_active_child_classes'),
+);
+
+export function selectActiveChildClasses(
+  database: Database,
+  schoolId: string,
+): Promise<{ childId: string; classId: string }[]> {
+  return getChildClassesQuery(database).execute({ schoolId });
 }
 
 /** Returns every skill of the assessment in template order, rated or not. */
@@ -93,10 +119,9 @@ export function selectRatedReports(
     .innerJoin(children, eq(children.id, reports.childId))
     .where(
       and(
-        eq(assessments.schoolId, schoolId),
         eq(assessments.templateId, templateId),
         eq(children.classId, classId),
-        isLatestVersionInTerm(schoolTerm),
+        isLatestVersionInTerm(schoolId, schoolTerm),
       ),
     );
 }

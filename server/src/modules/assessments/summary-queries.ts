@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, lt, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
@@ -7,28 +7,42 @@ import { children } from '../../db/tables/children.ts';
 import { reports } from '../../db/tables/reports.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
 import { isStaff } from '../accounts/roles.ts';
+import { type PreparableQuery, prepareViewerQuery, type Viewer, type ViewerQuery } from '../accounts/viewer.ts';
 import { isGuardianOfChild } from '../children/visibility.ts';
-import { getReportColumns, isReportVisibleTo, type Report } from '../reports/queries.ts';
+import {
+  getReportColumns,
+  hasReportStatus,
+  hasReportType,
+  isPublishedVersion,
+  isReportVisibleTo,
+  type Report,
+} from '../reports/queries.ts';
 import { getAllowedActions } from '../reports/state-machine.ts';
 import type { SchoolTerm } from '../schools/terms.ts';
 import type { AssessmentFilter, AssessmentSummary } from './schemas.ts';
 
 export type AssessmentReport = Report & AssessmentSummary;
+type SummaryRow = Omit<AssessmentReport, 'allowedActions'>;
 
-/** The version that guardians see. */
-const isPublishedVersion = and(eq(reports.status, 'approved'), not(reports.isSuperseded));
-
-export function isLatestVersionInTerm({ year, term }: SchoolTerm): SQL | undefined {
-  return and(eq(assessments.year, year), eq(assessments.term, term), reports.isLatestVersion);
+export function isLatestVersionInTerm(
+  schoolId: string | Placeholder,
+  { year, term }: Record<keyof SchoolTerm, number | Placeholder>,
+): SQL | undefined {
+  return and(
+    eq(assessments.schoolId, schoolId),
+    eq(assessments.year, year),
+    eq(assessments.term, term),
+    reports.isLatestVersion,
+  );
 }
 
-/** Returns the assessments visible to `user` that meet `condition`, newest first. */
-async function selectSummaries(
+/** Selects the assessments visible to `user` that meet `condition`, newest first. */
+function selectSummaries(
   database: Database,
-  user: UserRow,
+  user: Viewer,
   condition: SQL | undefined,
   limit?: number,
-): Promise<AssessmentReport[]> {
+): PreparableQuery<SummaryRow> {
   const query = database
     .select({
       ...getReportColumns(user),
@@ -46,23 +60,40 @@ async function selectSummaries(
     .innerJoin(assessments, eq(assessments.id, reports.id))
     .innerJoin(children, eq(children.id, reports.childId))
     .innerJoin(users, eq(users.id, reports.authorId))
-    .where(and(isReportVisibleTo(user), condition))
+    .where(and(hasReportType('assessment'), isReportVisibleTo(user), condition))
     .orderBy(desc(reports.sequenceNumber));
-  const rows = await (limit ? query.limit(limit) : query);
-  return rows.map((row) => ({ ...row, allowedActions: getAllowedActions(row, user.role) }));
+  return limit ? query.limit(limit) : query;
 }
+
+function addAllowedActions(rows: SummaryRow[], { role }: UserRow): AssessmentReport[] {
+  return rows.map((row) => ({ ...row, allowedActions: getAllowedActions(row, role) }));
+}
+
+function prepareSummaryQuery(
+  name: string,
+  buildCondition: (viewer: Viewer) => SQL | undefined,
+): ViewerQuery<AssessmentReport> {
+  const selectRows = prepareViewerQuery(name, (database, viewer) =>
+    selectSummaries(database, viewer, buildCondition(viewer)),
+  );
+  return async (database, user, values) => addAllowedActions(await selectRows(database, user, values), user);
+}
+
+const selectSummaryById = prepareSummaryQuery('select_assessment', () =>
+  eq(reports.id, sql.placeholder('assessmentId')),
+);
 
 export async function findAssessmentSummary(
   database: Database,
   user: UserRow,
   assessmentId: string,
 ): Promise<AssessmentReport | undefined> {
-  const [summary] = await selectSummaries(database, user, eq(reports.id, assessmentId));
+  const [summary] = await selectSummaryById(database, user, { assessmentId });
   return summary;
 }
 
 /** Lists one version of each assessment: the published one for a parent or `status=approved`, otherwise the latest. */
-export function selectAssessmentPage(
+export async function selectAssessmentPage(
   database: Database,
   user: UserRow,
   { childId, classId, authorId, status, cursor }: AssessmentFilter,
@@ -75,22 +106,23 @@ export function selectAssessmentPage(
     status ? eq(reports.status, status) : undefined,
     cursor ? lt(reports.sequenceNumber, cursor) : undefined,
   );
-  return selectSummaries(database, user, condition, PAGE_SIZE + 1);
+  return addAllowedActions(await selectSummaries(database, user, condition, PAGE_SIZE + 1), user);
 }
 
-export function selectSubmittedAssessments(database: Database, user: UserRow): Promise<AssessmentReport[]> {
-  return selectSummaries(database, user, eq(reports.status, 'submitted'));
-}
+export const selectSubmittedAssessments = prepareSummaryQuery('select_submitted_assessments', () =>
+  hasReportStatus('submitted'),
+);
 
-export function selectClassAssessments(
+export async function selectClassAssessments(
   database: Database,
   user: UserRow,
   classId: string,
   schoolTerm: SchoolTerm,
 ): Promise<AssessmentReport[]> {
-  return selectSummaries(database, user, and(eq(children.classId, classId), isLatestVersionInTerm(schoolTerm)));
+  const condition = and(eq(children.classId, classId), isLatestVersionInTerm(user.schoolId, schoolTerm));
+  return addAllowedActions(await selectSummaries(database, user, condition), user);
 }
 
-export function selectFamilyAssessments(database: Database, user: UserRow): Promise<AssessmentReport[]> {
-  return selectSummaries(database, user, and(isGuardianOfChild(user.id, reports.childId), isPublishedVersion));
-}
+export const selectFamilyAssessments = prepareSummaryQuery('select_family_assessments', (viewer) =>
+  and(isGuardianOfChild(viewer.id, reports.childId), isPublishedVersion),
+);

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { isAnyOf } from '../../db/expressions.ts';
@@ -8,10 +8,13 @@ import { type BabyEntry, type BabyReportRow, babyReports } from '../../db/tables
 import { children } from '../../db/tables/children.ts';
 import { reports } from '../../db/tables/reports.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
+import { type PreparableQuery, prepareViewerQuery, type Viewer } from '../accounts/viewer.ts';
 import { childPhotoUrl } from '../children/queries.ts';
 import { isGuardianOfChild } from '../children/visibility.ts';
 import {
   getReportColumns,
+  hasReportStatus,
+  hasReportType,
   isPublishedVersion,
   isReportVisibleTo,
   matchesReportFilter,
@@ -24,13 +27,13 @@ export interface StoredBabyReport extends Report, Pick<BabyReportRow, 'date' | '
   childPhotoUrl: string | null;
 }
 
-/** Returns the reports visible to `user` that meet `condition`, newest first. */
-async function selectBabyReports(
+/** Selects the reports visible to `user` that meet `condition`, newest first. */
+function selectBabyReports(
   database: Database,
-  user: UserRow,
+  user: Viewer,
   condition: SQL | undefined,
   limit?: number,
-): Promise<StoredBabyReport[]> {
+): PreparableQuery<StoredBabyReport> {
   const { date, entries } = babyReports;
   const query = database
     .select({ ...getReportColumns(user), date, entries, hasPhotoConsent: children.hasPhotoConsent, childPhotoUrl })
@@ -39,20 +42,14 @@ async function selectBabyReports(
     .innerJoin(children, eq(children.id, reports.childId))
     .innerJoin(users, eq(users.id, reports.authorId))
     // The join implies `reportType`. Stating it lets a page be read in order from `reports_type_index`.
-    .where(
-      and(
-        eq(babyReports.schoolId, user.schoolId),
-        eq(reports.reportType, 'baby_report'),
-        isReportVisibleTo(user),
-        condition,
-      ),
-    )
+    .where(and(hasReportType('baby_report'), isReportVisibleTo(user), condition))
     .orderBy(desc(reports.sequenceNumber));
   return limit ? query.limit(limit) : query;
 }
 
-function isChildDay(childId: string, date: string): SQL | undefined {
-  return and(eq(reports.childId, childId), eq(babyReports.date, date));
+/** `schoolId` lets the date be looked up in `baby_reports_date_index`. */
+function isOnDate(schoolId: string, date: string): SQL | undefined {
+  return and(eq(babyReports.schoolId, schoolId), eq(babyReports.date, date));
 }
 
 export function selectBabyReportsByIds(
@@ -69,7 +66,8 @@ export async function findLatestVersion(
   childId: string,
   date: string,
 ): Promise<StoredBabyReport | undefined> {
-  return (await selectBabyReports(database, user, and(isChildDay(childId, date), reports.isLatestVersion)))[0];
+  const condition = and(eq(reports.childId, childId), isOnDate(user.schoolId, date), reports.isLatestVersion);
+  return (await selectBabyReports(database, user, condition))[0];
 }
 
 /** Locks every version of the child's report for `date` until the transaction ends. */
@@ -78,7 +76,7 @@ export async function lockVersions(database: Database, schoolId: string, childId
     .select({ id: reports.id })
     .from(reports)
     .innerJoin(babyReports, eq(babyReports.id, reports.id))
-    .where(and(eq(babyReports.schoolId, schoolId), isChildDay(childId, date)))
+    .where(and(eq(reports.childId, childId), isOnDate(schoolId, date)))
     // Approval locks a version before those that it supersedes.
     .orderBy(desc(reports.version))
     .for('update', { of: reports });
@@ -93,24 +91,29 @@ export function selectBabyReportPage(
 }
 
 export function selectReportsOfDay(database: Database, user: UserRow, date: string): Promise<StoredBabyReport[]> {
-  return selectBabyReports(database, user, and(eq(babyReports.date, date), reports.isLatestVersion));
+  return selectBabyReports(database, user, and(isOnDate(user.schoolId, date), reports.isLatestVersion));
 }
 
-export function selectSubmittedBabyReports(database: Database, user: UserRow): Promise<StoredBabyReport[]> {
-  return selectBabyReports(database, user, eq(reports.status, 'submitted'));
-}
+export const selectSubmittedBabyReports = prepareViewerQuery('select_submitted_baby_reports', (database, viewer) =>
+  selectBabyReports(database, viewer, hasReportStatus('submitted')),
+);
 
-export function selectReturnedBabyReports(database: Database, user: UserRow): Promise<StoredBabyReport[]> {
-  return selectBabyReports(database, user, and(eq(reports.status, 'returned'), eq(reports.authorId, user.id)));
-}
+export const selectReturnedBabyReports = prepareViewerQuery('select_returned_baby_reports', (database, viewer) =>
+  selectBabyReports(database, viewer, and(hasReportStatus('returned'), eq(reports.authorId, viewer.id))),
+);
+
+const selectFamilyReportsSince = prepareViewerQuery('select_family_baby_reports', (database, viewer) => {
+  const isRecent = and(eq(babyReports.schoolId, viewer.schoolId), gte(babyReports.date, sql.placeholder('startDate')));
+  const isOwnChild = isGuardianOfChild(viewer.id, reports.childId);
+  return selectBabyReports(database, viewer, and(isOwnChild, isPublishedVersion, isRecent));
+});
 
 export function selectFamilyBabyReports(
   database: Database,
   user: UserRow,
   startDate: string,
 ): Promise<StoredBabyReport[]> {
-  const isOwnChild = isGuardianOfChild(user.id, reports.childId);
-  return selectBabyReports(database, user, and(isOwnChild, isPublishedVersion, gte(babyReports.date, startDate)));
+  return selectFamilyReportsSince(database, user, { startDate });
 }
 
 export async function selectBabyReportRow(database: Database, reportId: string): Promise<BabyReportRow> {

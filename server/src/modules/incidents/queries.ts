@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, isNull, lte, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, isNull, lte, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
@@ -14,12 +14,17 @@ import {
 } from '../../db/tables/incidents.ts';
 import { type ReportRow, reports } from '../../db/tables/reports.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
+import type { DateRange } from '../../lib/school-time.ts';
+import { type PreparableQuery, prepareViewerQuery, type Viewer } from '../accounts/viewer.ts';
 import { isGuardianOfChild } from '../children/visibility.ts';
 import {
   getReportColumns,
+  hasReportStatus,
+  hasReportType,
   isPublishedVersion,
   isReportVisibleTo,
   matchesReportFilter,
+  prepareReportCount,
   type Report,
 } from '../reports/queries.ts';
 import type { FieldKey } from './form.ts';
@@ -33,31 +38,33 @@ export interface StoredIncident extends Report, IncidentContent {
 const guardians = alias(users, 'guardians');
 
 const isUnsigned = and(
-  eq(reports.reportType, 'incident'),
-  eq(reports.status, 'approved'),
+  hasReportType('incident'),
+  hasReportStatus('approved'),
   not(reports.isSuperseded),
   not(reports.isRestricted),
 );
 
 const STAGE_CONDITIONS: Record<IncidentStage, SQL | undefined> = {
-  draft: eq(reports.status, 'draft'),
-  submitted: eq(reports.status, 'submitted'),
+  draft: hasReportStatus('draft'),
+  submitted: hasReportStatus('submitted'),
   unsigned: isUnsigned,
-  acknowledged: eq(reports.status, 'acknowledged'),
-  restricted: and(eq(reports.status, 'approved'), reports.isRestricted),
+  acknowledged: hasReportStatus('acknowledged'),
+  restricted: and(hasReportStatus('approved'), reports.isRestricted),
 };
 
 function extractAnswer(sectionKey: IncidentSectionKey, fieldKey: FieldKey): SQL<string> {
   return sql`(${incidents.sections} -> ${sectionKey}::text ->> ${fieldKey}::text)`;
 }
 
-/** Returns the incidents visible to `user` that meet `condition`, newest first. */
-async function selectIncidents(
+const occurrenceDate = extractAnswer('timeAndLocation', 'date');
+
+/** Selects the incidents visible to `user` that meet `condition`, newest first. */
+function selectIncidents(
   database: Database,
-  user: UserRow,
+  user: Viewer,
   condition: SQL | undefined,
   limit?: number,
-): Promise<StoredIncident[]> {
+): PreparableQuery<StoredIncident> {
   const guardianNames = database
     .select({ name: guardians.name })
     .from(guardianLinks)
@@ -80,14 +87,7 @@ async function selectIncidents(
     .innerJoin(children, eq(children.id, reports.childId))
     .innerJoin(classes, eq(classes.id, incidents.classId))
     .innerJoin(users, eq(users.id, reports.authorId))
-    .where(
-      and(
-        eq(incidents.schoolId, user.schoolId),
-        eq(reports.reportType, 'incident'),
-        isReportVisibleTo(user),
-        condition,
-      ),
-    )
+    .where(and(hasReportType('incident'), isReportVisibleTo(user), condition))
     .orderBy(desc(reports.sequenceNumber));
   return limit ? query.limit(limit) : query;
 }
@@ -116,41 +116,45 @@ export function selectIncidentPage(
   return selectIncidents(database, user, condition, PAGE_SIZE + 1);
 }
 
-export function selectSubmittedIncidents(database: Database, user: UserRow): Promise<StoredIncident[]> {
-  return selectIncidents(database, user, STAGE_CONDITIONS.submitted);
+export const selectSubmittedIncidents = prepareViewerQuery('select_submitted_incidents', (database, viewer) =>
+  selectIncidents(database, viewer, STAGE_CONDITIONS.submitted),
+);
+
+export const selectOwnDrafts = prepareViewerQuery('select_own_incident_drafts', (database, viewer) =>
+  selectIncidents(database, viewer, and(STAGE_CONDITIONS.draft, eq(reports.authorId, viewer.id))),
+);
+
+export const selectIncidentsToSign = prepareViewerQuery('select_incidents_to_sign', (database, viewer) =>
+  selectIncidents(database, viewer, and(isUnsigned, isGuardianOfChild(viewer.id, reports.childId))),
+);
+
+/** Matches one version of each incident that occurred in the range: the approved one, or else a submitted first one. */
+function isReportedIn({ startDate, endDate }: DateRange): SQL | undefined {
+  const isReported = or(isPublishedVersion, and(STAGE_CONDITIONS.submitted, eq(reports.version, 1)));
+  return and(isReported, between(occurrenceDate, startDate, endDate));
 }
 
-export function selectOwnDrafts(database: Database, user: UserRow): Promise<StoredIncident[]> {
-  return selectIncidents(database, user, and(STAGE_CONDITIONS.draft, eq(reports.authorId, user.id)));
-}
-
-export function selectIncidentsToSign(database: Database, user: UserRow): Promise<StoredIncident[]> {
-  return selectIncidents(database, user, and(isUnsigned, isGuardianOfChild(user.id, reports.childId)));
-}
-
-/** Returns one version of each incident that occurred in the range: the approved one, or else a submitted first one. */
 export function selectReportedIncidents(
   database: Database,
   user: UserRow,
-  startDate: string,
-  endDate: string,
+  range: DateRange,
 ): Promise<StoredIncident[]> {
-  const isReported = or(isPublishedVersion, and(STAGE_CONDITIONS.submitted, eq(reports.version, 1)));
-  return selectIncidents(
-    database,
-    user,
-    and(isReported, between(extractAnswer('timeAndLocation', 'date'), startDate, endDate)),
-  );
+  return selectIncidents(database, user, isReportedIn(range));
 }
 
-export async function countUnsignedIncidents(database: Database, user: UserRow): Promise<number> {
-  const rows = await database
-    .select({ incidentCount: count() })
-    .from(reports)
-    .innerJoin(children, eq(children.id, reports.childId))
-    .where(and(isUnsigned, isReportVisibleTo(user)));
-  return getSingleRow(rows).incidentCount;
+export function selectReportedIncidentDates(
+  database: Database,
+  user: UserRow,
+  range: DateRange,
+): Promise<{ date: string }[]> {
+  return database
+    .select({ date: occurrenceDate })
+    .from(incidents)
+    .innerJoin(reports, eq(reports.id, incidents.id))
+    .where(and(hasReportType('incident'), isReportVisibleTo(user), isReportedIn(range)));
 }
+
+export const countUnsignedIncidents = prepareReportCount('count_unsigned_incidents', isUnsigned);
 
 /** Returns the registration number on the school's newest incident that has one. */
 export async function findRegistrationNumber(database: Database, schoolId: string): Promise<string | undefined> {
@@ -159,7 +163,7 @@ export async function findRegistrationNumber(database: Database, schoolId: strin
     .select({ registrationNumber })
     .from(incidents)
     .innerJoin(reports, eq(reports.id, incidents.id))
-    .where(and(eq(reports.schoolId, schoolId), eq(reports.reportType, 'incident'), ne(registrationNumber, '')))
+    .where(and(eq(reports.schoolId, schoolId), hasReportType('incident'), ne(registrationNumber, '')))
     .orderBy(desc(reports.sequenceNumber))
     .limit(1);
   return row?.registrationNumber;

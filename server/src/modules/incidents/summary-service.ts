@@ -1,23 +1,17 @@
-import { format, parseISO, subMonths } from 'date-fns';
-
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
 import { formatLongDate, formatMonth, getTranslator } from '../../i18n/translator.ts';
 import type { Language } from '../../lib/enums.ts';
 import { buildFileName } from '../../lib/names.ts';
-import { getMonthRange, getSchoolDate } from '../../lib/school-time.ts';
+import { addMonthsToMonth, getMonthRange, getSchoolDate } from '../../lib/school-time.ts';
 import { readLogo } from '../schools/logo.ts';
 import { countByDimension, countByStage } from './breakdowns.ts';
 import { presentIncident } from './presentation.ts';
-import { selectReportedIncidents } from './queries.ts';
+import { selectReportedIncidentDates, selectReportedIncidents } from './queries.ts';
 import type { IncidentSummary, MonthlySummary } from './schemas.ts';
 
 const TREND_MONTH_COUNT = 6;
-
-function subtractMonths(month: string, monthCount: number): string {
-  return format(subMonths(parseISO(month), monthCount), 'yyyy-MM');
-}
 
 function formatTitle(month: string, language: Language): string {
   return `${getTranslator(language)('incidents.summary.title')} · ${formatMonth(month, language)}`;
@@ -34,20 +28,23 @@ export async function getMonthlySummary(
   month: string,
   language: Language = user.language,
 ): Promise<MonthlySummary> {
-  const { startDate } = getMonthRange(subtractMonths(month, TREND_MONTH_COUNT - 1));
-  const rows = await selectReportedIncidents(dependencies.database, user, startDate, getMonthRange(month).endDate);
-  const trendIncidents = rows.map((row) => presentIncident(dependencies, user, row, language));
-  const filterByMonth = (selectedMonth: string): IncidentSummary[] =>
-    trendIncidents.filter(({ date }) => date?.startsWith(selectedMonth));
-  const trendMonths = Array.from({ length: TREND_MONTH_COUNT }, (_month, index) =>
-    subtractMonths(month, index),
-  ).reverse();
-  const incidents = filterByMonth(month).toSorted(compareOccurrence);
+  const monthRange = getMonthRange(month);
+  const firstMonth = addMonthsToMonth(month, 1 - TREND_MONTH_COUNT);
+  const trendMonths = Array.from({ length: TREND_MONTH_COUNT }, (_month, index) => addMonthsToMonth(firstMonth, index));
+  const trendRange = { ...monthRange, startDate: getMonthRange(firstMonth).startDate };
+  const [rows, trendRows] = await Promise.all([
+    selectReportedIncidents(dependencies.database, user, monthRange),
+    selectReportedIncidentDates(dependencies.database, user, trendRange),
+  ]);
+  const incidents = rows.map((row) => presentIncident(dependencies, user, row, language)).toSorted(compareOccurrence);
   return {
     month,
     fileName: buildFileName(formatTitle(month, language), 'pdf'),
     incidentCount: incidents.length,
-    trend: trendMonths.map((trendMonth) => ({ month: trendMonth, incidentCount: filterByMonth(trendMonth).length })),
+    trend: trendMonths.map((trendMonth) => ({
+      month: trendMonth,
+      incidentCount: trendRows.filter(({ date }) => date.startsWith(trendMonth)).length,
+    })),
     stages: countByStage(incidents, language),
     breakdowns: countByDimension(incidents, language),
     incidents,

@@ -1,16 +1,23 @@
-import { and, desc, eq, getTableColumns, gte, inArray, lt, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { isAnyOf } from '../../db/expressions.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { type LeaveBalanceRow, leaveBalances, leaveRequests, type LeaveRow } from '../../db/tables/leave.ts';
 import { users } from '../../db/tables/users.ts';
 import type { DateRange } from '../../lib/school-time.ts';
+import type { PreparableQuery } from '../accounts/viewer.ts';
 import type { LeaveFilter } from './schemas.ts';
 
 export type NamedLeave = LeaveRow & { userName: string };
 
-function selectNamedLeave(database: Database, schoolId: string, condition: SQL | undefined): Promise<NamedLeave[]> {
+function selectNamedLeave(
+  database: Database,
+  schoolId: string | Placeholder,
+  condition: SQL | undefined,
+): PreparableQuery<NamedLeave> {
   return database
     .select({ ...getTableColumns(leaveRequests), userName: users.name })
     .from(leaveRequests)
@@ -20,20 +27,22 @@ function selectNamedLeave(database: Database, schoolId: string, condition: SQL |
     .limit(PAGE_SIZE + 1);
 }
 
+const getLeavePageQuery = cachePreparedQuery((database) => {
+  const [userId, status, cursor] = ['userId', 'status', 'cursor'].map((name) => sql.placeholder(name));
+  const matchesFilter = and(
+    sql`(${userId}::uuid is null or ${leaveRequests.userId} = ${userId})`,
+    sql`(${status}::text is null or ${leaveRequests.status} = ${status})`,
+    sql`(${cursor}::bigint is null or ${leaveRequests.sequenceNumber} < ${cursor})`,
+  );
+  return selectNamedLeave(database, sql.placeholder('schoolId'), matchesFilter).prepare('select_leave_page');
+});
+
 export function selectLeavePage(
   database: Database,
   schoolId: string,
   { userId, status, cursor }: LeaveFilter,
 ): Promise<NamedLeave[]> {
-  return selectNamedLeave(
-    database,
-    schoolId,
-    and(
-      userId ? eq(leaveRequests.userId, userId) : undefined,
-      status ? eq(leaveRequests.status, status) : undefined,
-      cursor ? lt(leaveRequests.sequenceNumber, cursor) : undefined,
-    ),
-  );
+  return getLeavePageQuery(database).execute({ schoolId, userId, status, cursor });
 }
 
 export async function findLeave(
@@ -45,23 +54,28 @@ export async function findLeave(
   return leave;
 }
 
+const getOverlappingLeaveQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(leaveRequests)
+    .where(
+      and(
+        eq(leaveRequests.schoolId, sql.placeholder('schoolId')),
+        isAnyOf(leaveRequests.status, sql.placeholder('statuses')),
+        lte(leaveRequests.startDate, sql.placeholder('endDate')),
+        gte(leaveRequests.endDate, sql.placeholder('startDate')),
+      ),
+    )
+    .prepare('select_overlapping_leave'),
+);
+
 export function selectOverlappingLeave(
   database: Database,
   schoolId: string,
   { startDate, endDate }: DateRange,
   statuses: LeaveRow['status'][],
 ): Promise<LeaveRow[]> {
-  return database
-    .select()
-    .from(leaveRequests)
-    .where(
-      and(
-        eq(leaveRequests.schoolId, schoolId),
-        inArray(leaveRequests.status, statuses),
-        lte(leaveRequests.startDate, endDate),
-        gte(leaveRequests.endDate, startDate),
-      ),
-    );
+  return getOverlappingLeaveQuery(database).execute({ schoolId, startDate, endDate, statuses });
 }
 
 export async function insertLeave(database: Database, values: typeof leaveRequests.$inferInsert): Promise<LeaveRow> {

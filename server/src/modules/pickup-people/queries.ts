@@ -1,12 +1,15 @@
 import { and, desc, eq, getTableColumns, lt, not, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
 import { collateAlphabetically, hasRow } from '../../db/expressions.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { guardianLinks } from '../../db/tables/children.ts';
 import { media } from '../../db/tables/media.ts';
 import { pickupPeople, type PickupPersonRow } from '../../db/tables/pickups.ts';
 import { users } from '../../db/tables/users.ts';
+import type { PreparableQuery, PreparedQuery } from '../accounts/viewer.ts';
 
 export interface Person extends PickupPersonRow {
   name: string;
@@ -19,7 +22,7 @@ type NewPersonRow = typeof pickupPeople.$inferInsert;
 
 const personName = sql<string>`coalesce(${pickupPeople.name}, ${users.name})`;
 
-function selectPeople(database: Database, condition: SQL | undefined): Promise<Person[]> {
+function selectPeople(database: Database, condition: SQL | undefined): PreparableQuery<Person> {
   const { childId, guardianId, isGuardian, relation, phone, status } = pickupPeople;
   return database
     .select({
@@ -41,21 +44,36 @@ export function selectPeopleOfChild(database: Database, childId: string): Promis
   return selectPeople(database, eq(pickupPeople.childId, childId));
 }
 
+const getGuardianRowsQuery = cachePreparedQuery((database) => {
+  const isOwnRow = and(pickupPeople.isGuardian, eq(pickupPeople.guardianId, sql.placeholder('guardianId')));
+  return selectPeople(database, isOwnRow).prepare('select_guardian_pickup_rows');
+});
+
 /** Returns the guardian's own row for each child. */
 export function selectGuardianRows(database: Database, guardianId: string): Promise<Person[]> {
-  return selectPeople(database, and(pickupPeople.isGuardian, eq(pickupPeople.guardianId, guardianId)));
+  return getGuardianRowsQuery(database).execute({ guardianId });
 }
+
+function preparePersonQuery(column: PgColumn): (database: Database) => PreparedQuery<Person> {
+  const condition = and(eq(pickupPeople.schoolId, sql.placeholder('schoolId')), eq(column, sql.placeholder('value')));
+  return cachePreparedQuery((database) =>
+    selectPeople(database, condition).prepare(`select_pickup_person_by_${column.name}`),
+  );
+}
+
+const PERSON_QUERIES = {
+  id: preparePersonQuery(pickupPeople.id),
+  qrToken: preparePersonQuery(pickupPeople.qrToken),
+  photoMediaId: preparePersonQuery(pickupPeople.photoMediaId),
+};
 
 export async function findPerson(
   database: Database,
   schoolId: string,
-  columnName: 'id' | 'qrToken' | 'photoMediaId',
+  columnName: keyof typeof PERSON_QUERIES,
   value: string,
 ): Promise<Person | undefined> {
-  const [person] = await selectPeople(
-    database,
-    and(eq(pickupPeople.schoolId, schoolId), eq(pickupPeople[columnName], value)),
-  );
+  const [person] = await PERSON_QUERIES[columnName](database).execute({ schoolId, value });
   return person;
 }
 

@@ -1,11 +1,13 @@
-import { and, between, eq, getTableColumns, lte, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { type SchoolRow, schools } from '../../db/tables/schools.ts';
 import { type QualificationRow, qualifications } from '../../db/tables/staff.ts';
 import { users } from '../../db/tables/users.ts';
 import type { DateRange } from '../../lib/school-time.ts';
+import type { PreparableQuery } from '../accounts/viewer.ts';
 import { isActiveStaff } from '../staff/profile-queries.ts';
 import type { NewQualification } from './schemas.ts';
 
@@ -15,9 +17,9 @@ const qualificationColumns = { ...getTableColumns(qualifications), userName: use
 
 function selectQualifications(
   database: Database,
-  schoolId: string,
+  schoolId: string | Placeholder,
   condition: SQL | undefined,
-): Promise<NamedQualification[]> {
+): PreparableQuery<NamedQualification> {
   return database
     .select(qualificationColumns)
     .from(qualifications)
@@ -34,12 +36,19 @@ export function selectUserQualifications(
   return selectQualifications(database, schoolId, eq(qualifications.userId, userId));
 }
 
+const getExpiringQualificationsQuery = cachePreparedQuery((database) => {
+  const isExpiring = and(isActiveStaff, lte(qualifications.expiryDate, sql.placeholder('date')));
+  return selectQualifications(database, sql.placeholder('schoolId'), isExpiring).prepare(
+    'select_expiring_qualifications',
+  );
+});
+
 export function selectQualificationsExpiringBy(
   database: Database,
   schoolId: string,
   date: string,
 ): Promise<NamedQualification[]> {
-  return selectQualifications(database, schoolId, and(isActiveStaff, lte(qualifications.expiryDate, date)));
+  return getExpiringQualificationsQuery(database).execute({ schoolId, date });
 }
 
 /** Covers the active staff of every school. */

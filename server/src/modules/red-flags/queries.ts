@@ -2,6 +2,7 @@ import { and, count, desc, eq, getTableColumns, lt, ne, type SQL, sql } from 'dr
 
 import type { Database } from '../../db/connection.ts';
 import { PAGE_SIZE } from '../../db/pagination.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children } from '../../db/tables/children.ts';
 import { classes } from '../../db/tables/classes.ts';
@@ -71,14 +72,18 @@ export function selectUnresolvedRedFlags(database: Database, childId: string): P
     .orderBy(redFlags.sequenceNumber);
 }
 
-/** Counts the open and monitored flags of the school's active children. */
-export async function countUnresolvedRedFlags(database: Database, schoolId: string): Promise<number> {
-  const rows = await database
+const getUnresolvedCountQuery = cachePreparedQuery((database) =>
+  database
     .select({ redFlagCount: count() })
     .from(redFlags)
     .innerJoin(children, eq(children.id, redFlags.childId))
-    .where(and(eq(redFlags.schoolId, schoolId), eq(children.status, 'active'), isUnresolved));
-  return getSingleRow(rows).redFlagCount;
+    .where(and(eq(redFlags.schoolId, sql.placeholder('schoolId')), eq(children.status, 'active'), isUnresolved))
+    .prepare('count_unresolved_red_flags'),
+);
+
+/** Counts the open and monitored flags of the school's active children. */
+export async function countUnresolvedRedFlags(database: Database, schoolId: string): Promise<number> {
+  return getSingleRow(await getUnresolvedCountQuery(database).execute({ schoolId })).redFlagCount;
 }
 
 export async function insertRedFlag(database: Database, values: typeof redFlags.$inferInsert): Promise<RedFlagRow> {

@@ -20,9 +20,10 @@ import { children } from '../../db/tables/children.ts';
 import { notifications } from '../../db/tables/notifications.ts';
 import { type ReportPdfRow, reportPdfs, type ReportRow, reports } from '../../db/tables/reports.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
-import type { Language, ReportType } from '../../lib/enums.ts';
+import type { Language, ReportStatus, ReportType } from '../../lib/enums.ts';
 import { isStaff } from '../accounts/roles.ts';
-import { isChildVisibleTo, isGuardianOfChild } from '../children/visibility.ts';
+import { prepareViewerQuery, type Viewer } from '../accounts/viewer.ts';
+import { isGuardianOfChild } from '../children/visibility.ts';
 import { isRestrictedFrom } from './restriction.ts';
 import type { ReportFilter } from './schemas.ts';
 import { PUBLISHED_STATUSES } from './state-machine.ts';
@@ -45,7 +46,7 @@ const REPORT_COLUMNS = {
 
 /** The columns of a `Report`, for a query that joins `reports` to `children` and to its author in `users`. */
 export function getReportColumns(
-  user: UserRow,
+  user: Viewer,
 ): typeof REPORT_COLUMNS & Record<'isUnread' | 'isOwnChild', SQL<boolean>> {
   const isUnread = hasRow(
     notifications,
@@ -54,18 +55,33 @@ export function getReportColumns(
   return { ...REPORT_COLUMNS, isUnread, isOwnChild: isGuardianOfChild(user.id, reports.childId) };
 }
 
-/** A condition on `reports` joined to `children`. Parents see approved reports only. */
-export function isReportVisibleTo(user: UserRow): SQL | undefined {
+/** The value is part of the SQL text, so that a prepared statement's plan can depend on it. */
+export function hasReportType(reportType: ReportType): SQL {
+  return eq(reports.reportType, reportType).inlineParams();
+}
+
+/** Like `hasReportType`, for any of `statuses`. */
+export function hasReportStatus(...statuses: ReportStatus[]): SQL {
+  return inArray(reports.status, statuses).inlineParams();
+}
+
+/**
+ * A condition on `reports`. Parents see their own children's approved reports only.
+ * Do not repeat the school's id for a joined table unless its index needs it: PostgreSQL multiplies the
+ * selectivities, expects a single row, and picks nested loops.
+ */
+export function isReportVisibleTo(user: Viewer): SQL | undefined {
   return and(
     eq(reports.schoolId, user.schoolId),
-    isChildVisibleTo(user),
     not(isRestrictedFrom(user)),
-    isStaff(user) ? undefined : inArray(reports.status, PUBLISHED_STATUSES),
+    isStaff(user)
+      ? undefined
+      : and(isGuardianOfChild(user.id, reports.childId), hasReportStatus(...PUBLISHED_STATUSES)),
   );
 }
 
 /** The version that guardians see. */
-export const isPublishedVersion = and(inArray(reports.status, PUBLISHED_STATUSES), not(reports.isSuperseded));
+export const isPublishedVersion = and(hasReportStatus(...PUBLISHED_STATUSES), not(reports.isSuperseded));
 
 /** Selects one version of each report, from `cursor` on. A parent always gets the published one. */
 export function matchesReportFilter(user: UserRow, { childId, version, cursor }: ReportFilter): SQL | undefined {
@@ -76,19 +92,22 @@ export function matchesReportFilter(user: UserRow, { childId, version, cursor }:
   );
 }
 
+const selectReportById = prepareViewerQuery('select_report', (database, viewer) =>
+  database
+    .select(getReportColumns(viewer))
+    .from(reports)
+    .innerJoin(children, eq(children.id, reports.childId))
+    .innerJoin(users, eq(users.id, reports.authorId))
+    .where(and(eq(reports.id, sql.placeholder('reportId')), isReportVisibleTo(viewer))),
+);
+
 export async function findReport(
   database: Database,
   user: UserRow,
   reportType: ReportType,
   reportId: string,
 ): Promise<Report | undefined> {
-  const [report] = await database
-    .select(getReportColumns(user))
-    .from(reports)
-    .innerJoin(children, eq(children.id, reports.childId))
-    .innerJoin(users, eq(users.id, reports.authorId))
-    .where(and(eq(reports.id, reportId), eq(reports.reportType, reportType), isReportVisibleTo(user)));
-  return report;
+  return (await selectReportById(database, user, { reportId })).find((report) => report.reportType === reportType);
 }
 
 /** A fixed lock order keeps concurrent batches from deadlocking. */
@@ -101,14 +120,21 @@ export async function lockReportRows(database: Database, schoolId: string, repor
     .for('update');
 }
 
-export async function countSubmittedReports(database: Database, user: UserRow): Promise<number> {
-  const rows = await database
-    .select({ reportCount: count() })
-    .from(reports)
-    .innerJoin(children, eq(children.id, reports.childId))
-    .where(and(eq(reports.status, 'submitted'), isReportVisibleTo(user)));
-  return getSingleRow(rows).reportCount;
+/** Returns a function that counts the reports that a user may see and that meet `condition`. */
+export function prepareReportCount(
+  name: string,
+  condition: SQL | undefined,
+): (database: Database, user: UserRow) => Promise<number> {
+  const selectCount = prepareViewerQuery(name, (database, viewer) =>
+    database
+      .select({ reportCount: count() })
+      .from(reports)
+      .where(and(condition, isReportVisibleTo(viewer))),
+  );
+  return async (database, user) => getSingleRow(await selectCount(database, user)).reportCount;
 }
+
+export const countSubmittedReports = prepareReportCount('count_submitted_reports', hasReportStatus('submitted'));
 
 export async function isReportIdInUse(database: Database, reportId: string): Promise<boolean> {
   return (await database.$count(reports, eq(reports.id, reportId))) > 0;
@@ -138,7 +164,6 @@ export async function isMediaInVisibleReport(
   const rows = await database
     .select({ id: reports.id })
     .from(reports)
-    .innerJoin(children, eq(children.id, reports.childId))
     .where(
       and(
         eq(reports.childId, childId),

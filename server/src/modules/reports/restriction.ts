@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import { hasRow } from '../../db/expressions.ts';
@@ -8,7 +8,7 @@ import { isGuardianOfChild } from '../children/visibility.ts';
 
 /** A user, or the `users` table of the enclosing query. */
 interface Reader {
-  id: string | AnyPgColumn;
+  id: string | Placeholder | AnyPgColumn;
   role: Role | AnyPgColumn;
 }
 

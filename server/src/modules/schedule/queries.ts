@@ -1,14 +1,21 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
+import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { type ShiftRow, shifts } from '../../db/tables/staff.ts';
 import type { DateRange } from '../../lib/school-time.ts';
 
-export function selectShifts(database: Database, schoolId: string, range: DateRange): Promise<ShiftRow[]> {
+const getShiftsQuery = cachePreparedQuery((database) => {
+  const isInRange = between(shifts.date, sql.placeholder('startDate'), sql.placeholder('endDate'));
   return database
     .select()
     .from(shifts)
-    .where(and(eq(shifts.schoolId, schoolId), between(shifts.date, range.startDate, range.endDate)));
+    .where(and(eq(shifts.schoolId, sql.placeholder('schoolId')), isInRange))
+    .prepare('select_shifts');
+});
+
+export function selectShifts(database: Database, schoolId: string, range: DateRange): Promise<ShiftRow[]> {
+  return getShiftsQuery(database).execute({ schoolId, ...range });
 }
 
 export async function upsertShift(database: Database, row: ShiftRow): Promise<void> {

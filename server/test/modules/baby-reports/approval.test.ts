@@ -21,6 +21,13 @@ beforeEach(async () => {
   school = await createBabySchool();
 });
 
+async function createEmptyDraft() {
+  const clientId = randomUUID();
+  const reportId = await createBabyDraft(school, { clientId });
+  await school.teacher.delete(`/baby-reports/entries/${clientId}`).query(buildEntryWrite(school.childId));
+  return reportId;
+}
+
 it('hides a submitted report from the parent', async () => {
   expect((await school.parent.get(`/baby-reports/${await createSubmittedBabyReport(school)}`)).status).toBe(404);
 });
@@ -43,9 +50,7 @@ it('prints the timeline in the requested language', async () => {
 });
 
 it('refuses to submit a report without entries', async () => {
-  const clientId = randomUUID();
-  const reportId = await createBabyDraft(school, { clientId });
-  await school.teacher.delete(`/baby-reports/entries/${clientId}`).query(buildEntryWrite(school.childId));
+  const reportId = await createEmptyDraft();
 
   expect(formatError(await school.teacher.post(`/baby-reports/${reportId}/submit`))).toBe('409 NO_ENTRIES');
 });
@@ -91,6 +96,39 @@ describe('several reports', () => {
 
     expect((await school.principal.get('/approval-queue')).body.babyReports).toHaveLength(2);
     expect(await listNotificationTypes(school.principal)).toEqual(['baby_report_batch_submitted']);
+  });
+
+  it.each([
+    ['has no entries', createEmptyDraft],
+    ['is approved', createApprovedBabyReport],
+  ])('are submitted except for one that %s', async (_description, createReport) => {
+    const skippedId = await createReport(school);
+    const draftId = await createBabyDraft(school, YESTERDAY);
+
+    const { body } = await school.teacher.post('/baby-reports/submit', { reportIds: [skippedId, draftId] });
+
+    expect(body).toEqual({ completedIds: [draftId], skippedIds: [skippedId] });
+  });
+
+  it('are submitted once by concurrent requests', async () => {
+    const draftIds = [await createBabyDraft(school), await createBabyDraft(school, YESTERDAY)];
+
+    const results = await Promise.all(
+      [draftIds, draftIds.toReversed()].map((reportIds) =>
+        readBody(school.teacher.post('/baby-reports/submit', { reportIds })),
+      ),
+    );
+
+    expect(results.flatMap((result) => result.completedIds).toSorted()).toEqual(draftIds.toSorted());
+  });
+
+  it('cannot be submitted without the add-on', async () => {
+    const reportIds = [await createBabyDraft(school), await createBabyDraft(school, YESTERDAY)];
+    await readBody(school.principal.patch('/school', { babyAddon: false }));
+
+    const response = await school.teacher.post('/baby-reports/submit', { reportIds });
+
+    expect(formatError(response)).toBe('403 BABY_ADDON_REQUIRED');
   });
 
   it('are approved except for one that is no longer waiting', async () => {

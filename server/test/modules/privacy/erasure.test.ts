@@ -169,6 +169,16 @@ it('ends the photo consent that only the erased guardian gave', async () => {
   expect(await listItems(school.teacher, '/children')).toMatchObject([{ hasPhotoConsent: false }]);
 });
 
+it('keeps the rest of each note that names the erased person', async () => {
+  const school = await createTestSchool();
+  for (const text of ['Marli Botha sang.', 'Marli Botha baked.']) await createObservation(school, { text });
+
+  await eraseUser(school, school.parent);
+
+  const observations = await listItems(school.teacher, `/observations?childId=${school.childId}`);
+  expect(observations.map(({ text }) => text)).toEqual(['Name removed baked.', 'Name removed sang.']);
+});
+
 it('leaves the name of a remaining namesake in notes', async () => {
   const school = await createTestSchool();
   await createObservation(school, { text: 'Marli Botha visited.' });
