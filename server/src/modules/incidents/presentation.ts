@@ -13,6 +13,12 @@ import { findIncidentActionError } from './permissions.ts';
 import type { StoredIncident } from './queries.ts';
 import type { FormattedIncident, Incident, IncidentStage } from './schemas.ts';
 
+function translateTypes(language: Language): Map<string | null, string> {
+  return new Map(INCIDENT_TYPES.map((type) => [type, getTranslator(language)(`incidentForm.options.${type}`)]));
+}
+
+const TYPE_LABELS = { en: translateTypes('en'), af: translateTypes('af') };
+
 function getStage({ status, isRestricted }: StoredIncident): IncidentStage {
   if (status === 'approved') return isRestricted ? 'restricted' : 'unsigned';
   return status === 'returned' ? 'draft' : status;
@@ -31,7 +37,7 @@ export function presentIncident(
     ...incident,
     stage,
     type,
-    typeLabel: type && getTranslator(language)(`incidentForm.options.${type}`),
+    typeLabel: TYPE_LABELS[language].get(type) ?? null,
     severity: SEVERITIES.find((option) => option === sections.classification?.severity) ?? null,
     location: LOCATIONS.find((option) => option === sections.timeAndLocation?.location) ?? null,
     date: getTextAnswer(sections, 'timeAndLocation', 'date'),
