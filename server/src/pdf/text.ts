@@ -1,5 +1,11 @@
 import { COLORS } from '../lib/colors.ts';
-import { convertToPrintableText, FONTS } from './fonts.ts';
+import { convertToPrintableText, loadSharedFont } from './fonts.ts';
+
+const FONTS = {
+  regular: loadSharedFont('Inter-Regular'),
+  semiBold: loadSharedFont('Inter-SemiBold'),
+  bold: loadSharedFont('Inter-Bold'),
+};
 
 const TEXT_STYLES = {
   title: { font: FONTS.bold, size: 24, color: COLORS.text },
