@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { NotFoundError } from '../../http/errors.ts';
@@ -9,6 +7,7 @@ import { buildFileName } from '../../lib/names.ts';
 import { isStaff } from '../accounts/roles.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { loadReportPdf, type ReportPdf } from './documents.ts';
+import { getPageImage, prefetchPageImage } from './pdf-page-cache.ts';
 import type { Report } from './queries.ts';
 import type { ReportDefinition } from './report-definition.ts';
 import type { ReportDocument } from './schemas.ts';
@@ -19,11 +18,6 @@ interface PdfRequest {
   language?: Language;
   minorVersion?: number;
 }
-
-const pageImageCache = new LRUCache<string, Buffer>({
-  maxSize: 16 * 1024 * 1024,
-  sizeCalculation: (image) => image.length,
-});
 
 async function openReport(
   dependencies: Dependencies,
@@ -45,6 +39,7 @@ export async function getReportDocument(
   request: PdfRequest,
 ): Promise<ReportDocument> {
   const { report, language, pdf } = await openReport(dependencies, user, definition, request);
+  prefetchPageImage(dependencies, pdf, 1);
   const pageUrls = Array.from(
     { length: pdf.pageCount },
     (_page, index) =>
@@ -82,10 +77,7 @@ export async function getReportPage(
 ): Promise<FileResponse> {
   const { pdf } = await openReport(dependencies, user, definition, request);
   if (pageNumber > pdf.pageCount) throw new NotFoundError('pageNumber', pageNumber);
-  const cacheKey = `${pdf.revision}/${pageNumber}`;
-  const content =
-    pageImageCache.get(cacheKey) ??
-    (await dependencies.pdfRenderer.renderPageImage({ pdf: await pdf.readContent(), pageNumber }));
-  pageImageCache.set(cacheKey, content);
+  const content = await getPageImage(dependencies, pdf, pageNumber);
+  if (pageNumber < pdf.pageCount) prefetchPageImage(dependencies, pdf, pageNumber + 1);
   return { content, contentType: 'image/webp' };
 }
