@@ -1,12 +1,12 @@
-import { getTranslator } from '../i18n/translator.ts';
 import type { Language } from '../lib/enums.ts';
 import { type AssessmentPdfContent, drawAssessmentPdf } from '../modules/assessments/pdf.ts';
 import type { MonthlyRegister } from '../modules/attendance/monthly-register.ts';
 import { drawMonthlyRegister } from '../modules/attendance/pdf.ts';
 import { type BabyPdfContent, drawBabyPdf } from '../modules/baby-reports/pdf.ts';
 import { drawEmergencyList } from '../modules/emergency/pdf.ts';
-import type { EmergencyProfile } from '../modules/emergency/schemas.ts';
-import { drawIncidentPdf, type IncidentPdfContent } from '../modules/incidents/pdf.ts';
+import type { EmergencyPdfContent } from '../modules/emergency/pdf-content.ts';
+import { drawIncidentPdf } from '../modules/incidents/pdf.ts';
+import type { IncidentPdfContent } from '../modules/incidents/pdf-content.ts';
 import type { MonthlySummary } from '../modules/incidents/schemas.ts';
 import { drawSummaryPdf } from '../modules/incidents/summary-pdf.ts';
 import type { PdfImages } from '../modules/reports/report-definition.ts';
@@ -17,7 +17,7 @@ export interface PdfContents {
   assessment: AssessmentPdfContent;
   baby_report: BabyPdfContent;
   badge: Badge;
-  emergency_list: { profiles: EmergencyProfile[]; language: Language };
+  emergency_list: EmergencyPdfContent;
   incident: IncidentPdfContent;
   incident_summary: { summary: MonthlySummary; language: Language };
   monthly_register: MonthlyRegister;
@@ -31,7 +31,7 @@ export const DRAW_FUNCTIONS: {
   assessment: drawAssessmentPdf,
   baby_report: drawBabyPdf,
   badge: drawBadge,
-  emergency_list: (document, { profiles, language }) => drawEmergencyList(document, getTranslator(language), profiles),
+  emergency_list: drawEmergencyList,
   incident: drawIncidentPdf,
   incident_summary: (document, { summary, language }) => drawSummaryPdf(document, summary, language),
   monthly_register: drawMonthlyRegister,

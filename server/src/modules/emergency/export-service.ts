@@ -9,6 +9,7 @@ import { recordAuditEvents } from '../audit/service.ts';
 import { getOpenClass } from '../classes/service.ts';
 import { getOutputLanguage } from '../schools/language-policy.ts';
 import { readLogo } from '../schools/logo.ts';
+import { buildEmergencyPdfContent } from './pdf-content.ts';
 import { listEmergencyProfiles } from './service.ts';
 
 /** A printed list can be seen by parents and visitors, so it has no custody note, ID number or medical aid. */
@@ -34,7 +35,7 @@ export async function exportEmergencyList(
   const { content } = await dependencies.pdfRenderer.renderPdf({
     frame,
     documentType: 'emergency_list',
-    content: { profiles, language },
+    content: buildEmergencyPdfContent(t, profiles),
   });
   await recordAuditEvents(dependencies, user, [{ action: 'emergency_list_exported', refId: classId }]);
   return { content, contentType: 'application/pdf', fileName: buildFileName(title, 'pdf') };

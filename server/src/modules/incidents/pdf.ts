@@ -1,21 +1,12 @@
-import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
+import { getTranslator } from '../../i18n/translator.ts';
 import { COLORS } from '../../lib/colors.ts';
-import type { Language } from '../../lib/enums.ts';
 import { BLOCK_GAP, drawLabelledRow, drawPanel, drawSectionHeading } from '../../pdf/blocks.ts';
 import { getContentWidth, PAGE_MARGIN, reserveHeight } from '../../pdf/page-frame.ts';
 import { drawText } from '../../pdf/text.ts';
-import type { PdfContent, PdfImages } from '../reports/report-definition.ts';
+import type { PdfImages } from '../reports/report-definition.ts';
 import { BODY_MAP_HEIGHT, drawBodyMap } from './pdf-body-map.ts';
+import type { IncidentPdfContent } from './pdf-content.ts';
 import { drawPhotos, drawSignatures, PHOTO_ROW_HEIGHT, SIGNATURE_ROW_HEIGHT } from './pdf-images.ts';
-import type { FormattedIncident } from './schemas.ts';
-
-export interface IncidentPdfContent
-  extends
-    PdfContent,
-    Pick<FormattedIncident, 'childName' | 'isAbuseSuspected' | 'sections' | 'bodyPoints' | 'photos' | 'signatures'> {
-  language: Language;
-  details: string;
-}
 
 /** The drawing that precedes a section's rows. */
 interface Figure {
@@ -25,36 +16,6 @@ interface Figure {
 
 const LABEL_WIDTH = 200;
 const HEADING_HEIGHT = 30;
-
-export function buildIncidentPdfContent(incident: FormattedIncident, language: Language): IncidentPdfContent {
-  const t = getTranslator(language);
-  const {
-    childName,
-    className,
-    typeLabel,
-    severity,
-    date,
-    isAbuseSuspected,
-    sections,
-    bodyPoints,
-    photos,
-    signatures,
-  } = incident;
-  const subtitle = [t('incidents.title'), date && formatLongDate(date, language)].filter(Boolean).join(' · ');
-  return {
-    language,
-    title: `${childName} · ${subtitle}`,
-    subtitle,
-    details: [className, typeLabel, severity && t(`incidentForm.options.${severity}`)].filter(Boolean).join(' · '),
-    imageIds: [...photos, ...signatures].map(({ mediaId }) => mediaId),
-    childName,
-    isAbuseSuspected,
-    sections,
-    bodyPoints,
-    photos,
-    signatures,
-  };
-}
 
 function findFigure(
   document: PDFKit.PDFDocument,

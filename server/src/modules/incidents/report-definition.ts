@@ -1,7 +1,7 @@
 import { updateReportRow } from '../reports/queries.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
 import { assertSectionsComplete } from './completeness.ts';
-import { buildIncidentPdfContent, type IncidentPdfContent } from './pdf.ts';
+import { buildIncidentPdfContent, type IncidentPdfContent } from './pdf-content.ts';
 import { findIncidentActionError } from './permissions.ts';
 import { insertIncident, selectIncidentRow } from './queries.ts';
 import { getFormattedIncident, getIncident, saveIncidentContent } from './service.ts';
