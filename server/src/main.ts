@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { createAiAdapters } from './adapters/ai-adapters.ts';
 import { systemClock } from './adapters/clock.ts';
 import { createSmtpMailer } from './adapters/mailer.ts';
@@ -15,6 +17,8 @@ const ADDRESS_ATTEMPT_LIMIT = 600;
 async function main(): Promise<void> {
   const config = parseConfig(process.env);
   await assertMediaDirectoryWritable(config.MEDIA_DIRECTORY);
+  // Each image arrives in a new buffer, so libvips' operation cache would hold memory without a hit.
+  sharp.cache(false);
   const logger = createLogger(config.LOG_LEVEL);
   const dependencies: Dependencies = {
     ...connectDatabase(config.DATABASE_URL, logger),

@@ -11,6 +11,16 @@ export interface PageImageRequest {
   pageNumber: number;
 }
 
+/**
+ * Frees `buffer` now, by transferring it to a closed port. The garbage collector would let several 8 MB bitmaps
+ * accumulate first. Equivalent to `buffer.transfer(0)`, which Node 20 lacks.
+ */
+function freeBuffer(buffer: ArrayBuffer): void {
+  const { port1: port } = new MessageChannel();
+  port.close();
+  port.postMessage(null, [buffer]);
+}
+
 export async function renderPageImage({ pdf, pageNumber }: PageImageRequest): Promise<Buffer> {
   pdfiumLibrary ??= PDFiumLibrary.init();
   const document = await (await pdfiumLibrary).loadDocument(pdf);
@@ -18,10 +28,12 @@ export async function renderPageImage({ pdf, pageNumber }: PageImageRequest): Pr
     const { data, width, height } = await document
       .getPage(pageNumber - 1)
       .render({ scale: PAGE_SCALE, render: 'bitmap' });
-    return await sharp(data, { raw: { width, height, channels: 4 } })
+    const image = await sharp(data, { raw: { width, height, channels: 4 } })
       .removeAlpha()
       .webp({ quality: 55, effort: 2 })
       .toBuffer();
+    freeBuffer(data.buffer as ArrayBuffer);
+    return image;
   } finally {
     document.destroy();
   }

@@ -6,6 +6,7 @@ import packageJson from '../../package.json' with { type: 'json' };
 import { clock, databaseUrl, dependencies, mediaDirectory } from './server.ts';
 
 const START_SCRIPT = packageJson.scripts.start;
+const ALLOCATOR_ENVIRONMENT = Object.fromEntries(START_SCRIPT.match(/MALLOC_\S+/g).map((entry) => entry.split('=')));
 
 /** Forks a module that logs its listening `address` as a JSON line, and resolves once it has. */
 export async function forkHttpServer(moduleUrl, options) {
@@ -37,7 +38,7 @@ export async function startServerProcess(environment) {
   const server = await forkHttpServer(new URL('server-entry.js', import.meta.url), {
     execArgv: START_SCRIPT.match(/--\S+/g),
     env: {
-      MALLOC_ARENA_MAX: START_SCRIPT.match(/MALLOC_ARENA_MAX=(\d+)/)[1],
+      ...ALLOCATOR_ENVIRONMENT,
       DATABASE_URL: databaseUrl,
       JWT_SECRET: dependencies.settings.jwtSecret,
       PUBLIC_URL: dependencies.settings.publicUrl,
