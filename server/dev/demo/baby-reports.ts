@@ -6,8 +6,9 @@ import { getPhotoIds } from '../../src/modules/baby-reports/entries.ts';
 import { insertBabyReport } from '../../src/modules/baby-reports/queries.ts';
 import { babyReportDefinition } from '../../src/modules/baby-reports/report-definition.ts';
 import { uploadMedia } from '../../src/modules/media/service.ts';
+import { setReportsSubmitted } from '../../src/modules/reports/queries.ts';
 import { createDraftReport } from '../../src/modules/reports/service.ts';
-import { approveReport, submitReport } from '../../src/modules/reports/workflow.ts';
+import { approveReport } from '../../src/modules/reports/workflow.ts';
 import type { DevDependencies } from '../dependencies.ts';
 import { type DemoChild, getDemoChild, getPastWeekday } from './lookups.ts';
 import { renderBlocksPicture } from './pictures.ts';
@@ -66,7 +67,7 @@ async function seedSubmittedReport(
 ): Promise<string> {
   dependencies.clock.setTime(parseSchoolDateTime(date, '16:10'));
   const reportId = await seedDraft(dependencies, baby, date, seeds);
-  await submitReport(dependencies, baby.teacher, babyReportDefinition, reportId, {}, { isSilent: true });
+  await setReportsSubmitted(dependencies.database, [reportId], baby.teacher.id, dependencies.clock.getTime());
   return reportId;
 }
 

@@ -1,8 +1,10 @@
 import { pipeline } from 'node:stream';
 
 import { type Request, type RequestHandler, type Response, Router } from 'express';
+import type { z } from 'zod';
 
 import type { Clock } from '../adapters/clock.ts';
+import { computeSha256 } from '../lib/hash.ts';
 import { assertProfessionalFeatures } from '../modules/plans/plan.ts';
 import { assertSchoolOpen } from '../modules/schools/access.ts';
 import type { Authenticator, Caller } from './authentication.ts';
@@ -90,6 +92,18 @@ function getFirstSegment(path: string): string | undefined {
   return path.split('/')[1];
 }
 
+const constantResponses = new Map<string, { content: Buffer; etag: string }>();
+
+function sendConstantJson(response: Response, operationId: string, schema: z.ZodType, result: unknown): void {
+  let cachedResponse = constantResponses.get(operationId);
+  if (!cachedResponse) {
+    const text = JSON.stringify(schema.parse(result));
+    cachedResponse = { content: Buffer.from(text), etag: `W/"${computeSha256(text)}"` };
+    constantResponses.set(operationId, cachedResponse);
+  }
+  response.type('json').set('ETag', cachedResponse.etag).send(cachedResponse.content);
+}
+
 function sendResult(response: Response, definition: RouteDefinition, result: unknown): void {
   if (!definition.response) {
     response.status(204).end();
@@ -103,6 +117,8 @@ function sendResult(response: Response, definition: RouteDefinition, result: unk
       // A failure destroys the connection, so the client cannot take a partial file for a whole one. The producer logs it.
       pipeline(content, response, () => undefined);
     }
+  } else if (definition.isResponseConstant) {
+    sendConstantJson(response, definition.operationId, definition.response, result);
   } else {
     // Parsing drops every field that the schema does not declare, such as `passwordHash`.
     response.json(definition.response.parse(result));

@@ -22,6 +22,8 @@ export interface RouteDefinition {
   maxUploadBytes?: number;
   /** The schema of a JSON response, or `'file'`. A route without it answers 204. */
   response?: z.ZodType | 'file';
+  /** For a JSON response that is the same for every caller until a restart. It is validated and serialised once. */
+  isResponseConstant?: boolean;
 }
 
 export interface Operation extends RouteDefinition {

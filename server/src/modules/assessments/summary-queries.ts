@@ -113,6 +113,10 @@ export const selectSubmittedAssessments = prepareSummaryQuery('select_submitted_
   hasReportStatus('submitted'),
 );
 
+export const selectReturnedAssessments = prepareSummaryQuery('select_returned_assessments', (viewer) =>
+  and(hasReportStatus('returned'), eq(reports.authorId, viewer.id)),
+);
+
 export async function selectClassAssessments(
   database: Database,
   user: UserRow,

@@ -1,12 +1,13 @@
 import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { collateAlphabetically } from '../../db/expressions.ts';
+import { collateAlphabetically, isAnyOf, isAnyOfOptionalIds } from '../../db/expressions.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children, type ChildRow } from '../../db/tables/children.ts';
 import { classes } from '../../db/tables/classes.ts';
 import type { UserRow } from '../../db/tables/users.ts';
 import type { AgeBand } from '../../lib/enums.ts';
+import { type PreparableQuery, prepareViewerQuery, type Viewer } from '../accounts/viewer.ts';
 import { buildThumbnailUrl } from '../media/storage.ts';
 import type { ChildFilter } from './schemas.ts';
 import { isChildVisibleTo, isGuardianOfChild } from './visibility.ts';
@@ -22,7 +23,7 @@ export interface Child extends ChildRow {
 export const childPhotoUrl = sql<string | null>`case when ${children.hasPhotoConsent}
   then replace(${buildThumbnailUrl(':mediaId')}, ':mediaId', ${children.photoMediaId}::text) end`;
 
-function selectVisibleChildren(database: Database, user: UserRow, condition: SQL | undefined): Promise<Child[]> {
+function selectVisibleChildren(database: Database, user: Viewer, condition: SQL | undefined): PreparableQuery<Child> {
   return database
     .select({
       ...getTableColumns(children),
@@ -37,26 +38,31 @@ function selectVisibleChildren(database: Database, user: UserRow, condition: SQL
     .orderBy(children.status, collateAlphabetically(children.firstName), collateAlphabetically(children.lastName));
 }
 
+const selectFilteredChildren = prepareViewerQuery('select_children', (database, viewer) => {
+  const isInClass = isAnyOfOptionalIds(children.classId, sql.placeholder('classIds'));
+  return selectVisibleChildren(database, viewer, and(eq(children.status, sql.placeholder('status')), isInClass));
+});
+
 export function selectChildren(
   database: Database,
   user: UserRow,
   { classId, status = 'active' }: ChildFilter,
 ): Promise<Child[]> {
-  return selectVisibleChildren(
-    database,
-    user,
-    and(eq(children.status, status), classId ? eq(children.classId, classId) : undefined),
-  );
+  return selectFilteredChildren(database, user, { status, classIds: classId && [classId] });
 }
 
+const selectListedChildren = prepareViewerQuery('select_children_by_ids', (database, viewer) =>
+  selectVisibleChildren(database, viewer, isAnyOf(children.id, sql.placeholder('childIds'))),
+);
+
 export function selectChildrenByIds(database: Database, user: UserRow, childIds: string[]): Promise<Child[]> {
-  return selectVisibleChildren(database, user, inArray(children.id, childIds));
+  return selectListedChildren(database, user, { childIds });
 }
 
 /** Returns the children of whom `user` is a guardian, whatever the user's role, archived ones last. */
-export function selectOwnChildren(database: Database, user: UserRow): Promise<Child[]> {
-  return selectVisibleChildren(database, user, isGuardianOfChild(user.id, children.id));
-}
+export const selectOwnChildren = prepareViewerQuery('select_own_children', (database, viewer) =>
+  selectVisibleChildren(database, viewer, isGuardianOfChild(viewer.id, children.id)),
+);
 
 /** Serialises, until the transaction ends, the changes that depend on a child's other records. */
 export function lockChildRows(database: Database, childIds: string[]): Promise<ChildRow[]> {

@@ -3,8 +3,8 @@ import { differenceInDays } from 'date-fns';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
-import { listAssessments } from '../assessments/list-service.ts';
 import { getTermProgress, sumReportCounts } from '../assessments/progress-service.ts';
+import { selectReturnedAssessments } from '../assessments/summary-queries.ts';
 import { buildRegisterOverview, loadOverviewPeriod } from '../attendance/register-service.ts';
 import { countGuardianLinks } from '../guardians/queries.ts';
 import { getPlanStatus } from '../plans/plan.ts';
@@ -46,7 +46,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     await Promise.all([
       getTermProgress(dependencies, user),
       loadOverviewPeriod(dependencies, user, date),
-      listAssessments(dependencies, user, { status: 'returned', authorId: user.id }),
+      selectReturnedAssessments(dependencies.database, user),
       isPrincipal ? countSubmittedReports(dependencies.database, user) : 0,
       countUnresolvedRedFlags(dependencies.database, user.schoolId),
       getStaffCare(dependencies, user),
@@ -65,7 +65,7 @@ export async function getStaffHome(dependencies: Dependencies, user: CurrentUser
     approvalCount,
     redFlagCount,
     care,
-    returnedAssessments: returnedAssessments.items,
+    returnedAssessments,
     setupChecklist,
     attendance: buildRegisterOverview(period, user, date),
     staffing,

@@ -28,26 +28,29 @@ const logNameColumns = {
   staffName: users.name,
 };
 
+const getScannedChildQuery = cachePreparedQuery((database) => {
+  const { id, firstName, lastName, status } = children;
+  return database
+    .select({
+      id,
+      firstName,
+      lastName,
+      status,
+      className: classes.name,
+      photoUrl: childPhotoUrl,
+      custodyNote: custodyNotes.text,
+    })
+    .from(children)
+    .innerJoin(classes, eq(classes.id, children.classId))
+    .leftJoin(custodyNotes, eq(custodyNotes.childId, id))
+    .where(eq(id, sql.placeholder('childId')))
+    .for('no key update', { of: children })
+    .prepare('lock_scanned_child');
+});
+
 /** The row lock serialises concurrent scans for one child until the transaction ends. */
 export async function lockScannedChild(database: Database, childId: string): Promise<ScannedChild> {
-  const { id, firstName, lastName, status } = children;
-  return getSingleRow(
-    await database
-      .select({
-        id,
-        firstName,
-        lastName,
-        status,
-        className: classes.name,
-        photoUrl: childPhotoUrl,
-        custodyNote: custodyNotes.text,
-      })
-      .from(children)
-      .innerJoin(classes, eq(classes.id, children.classId))
-      .leftJoin(custodyNotes, eq(custodyNotes.childId, id))
-      .where(eq(id, childId))
-      .for('no key update', { of: children }),
-  );
+  return getSingleRow(await getScannedChildQuery(database).execute({ childId }));
 }
 
 const getPickupsQuery = cachePreparedQuery((database) =>

@@ -1,3 +1,4 @@
+import { getSingleRow } from '../../db/rows.ts';
 import type { ReportRow } from '../../db/tables/reports.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
@@ -6,7 +7,13 @@ import { type NotificationEvent, notifyGuardians, notifyPrincipals, notifyStaff 
 import { deleteNotificationsAbout } from '../notifications/queries.ts';
 import { deleteUnattachedMedia } from './attachments.ts';
 import { freezePdfs, runInPdfTransaction } from './documents.ts';
-import { deleteLatestVersion, type Report, supersedeEarlierVersions, updateReportRow } from './queries.ts';
+import {
+  deleteLatestVersion,
+  type Report,
+  setReportsSubmitted,
+  supersedeEarlierVersions,
+  updateReportRow,
+} from './queries.ts';
 import type { ReportDefinition } from './report-definition.ts';
 import type { Submission } from './schemas.ts';
 import { createDraftReport, lockReportWithGuard } from './service.ts';
@@ -32,29 +39,21 @@ async function createNotificationEvent(
   };
 }
 
-/** With `isSilent`, notifying the principals is left to the caller. */
 export function submitReport(
   dependencies: Dependencies,
   user: CurrentUser,
   definition: ReportDefinition,
   reportId: string,
   submission: Submission,
-  { isSilent = false } = {},
 ): Promise<ReportRow> {
   return runInTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction;
     const report = await lockReportWithGuard(transaction, user, definition, reportId, 'submit');
     await definition.validateSubmission(transaction, user, report, submission);
-    if (!isSilent) {
-      const event = await createNotificationEvent(transaction, user, definition, report, 'submitted');
-      await notifyPrincipals(transaction, [event]);
-    }
-    return updateReportRow(database, reportId, {
-      status: 'submitted',
-      submittedAt: clock.getTime(),
-      authorId: getNextAuthorId(user, definition, report),
-      returnReason: null,
-    });
+    const event = await createNotificationEvent(transaction, user, definition, report, 'submitted');
+    await notifyPrincipals(transaction, [event]);
+    const authorId = getNextAuthorId(user, definition, report);
+    return getSingleRow(await setReportsSubmitted(database, [reportId], authorId, clock.getTime()));
   });
 }
 
