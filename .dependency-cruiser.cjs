@@ -2,6 +2,10 @@ function forbidImports(name, from, to) {
   return { name, severity: 'error', from: { path: from }, to: { path: to } };
 }
 
+function forbidTransitiveImports(name, from, to) {
+  return { name, severity: 'error', from: { path: from }, to: { path: to, reachable: true } };
+}
+
 module.exports = {
   forbidden: [
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
@@ -29,6 +33,14 @@ module.exports = {
     forbidImports('routes-use-services', '^server/src/.*routes\\.ts$', 'queries\\.ts$'),
     forbidImports('queries-import-no-services', '^server/src/.*queries\\.ts$', 'service\\.ts$'),
     forbidImports('tables-import-no-modules', '^server/src/db/', '^server/src/modules/'),
+
+    // Each thread holds its own copy of every module that it imports.
+    forbidTransitiveImports(
+      'request-thread-draws-no-pdf',
+      '^server/src/main\\.ts$',
+      '^server/src/pdf/(page-frame|text)\\.ts$',
+    ),
+    forbidTransitiveImports('pdf-thread-imports-no-tables', '^server/src/pdf/worker\\.ts$', '^server/src/db/'),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

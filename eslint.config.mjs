@@ -38,6 +38,8 @@ export default defineConfig(
       ],
     },
   },
+  // Node loads all of the barrel's modules in each thread. Import `date-fns/<function>`.
+  { files: ['server/src/**'], rules: { 'no-restricted-imports': ['error', 'date-fns'] } },
   // The browser's stand-ins implement asynchronous interfaces with synchronous calls.
   { files: ['mobile/dev/browser/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   { files: ['mobile/{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },

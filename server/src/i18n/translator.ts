@@ -1,6 +1,7 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
 import { af as afrikaansLocale } from 'date-fns/locale/af';
 import { enZA as englishLocale } from 'date-fns/locale/en-ZA';
+import { parseISO } from 'date-fns/parseISO';
 import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '../lib/enums.ts';

@@ -48,6 +48,11 @@ export const ATTENDANCE_STATUSES = ['present', 'late', 'absent'] as const;
 export const ABSENCE_REASONS = ['sick', 'appointment', 'family', 'holiday', 'transport', 'other'] as const;
 export const CLOSURE_TYPES = ['closure', 'public_holiday'] as const;
 
+export const BODY_VIEWS = ['front', 'back'] as const;
+export type BodyView = (typeof BODY_VIEWS)[number];
+
+export const SIGNERS = ['teacher', 'witness', 'parent'] as const;
+
 export const CLOCK_METHODS = ['barcode', 'pin', 'code', 'manual'] as const;
 export const LEAVE_TYPES = ['annual', 'sick', 'family'] as const;
 export const LEAVE_STATUSES = ['pending', 'approved', 'declined', 'cancelled'] as const;

@@ -1,5 +1,6 @@
 import { index, jsonb, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
 
+import type { BodyView, SIGNERS } from '../../lib/enums.ts';
 import { createSchoolIdColumn, createTenantForeignKey } from '../tenancy.ts';
 import { classes } from './classes.ts';
 import { reports } from './reports.ts';
@@ -22,11 +23,6 @@ export const INCIDENT_SECTION_KEYS = [
   'signatures',
 ] as const;
 export type IncidentSectionKey = (typeof INCIDENT_SECTION_KEYS)[number];
-
-export const BODY_VIEWS = ['front', 'back'] as const;
-export type BodyView = (typeof BODY_VIEWS)[number];
-
-export const SIGNERS = ['teacher', 'witness', 'parent'] as const;
 
 export type IncidentAnswer = string | number | boolean | string[];
 export type IncidentSections = Partial<Record<IncidentSectionKey, Record<string, IncidentAnswer>>>;

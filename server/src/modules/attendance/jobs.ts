@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import type { SchoolRow } from '../../db/tables/schools.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';

@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 
 import { claimClientIds } from '../../db/idempotence.ts';
 import type { MarkRow } from '../../db/tables/attendance.ts';

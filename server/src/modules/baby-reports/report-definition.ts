@@ -1,7 +1,7 @@
 import { formatLongDate } from '../../i18n/translator.ts';
 import { getChild } from '../children/service.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
-import { type BabyPdfContent, buildBabyPdfContent } from './pdf.ts';
+import { type BabyPdfContent, buildBabyPdfContent } from './pdf-content.ts';
 import { findBabyReportActionError } from './permissions.ts';
 import { insertBabyReport, selectBabyReportRow } from './queries.ts';
 import { assertHasEntries, getBabyReport } from './service.ts';

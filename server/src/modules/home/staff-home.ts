@@ -1,4 +1,4 @@
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';

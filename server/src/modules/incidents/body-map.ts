@@ -1,7 +1,6 @@
-import { BODY_VIEWS, type BodyView } from '../../db/tables/incidents.ts';
 import type { incidents } from '../../i18n/en/incidents.ts';
 import { getTranslator } from '../../i18n/translator.ts';
-import type { Language } from '../../lib/enums.ts';
+import { BODY_VIEWS, type BodyView, type Language } from '../../lib/enums.ts';
 import type { BodyFigure, BodyRegion } from './form-schemas.ts';
 
 const WIDTH = 200;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { BODY_VIEWS, INCIDENT_SECTION_KEYS } from '../../db/tables/incidents.ts';
+import { INCIDENT_SECTION_KEYS } from '../../db/tables/incidents.ts';
 import { idSchema } from '../../http/schemas.ts';
+import { BODY_VIEWS } from '../../lib/enums.ts';
 
 export const sectionKeySchema = z.enum(INCIDENT_SECTION_KEYS).meta({ id: 'IncidentSectionKey' });
 export const bodyViewSchema = z.enum(BODY_VIEWS).meta({ id: 'BodyView' });

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import { notifyGuardians } from '../notifications/delivery.ts';

@@ -1,7 +1,6 @@
-import { BODY_VIEWS, type BodyView } from '../../db/tables/incidents.ts';
 import { getTranslator } from '../../i18n/translator.ts';
 import { COLORS } from '../../lib/colors.ts';
-import type { Language } from '../../lib/enums.ts';
+import { BODY_VIEWS, type BodyView, type Language } from '../../lib/enums.ts';
 import { drawLabelledRow } from '../../pdf/blocks.ts';
 import { getContentWidth, PAGE_MARGIN } from '../../pdf/page-frame.ts';
 import { drawText } from '../../pdf/text.ts';

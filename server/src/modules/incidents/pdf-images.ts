@@ -1,7 +1,7 @@
-import { type IncidentContent, type IncidentSignature, SIGNERS } from '../../db/tables/incidents.ts';
+import type { IncidentContent, IncidentSignature } from '../../db/tables/incidents.ts';
 import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
 import { COLORS } from '../../lib/colors.ts';
-import type { Language } from '../../lib/enums.ts';
+import { type Language, SIGNERS } from '../../lib/enums.ts';
 import { getSchoolDate, getSchoolTime } from '../../lib/school-time.ts';
 import { type Cell, drawGrid } from '../../pdf/grid.ts';
 import { drawText } from '../../pdf/text.ts';

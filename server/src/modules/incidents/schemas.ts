@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { SIGNERS } from '../../db/tables/incidents.ts';
 import {
   createListSchema,
   createTextSchema,
@@ -9,6 +8,7 @@ import {
   monthSchema,
   timeSchema,
 } from '../../http/schemas.ts';
+import { SIGNERS } from '../../lib/enums.ts';
 import { reportFilterSchema, reportParamsSchema, reportSchema } from '../reports/schemas.ts';
 import { findBodyRegion } from './body-map.ts';
 import { FIELD_MAXIMUMS, INCIDENT_TYPES, LOCATIONS, SEVERITIES } from './form.ts';

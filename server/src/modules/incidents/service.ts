@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 
 import { claimClientId } from '../../db/idempotence.ts';
 import type { IncidentContent, IncidentSections } from '../../db/tables/incidents.ts';

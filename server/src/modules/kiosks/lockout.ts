@@ -1,4 +1,5 @@
-import { addMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { KioskRow } from '../../db/tables/kiosks.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';

@@ -1,4 +1,6 @@
-import { addYears, formatISO, parseISO } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 import { type DateRange, getWeekday, getYearOfDate, listDates } from '../../lib/school-time.ts';
 import { isPublicHoliday, type SchoolCalendar } from '../calendar/school-days.ts';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import type { LinkPurpose, UserRow } from '../../db/tables/users.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import { deleteMedia } from '../media/storage.ts';

@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 
 import { claimClientId } from '../../db/idempotence.ts';
 import { createPage, type Page } from '../../db/pagination.ts';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { MediaRow } from '../../db/tables/media.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { PickupRefusalRow, PickupRow } from '../../db/tables/pickups.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';

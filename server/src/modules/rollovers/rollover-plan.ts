@@ -1,4 +1,5 @@
-import { differenceInMonths, parseISO } from 'date-fns';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { ClassRow } from '../../db/tables/classes.ts';
 import type { CurrentUser } from '../../http/authentication.ts';

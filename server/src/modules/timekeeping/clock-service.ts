@@ -1,4 +1,4 @@
-import { subSeconds } from 'date-fns';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import type { ClockEventRow } from '../../db/tables/clock-events.ts';
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
