@@ -1,6 +1,11 @@
 /** Enlarges the text that is on screen as a phone's font setting does. React Native for Web has no such setting. */
-export function applyFontScale(page, fontScale) {
-  return page.locator('div[dir="auto"], h1, input, textarea').evaluateAll((elements, scale) => {
+export async function applyFontScale(page, fontScale) {
+  await page.evaluate(async (scale) => {
+    document.documentElement.style.fontSize = `${100 * scale}%`;
+    visualViewport.dispatchEvent(new Event('resize'));
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
+  await page.locator('div[dir="auto"], h1, input, textarea').evaluateAll((elements, scale) => {
     // `maxFontSizeMultiplier` does not reach the DOM, so it is read from the props of the element's React components.
     function findMaximumScale(element) {
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];

@@ -7,6 +7,7 @@ import { AppRoot } from '@/app-root';
 import { nativeDeviceServices } from '@/device/native-device-services';
 
 import { browserDeviceServices } from './browser/browser-device-services';
+import { trackBrowserFontScale } from './browser/browser-font-scale';
 import { TestLogins } from './test-logins';
 
 const isBrowser = Platform.OS === 'web';
@@ -23,4 +24,5 @@ function DevApp(): ReactNode {
   return <AppRoot apiUrl={getApiUrl()} deviceServices={deviceServices} signInFooter={<TestLogins />} />;
 }
 
+if (isBrowser) trackBrowserFontScale();
 registerRootComponent(DevApp);

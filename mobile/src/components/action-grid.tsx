@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 import { type IconAppearance, IconTile } from './icon-tile';
+import { useIsNarrowLayout } from './screen/window-size';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -14,10 +15,11 @@ interface GridAction extends IconAppearance {
 }
 
 export function ActionGrid({ actions }: { actions: GridAction[] }): ReactNode {
+  const width = useIsNarrowLayout() ? '50%' : '33.33%';
   return (
     <View style={styles.grid}>
       {actions.map(({ label, icon, tone, isDisabled, onPress }) => (
-        <Touchable key={label} disabled={isDisabled} style={styles.action} onPress={onPress}>
+        <Touchable key={label} disabled={isDisabled} style={[styles.action, { width }]} onPress={onPress}>
           <View style={isDisabled && styles.disabled}>
             <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} isLarge />
           </View>
@@ -32,6 +34,6 @@ export function ActionGrid({ actions }: { actions: GridAction[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.card },
-  action: { width: '33.33%', alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  action: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
   disabled: { opacity: 0.5 },
 });

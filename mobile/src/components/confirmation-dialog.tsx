@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useConfirmationStore } from '@/store/confirmation';
 import { colors, radii, shadows, spacing } from '@/theme';
@@ -23,7 +23,7 @@ export function ConfirmationDialog(): ReactNode {
 
   return (
     <Overlay role="alertdialog" label={title} justifyContent="center" onClose={() => closeDialog()}>
-      <View style={styles.dialog}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Text role="heading" variant="header">
           {title}
         </Text>
@@ -36,7 +36,7 @@ export function ConfirmationDialog(): ReactNode {
           onPress={() => closeDialog(onConfirm)}
         />
         <Button variant="link" label={cancelLabel ?? t('common.cancel')} onPress={() => closeDialog(onCancel)} />
-      </View>
+      </ScrollView>
     </Overlay>
   );
 }
@@ -45,12 +45,12 @@ const styles = StyleSheet.create({
   dialog: {
     width: '88%',
     maxWidth: 400,
-    gap: spacing.small,
-    padding: 24,
-    paddingBottom: spacing.gap,
+    maxHeight: '85%',
+    flexGrow: 0,
     borderRadius: radii.extraLarge,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  content: { gap: spacing.small, padding: 24, paddingBottom: spacing.gap },
   message: { marginBottom: spacing.gap },
 });

@@ -5,6 +5,7 @@ import type { ButtonAction } from './button';
 import { LeadCard } from './card';
 import { DassieIllustration } from './dassie-illustration';
 import { LeadAction } from './lead-action';
+import { useIsNarrowLayout } from './screen/window-size';
 import { Text } from './text';
 
 export function IllustratedCard({
@@ -18,6 +19,7 @@ export function IllustratedCard({
   action?: ButtonAction;
   children?: ReactNode;
 }): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   return (
     <LeadCard>
       <View style={styles.content}>
@@ -30,7 +32,7 @@ export function IllustratedCard({
           </Text>
           {children}
         </View>
-        <DassieIllustration size={112} />
+        <DassieIllustration size={isNarrow ? 72 : 112} />
       </View>
       {action && <LeadAction {...action} />}
     </LeadCard>

@@ -5,6 +5,7 @@ import { type AccessibilityProps, ActivityIndicator, StyleSheet, View } from 're
 import { colors, spacing } from '@/theme';
 
 import { type IconAppearance, IconTile } from './icon-tile';
+import { useIsNarrowLayout } from './screen/window-size';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -36,10 +37,11 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const chevron = onPress && !accessory && <ChevronRight size={20} color={colors.textSecondary} />;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isNarrow && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle ? (

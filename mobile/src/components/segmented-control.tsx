@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '@/theme';
 
 import type { SelectionProps } from './option';
+import { useIsNarrowLayout } from './screen/window-size';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -25,7 +26,8 @@ export function SegmentedControl<Value>({
     void selectionAsync();
     onChange(selectedValue);
   }
-  const flexBasis = options.length > 3 ? '40%' : '30%';
+  const equalBasis = options.length > 3 ? '40%' : '30%';
+  const flexBasis = useIsNarrowLayout() ? 'auto' : equalBasis;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ icon: Icon, tone = 'primary', ...option }) => {
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   segment: {
     flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',

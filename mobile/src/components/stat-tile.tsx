@@ -19,9 +19,7 @@ export function StatTile({ icon, tone, value, label, onPress }: StatTileProps): 
       <Card style={styles.fill}>
         <SpaceBetween>
           <IconTile icon={icon} tone={tone} />
-          <Text variant="title" maxFontSizeMultiplier={1.15}>
-            {value}
-          </Text>
+          <Text variant="title">{value}</Text>
         </SpaceBetween>
         <Text variant="control">{label}</Text>
       </Card>

@@ -14,7 +14,7 @@ export function Tag({ label, tone, icon: Icon }: { label: string; tone: Tone; ic
           <Icon size={13} strokeWidth={2.4} color={tones[tone].foreground} />
         </View>
       )}
-      <Text variant="tag" color={tone} numberOfLines={1}>
+      <Text variant="tag" color={tone}>
         {label}
       </Text>
     </View>
@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
     gap: spacing.tiny,
     paddingHorizontal: 9,
     paddingVertical: 3,
-    borderRadius: radii.round,
+    borderRadius: radii.small,
   },
 });

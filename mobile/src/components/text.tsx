@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, colors, type TextVariant, typography } from '@/theme';
+import { type ColorName, colors, getMaximumFontScale, type TextVariant, typography } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,7 +12,8 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaximumFontScale(variant)}
+      android_hyphenationFrequency="normal"
       {...props}
       style={[styles.text, typography[variant], { color: colors[color] }, isCentered && styles.centered, style]}
     />

@@ -36,7 +36,11 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+const PAGE_END_COLOR = '#F1F3FC';
+
 export const gradients = {
-  page: ['#DCEBFC', colors.page, '#F1F3FC'],
+  page: ['#DCEBFC', colors.page, PAGE_END_COLOR],
+  /** Hides the content that scrolls below the floating tab bar. */
+  pageFade: [`${PAGE_END_COLOR}00`, PAGE_END_COLOR, PAGE_END_COLOR],
   leadCard: ['#2568E0', '#1748AE'],
 } as const;

@@ -1,3 +1,3 @@
 export { colors, gradients, tones, type ColorName, type Tone } from './colors';
 export { radii, shadows, sizes, spacing } from './layout';
-export { typography, type TextVariant } from './typography';
+export { getMaximumFontScale, typography, type TextVariant } from './typography';

@@ -22,3 +22,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_SCALED_FONT_SIZE = 30;
+
+/** Body text follows the phone's font setting to twice its size. Text that is large already grows less. */
+export function getMaximumFontScale(variant: TextVariant): number {
+  return Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+}

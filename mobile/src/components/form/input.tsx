@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { colors, radii, spacing, typography } from '@/theme';
+import { colors, getMaximumFontScale, radii, spacing, typography } from '@/theme';
 
 export interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
@@ -24,7 +24,7 @@ export function Input({ icon: Icon, accessory, isInvalid, onBlur, ...props }: In
       {Icon && <Icon size={19} color={colors.textSecondary} />}
       <TextInput
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={getMaximumFontScale('body')}
         {...props}
         style={[inputStyles.input, props.multiline && inputStyles.multiline]}
         onFocus={() => setIsFocused(true)}

@@ -47,7 +47,7 @@ export function Header({
       {backButton}
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="header" isCentered numberOfLines={2}>
+          <Text role="heading" variant="header" isCentered maxFontSizeMultiplier={1}>
             {title}
           </Text>
         ) : null}

@@ -40,9 +40,7 @@ function KioskHeading({ schoolName }: { schoolName: string }): ReactNode {
             {date}
           </Text>
         </View>
-        <Text variant="figure" maxFontSizeMultiplier={1}>
-          {time}
-        </Text>
+        <Text variant="figure">{time}</Text>
       </View>
     );
   }
@@ -55,9 +53,7 @@ function KioskHeading({ schoolName }: { schoolName: string }): ReactNode {
         </Text>
       </View>
       <View style={styles.clock}>
-        <Text variant="clock" maxFontSizeMultiplier={1}>
-          {time}
-        </Text>
+        <Text variant="clock">{time}</Text>
         <Text variant="header" color="textSecondary">
           {date}
         </Text>

@@ -32,7 +32,7 @@ export function RefusalScreen({ message, action, secondaryAction, isLoading, onC
           <View style={styles.icon}>
             <ShieldX size={84} strokeWidth={1.6} color={colors.onSolid} />
           </View>
-          <Text role="heading" variant="figure" color="onSolid" isCentered maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="figure" color="onSolid" isCentered>
             {t('pickups.notAuthorised')}
           </Text>
           <Text variant="rowTitle" color="onSolid" isCentered>

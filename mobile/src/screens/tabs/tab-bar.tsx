@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { colors, radii, shadows, sizes, spacing, tones } from '@/theme';
+import { colors, gradients, radii, shadows, sizes, spacing, tones } from '@/theme';
 
 const BAR_HEIGHT = 70;
 const RAISED_OFFSET = 20;
@@ -54,21 +55,33 @@ export function TabBar({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" pointerEvents="box-none" style={[styles.container, { bottom: insets.bottom + spacing.small }]}>
-      <View style={styles.bar} />
-      {items.map((item) => (
-        <TabButton
-          key={item.name}
-          onPress={() => onSelect(item.name)}
-          {...item}
-          isSelected={item.name === selectedName}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        pointerEvents="none"
+        colors={gradients.pageFade}
+        style={[styles.fade, { height: insets.bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View
+        role="tablist"
+        pointerEvents="box-none"
+        style={[styles.container, { bottom: insets.bottom + spacing.small }]}
+      >
+        <View style={styles.bar} />
+        {items.map((item) => (
+          <TabButton
+            key={item.name}
+            onPress={() => onSelect(item.name)}
+            {...item}
+            isSelected={item.name === selectedName}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   // The container includes the raised button, as Android delivers no touch outside a parent's bounds.
   container: {
     position: 'absolute',
