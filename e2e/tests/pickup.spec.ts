@@ -11,6 +11,7 @@ import {
   restartApp,
   tapButton,
   tapTab,
+  waitUntilIdle,
 } from '../support/actions';
 import { getEmails } from '../support/api';
 import { createMorningSchool, findMarkButton } from '../support/attendance';
@@ -25,7 +26,7 @@ async function openOffline(openApp, user, path) {
   await page.goto(path);
   await (await response).finished();
   await findText(page, 'Sunbirds').waitFor();
-  await page.waitForLoadState('networkidle');
+  await waitUntilIdle(page);
   await disconnectApi(page);
   await restartApp(page);
   return page;
