@@ -9,6 +9,7 @@ import { Divider } from '../card';
 import { SectionHeading } from '../section-heading';
 import { useBodyPadding } from './insets';
 import { KeyboardScrollView } from './keyboard-scroll-view';
+import { ListCell } from './list-cell';
 import { ScrollBody } from './scroll-body';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -92,6 +93,7 @@ export function ListBody<Item>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       renderScrollComponent={KeyboardScrollView}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
