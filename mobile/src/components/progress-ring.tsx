@@ -12,6 +12,7 @@ const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE_WIDTH) / 2, strokeW
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 export function ProgressRing({ fraction }: { fraction: number }): ReactNode {
+  const percentage = Math.round(fraction * 100);
   return (
     <View style={styles.container}>
       <View style={styles.ring}>
@@ -27,7 +28,11 @@ export function ProgressRing({ fraction }: { fraction: number }): ReactNode {
           )}
         </Svg>
       </View>
-      <Text variant="header" color="onSolid" maxFontSizeMultiplier={1}>{`${Math.round(fraction * 100)}%`}</Text>
+      <Text
+        variant={percentage < 100 ? 'header' : 'rowTitle'}
+        color="onSolid"
+        maxFontSizeMultiplier={1}
+      >{`${percentage}%`}</Text>
     </View>
   );
 }

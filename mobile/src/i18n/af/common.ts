@@ -7,7 +7,7 @@ export const common = {
   decrease: '{{label}}: een minder',
   increase: '{{label}}: een meer',
   choose: 'Kies',
-  clearSearch: 'Maak die soektog skoon',
+  clearSearch: 'Vee die soekteks uit',
   close: 'Maak toe',
   discard: 'Gooi weg',
   discardMessage: 'Wat jy hier ingevul het, is nog nie gestoor nie.',
@@ -43,7 +43,7 @@ export const common = {
   noMatchesMessage: 'Gaan die spelling na, of probeer minder letters.',
   noMatchesTitle: 'Niks pas by “{{searchText}}” nie',
   optionalField: '{{label}} (opsioneel)',
-  phone: 'Selfoon',
+  phone: 'Selnommer',
   print: 'Druk',
   retry: 'Probeer weer',
   roles: {

@@ -14,6 +14,8 @@ export const home = {
   openReports: '{{submittedCount}} wag · {{draftCount}} aan die gang',
   openAssessments: 'Maak die assesserings oop',
   setupTitle: 'Stel jou skool op',
+  stepsLeft_one: 'nog {{count}} stap',
+  stepsLeft_other: 'nog {{count}} stappe',
   setupSteps: {
     hasClass: 'Voeg ’n klas by',
     hasChild: 'Voeg ’n kind by',

@@ -14,6 +14,8 @@ export const home = {
   openReports: '{{submittedCount}} waiting · {{draftCount}} in progress',
   openAssessments: 'Open the assessments',
   setupTitle: 'Set up your school',
+  stepsLeft_one: '{{count}} step left',
+  stepsLeft_other: '{{count}} steps left',
   setupSteps: {
     hasClass: 'Add a class',
     hasChild: 'Add a child',

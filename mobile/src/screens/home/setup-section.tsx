@@ -1,7 +1,6 @@
 import { type Href, router } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
 import Blocks from 'lucide-react-native/icons/blocks';
-import Check from 'lucide-react-native/icons/check';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import ImageIcon from 'lucide-react-native/icons/image';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -9,15 +8,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SetupChecklist } from '@/api/types';
-import { Button } from '@/components/button';
-import { Card, RowCard } from '@/components/card';
+import { RowCard } from '@/components/card';
 import type { IconAppearance } from '@/components/icon-tile';
 import { Row } from '@/components/row';
 import { SectionHeading } from '@/components/section-heading';
-import { Tag } from '@/components/tag';
-import { Text } from '@/components/text';
+import { joinDetails } from '@/lib/text';
 
-import { createImportAction } from '../class-lists/import-action';
 import { UnsentInvitesBanner } from '../invites/unsent-invites-banner';
 
 const STEPS: (IconAppearance & { name: keyof SetupChecklist; href: Href })[] = [
@@ -30,27 +26,16 @@ const STEPS: (IconAppearance & { name: keyof SetupChecklist; href: Href })[] = [
 
 export function SetupSection({ checklist }: { checklist: SetupChecklist }): ReactNode {
   const { t } = useTranslation();
+  const remainingSteps = STEPS.filter(({ name }) => !checklist[name]);
   return (
     <>
-      <SectionHeading title={t('home.setupTitle')} />
-      {!checklist.hasChild && (
-        <Card>
-          <Button {...createImportAction(t)} />
-          <Text variant="caption" color="textSecondary" isCentered>
-            {t('classLists.setupHint')}
-          </Text>
-        </Card>
-      )}
+      <SectionHeading
+        title={joinDetails(t('home.setupTitle'), t('home.stepsLeft', { count: remainingSteps.length }))}
+      />
       {checklist.hasGuardian && <UnsentInvitesBanner />}
       <RowCard>
-        {STEPS.map(({ name, href, ...appearance }) => (
-          <Row
-            key={name}
-            {...appearance}
-            title={t(`home.setupSteps.${name}`)}
-            trailing={checklist[name] ? <Tag tone="success" icon={Check} label={t('common.done')} /> : undefined}
-            onPress={() => router.push(href)}
-          />
+        {remainingSteps.map(({ name, href, ...appearance }) => (
+          <Row key={name} {...appearance} title={t(`home.setupSteps.${name}`)} onPress={() => router.push(href)} />
         ))}
       </RowCard>
     </>
