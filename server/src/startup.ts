@@ -7,7 +7,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Express } from 'express';
 
 import type { Dependencies } from './dependencies.ts';
-import { migrateJobQueue, startWorker } from './jobs/worker.ts';
+import { migrateJobQueue, runWorker } from './jobs/worker.ts';
 import { loadSkillLibrary } from './modules/skills/library.ts';
 import { loadBuiltInTemplates } from './modules/templates/built-in-templates.ts';
 
@@ -44,10 +44,7 @@ export async function prepareDatabase(dependencies: Dependencies): Promise<void>
   }
 }
 
-/**
- * Serves `app` and runs jobs until SIGINT or SIGTERM, then lets in-flight requests and jobs finish.
- * It also stops if the job worker does, so that a supervisor restarts both.
- */
+/** Serves `app` and runs jobs until SIGINT or SIGTERM, then lets in-flight requests and jobs finish. */
 export async function startServer(
   dependencies: Dependencies,
   app: Express,
@@ -56,22 +53,21 @@ export async function startServer(
 ): Promise<void> {
   const server = app.listen({ port, host });
   await once(server, 'listening');
-  const worker = await startWorker(dependencies);
+  const workerController = new AbortController();
+  const workerPromise = runWorker(dependencies, workerController.signal);
   dependencies.logger.info({ address: server.address() }, 'Server listening');
 
-  async function stopServer(cause: 'signal' | 'worker_exit'): Promise<void> {
-    dependencies.logger.info({ cause }, 'Server stopping');
-    process.exitCode = cause === 'signal' ? 0 : 1;
+  async function stopServer(): Promise<void> {
+    dependencies.logger.info('Server stopping');
+    workerController.abort();
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
     // `close` waits for keep-alive connections, which a proxy would go on using.
     server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
     setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS).unref();
-    await Promise.all([once(server.close(), 'close'), cause === 'signal' && worker.stop()]);
+    await Promise.all([once(server.close(), 'close'), workerPromise]);
     await dependencies.pool.end();
   }
-  const signal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() => 'signal' as const);
-  const workerExit = worker.promise.then(() => 'worker_exit' as const);
-  void Promise.race([signal, workerExit]).then(stopServer);
+  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(stopServer);
 }
 
 export function exitWithStartupError(error: unknown): never {

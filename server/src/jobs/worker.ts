@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
 import {
   Logger,
   parseCronItems,
@@ -14,6 +17,7 @@ import type { QueuedJob } from './queue.ts';
 import { QUEUED_JOBS, SCHEDULED_JOBS } from './registry.ts';
 
 const WORKER_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1000;
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 /** Lower runs first, so a backlog of e-mail at the default of 0 does not delay a school's cut-off. */
@@ -44,7 +48,7 @@ export function migrateJobQueue(dependencies: Dependencies): Promise<void> {
   return runMigrations(createRunnerOptions(dependencies));
 }
 
-export function startWorker(dependencies: Dependencies): Promise<Runner> {
+function startRunner(dependencies: Dependencies): Promise<Runner> {
   // `jobKey` collapses the runs that were missed during downtime into one.
   const cronItems = SCHEDULED_JOBS.map(({ name, schedule }) => ({
     task: name,
@@ -58,6 +62,21 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
     // Only in batch mode does the worker retry recording a job's result after a dropped connection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+}
+
+/** Runs jobs until `signal` aborts. graphile-worker stops after some connection errors, and is then started again. */
+export async function runWorker(dependencies: Dependencies, signal: AbortSignal): Promise<void> {
+  const abortPromise = once(signal, 'abort').then(() => 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(dependencies);
+      if ((await Promise.race([runner.promise, abortPromise])) === 'abort') return await runner.stop();
+      dependencies.logger.warn('Job worker stopped');
+    } catch (error) {
+      dependencies.logger.error({ error }, 'Job worker failed');
+    }
+    await setTimeout(RESTART_DELAY_MS);
+  }
 }
 
 /** Runs queued jobs until none is due. */

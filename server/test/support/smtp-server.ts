@@ -13,9 +13,10 @@ export async function startSmtpServer(handleEmail, port = 0) {
     onConnect(_session, callback) {
       if (!controls.isStalled) callback();
     },
-    async onData(stream, _session, callback) {
-      handleEmail(await simpleParser(stream));
-      callback();
+    onData(stream, _session, callback) {
+      simpleParser(stream)
+        .then(handleEmail)
+        .then(() => callback(), callback);
     },
   });
   // A killed client resets its connection.
