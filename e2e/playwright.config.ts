@@ -15,6 +15,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'week', testDir: 'week' },
     { name: 'bench', testDir: 'bench', testMatch: '*.ts' },
     { name: 'screenshots', testDir: 'screenshots', testMatch: '*.ts' },
   ],

@@ -41,7 +41,7 @@ export function listTextDefects(page) {
       if (!node.data.includes('@') && wordRects.some((rects) => rects.length > 1)) return 'broken word';
     }
 
-    return [...document.querySelectorAll('#root *:not([aria-hidden="true"] *, textarea)')]
+    return [...document.querySelectorAll('body *:not([aria-hidden="true"] *, textarea)')]
       .filter((element) => element.checkVisibility())
       .flatMap((element) => [...element.childNodes].filter((node) => node.nodeType === Node.TEXT_NODE))
       .map((node) => ({ defect: findDefect(node), text: node.data }))
