@@ -18,6 +18,10 @@ export function selectActiveAccounts(database: Database, email: string): Promise
     .orderBy(schools.name);
 }
 
+export function selectSchoolAccounts(database: Database, schoolId: string): Promise<UserRow[]> {
+  return database.select().from(users).where(eq(users.schoolId, schoolId));
+}
+
 export async function findUserByEmail(
   database: Database,
   schoolId: string,

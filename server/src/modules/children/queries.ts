@@ -64,6 +64,11 @@ export const selectOwnChildren = prepareViewerQuery('select_own_children', (data
   selectVisibleChildren(database, viewer, isGuardianOfChild(viewer.id, children.id)),
 );
 
+/** Includes the archived children. */
+export function selectSchoolChildren(database: Database, schoolId: string): Promise<ChildRow[]> {
+  return database.select().from(children).where(eq(children.schoolId, schoolId));
+}
+
 /** Serialises, until the transaction ends, the changes that depend on a child's other records. */
 export function lockChildRows(database: Database, childIds: string[]): Promise<ChildRow[]> {
   return database

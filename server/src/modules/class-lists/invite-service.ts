@@ -1,8 +1,9 @@
 import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
+import { selectSchoolAccounts } from '../accounts/queries.ts';
 import { sendLinks } from '../links/service.ts';
 import { lockSchool } from '../schools/queries.ts';
-import { selectSchoolAccounts, selectUninvitedGuardians, type UninvitedGuardian } from './queries.ts';
+import { selectUninvitedGuardians, type UninvitedGuardian } from './queries.ts';
 
 export async function listUnsentInvites(
   { database }: Dependencies,

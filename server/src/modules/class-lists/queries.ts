@@ -17,10 +17,6 @@ export interface ImportRecords {
 
 export type UninvitedGuardian = UserRow & { childNames: string[] };
 
-export function selectSchoolAccounts(database: Database, schoolId: string): Promise<UserRow[]> {
-  return database.select().from(users).where(eq(users.schoolId, schoolId));
-}
-
 export async function insertImportRecords(database: Database, records: ImportRecords): Promise<void> {
   for (const batch of splitIntoInsertBatches(records.classes)) await database.insert(classes).values(batch);
   for (const batch of splitIntoInsertBatches(records.children)) await database.insert(children).values(batch);

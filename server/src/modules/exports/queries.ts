@@ -2,7 +2,6 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../../db/connection.ts';
-import { children, type ChildRow } from '../../db/tables/children.ts';
 import { media, type MediaRow } from '../../db/tables/media.ts';
 import { type ReportPdfRow, reportPdfs } from '../../db/tables/reports.ts';
 import type { TableSelection } from './table-selection.ts';
@@ -36,10 +35,6 @@ export async function* selectRowBatches(
     const cursor = batch[BATCH_SIZE - 1]?.key;
     isAfterCursor = cursor && sql`(${keyColumns}) > ${cursor}`;
   } while (isAfterCursor);
-}
-
-export function selectSchoolChildren(database: Database, schoolId: string): Promise<ChildRow[]> {
-  return database.select().from(children).where(eq(children.schoolId, schoolId));
 }
 
 export function selectMediaWhere(database: Database, condition: SQL | undefined): Promise<MediaRow[]> {

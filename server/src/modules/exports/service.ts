@@ -7,9 +7,9 @@ import type { StreamResponse } from '../../http/route-definition.ts';
 import { formatLongDate, getTranslator } from '../../i18n/translator.ts';
 import { formatFullName } from '../../lib/names.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
+import { selectSchoolAccounts } from '../accounts/queries.ts';
 import { buildIdentityReadEvents, recordAuditEvents } from '../audit/service.ts';
-import { selectOwnChildren } from '../children/queries.ts';
-import { selectSchoolAccounts } from '../class-lists/queries.ts';
+import { selectOwnChildren, selectSchoolChildren } from '../children/queries.ts';
 import { selectRetainedFiles } from '../retention/queries.ts';
 import { findEmployee } from '../staff/profile-queries.ts';
 import { describeMediaFile, describePdfFile, describeRetainedFile, streamArchive } from './archive.ts';
@@ -19,7 +19,7 @@ import {
   listEmploymentSelections,
   listPersonalSelections,
 } from './personal-selections.ts';
-import { selectLatestPdfs, selectMediaWhere, selectSchoolChildren } from './queries.ts';
+import { selectLatestPdfs, selectMediaWhere } from './queries.ts';
 import { isSchoolExportMedia, isSchoolExportPdf, listSchoolSelections } from './school-selections.ts';
 import type { NamesById } from './table-csv.ts';
 
