@@ -10,7 +10,7 @@ const CHILD_PATTERNS: [ImportField, RegExp][] = [
   ['ageBand', /^(age(group|band)|ouderdomsgroep)$/],
   ['language', /^((home)?language|(huis|moeder)?taal)$/],
   ['idNumber', /^(id|identity|identiteits|(id)?(passport|paspoort))$/],
-  ['allergies', /^(allergy|allergies|allergiee?)$/],
+  ['allergies', /^(any|known|food|enige|kos|voedsel)?allerg/],
   ['medicalAid', /^(medical(aid|scheme)|mediesefonds)$/],
   ['enrolmentDate', /^(firstday|(start|enroll?ment|admission)date|eerste(skool)?dag|(begin|inskrywings)datum)$/],
 ];

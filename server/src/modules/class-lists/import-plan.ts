@@ -75,12 +75,13 @@ function classifyRows(rows: ParsedRow[], { children, maxChildCount }: ImportCont
     }
     const firstRow = firstRowsByKey.get(key);
     const errors = [...row.errors, ...(firstRow ? listDifferences(row, firstRow, 'differs_from_earlier_row') : [])];
-    if (row.idNumber && idNumbers.has(row.idNumber)) {
+    if (!firstRow && row.idNumber && idNumbers.has(row.idNumber)) {
       errors.push({ code: 'id_number_in_use', field: 'idNumber', value: row.idNumber });
     }
     if (errors.length > 0) return { ...row, status: 'invalid', errors };
     if (firstRow) return { ...row, status: 'repeated' };
     firstRowsByKey.set(key, row);
+    idNumbers.add(row.idNumber);
     return { ...row, status: firstRowsByKey.size > maxChildCount ? 'over_limit' : 'new' };
   });
 }

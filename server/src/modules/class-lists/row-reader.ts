@@ -6,11 +6,12 @@ import { findColumn, type Table } from './table.ts';
 
 export type RowIssue = Omit<ImportIssue, 'column'>;
 
-/** What people type for "nothing". Read as text, it would show as an allergy on the register. */
-const PLACEHOLDER_PATTERN = /^([-–—]+|n\/?a|n\.?v\.?t\.?|none|nil|null|no|geen|nee)$/i;
+/** Text that means "no value", such as the 0 of a formula on an empty cell. The register would show it as an allergy. */
+const PLACEHOLDER_PATTERN =
+  /^([-–—]+|0|n\/?a|n\.?v\.?t|none( known)?|nil|null|no(( known)? allergies)?|geen( allergie[eë])?|nee|niks)\.?$/i;
 const FIELDS_WITHOUT_PLACEHOLDERS: ImportField[] = ['firstName', 'lastName', 'className'];
 
-const FORMULA_ERROR_PATTERN = /^#(NAME\?|REF!|VALUE!|DIV\/0!|NUM!|N\/A|#+)$/;
+const FORMULA_ERROR_PATTERN = /^(#[A-Z]+[!?]|#DIV\/0!|#N\/A|#{2,}|Err:\d+)$/;
 
 /** Reads the cells of one row by field, and collects their issues. */
 export class RowReader {

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
@@ -5,7 +6,7 @@ import readXlsxFile from 'read-excel-file/node';
 import { ApiError } from '../../http/errors.ts';
 import { unescapeCsvCell } from '../../lib/csv.ts';
 import { MAX_COLUMN_COUNT } from './schemas.ts';
-import { assertWorkbookWithinLimits } from './workbook-limits.ts';
+import { unpackWorkbookWithinLimits, type WorkbookEntry } from './workbook-limits.ts';
 
 export interface SheetRow {
   rowNumber: number;
@@ -32,9 +33,15 @@ function createSheet(name: string, grid: string[][]): Sheet {
   return { name, rows: rows.filter(({ cells }) => cells.some(Boolean)) };
 }
 
+/** read-excel-file returns a cell of the error type (`t="e"`) as empty. Typed as a string, it keeps its `#REF!`. */
+function packWithErrorsAsText(entries: WorkbookEntry[]): Buffer {
+  const files = entries.map(({ path, xml }) => [path, Buffer.from(xml.replaceAll(' t="e"', ' t="str"'))] as const);
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 0 }));
+}
+
 async function readWorkbook(file: Buffer): Promise<Sheet[]> {
-  assertWorkbookWithinLimits(file);
-  return (await readXlsxFile(file)).map(({ sheet, data }) =>
+  const workbook = packWithErrorsAsText(unpackWorkbookWithinLimits(file));
+  return (await readXlsxFile(workbook)).map(({ sheet, data }) =>
     createSheet(
       sheet,
       data.map((cells) =>

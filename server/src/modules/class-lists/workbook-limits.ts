@@ -10,14 +10,19 @@ const MAX_GRID_CELL_COUNT = 5_000_000;
 
 const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>/]*(\/?)/g;
 
-/** Returns the text of each entry, and stops as soon as their declared or actual size exceeds the limit. */
-function unpackWithinLimit(file: Buffer): string[] {
-  const entries: Uint8Array[][] = [];
+export interface WorkbookEntry {
+  path: string;
+  xml: string;
+}
+
+/** Stops as soon as the declared or actual size of the entries exceeds the limit. */
+function unpackEntries(file: Buffer): WorkbookEntry[] {
+  const chunksByPath = new Map<string, Uint8Array[]>();
   let declaredBytes = 0;
   let unpackedBytes = 0;
   const archive = new Unzip((entry) => {
     const chunks: Uint8Array[] = [];
-    entries.push(chunks);
+    chunksByPath.set(entry.name, chunks);
     declaredBytes += entry.originalSize ?? 0;
     entry.ondata = (error, chunk) => {
       if (error) throw error;
@@ -33,7 +38,7 @@ function unpackWithinLimit(file: Buffer): string[] {
       throw new ApiError('IMPORT_TOO_LARGE', `The unpacked file exceeds maxBytes=${MAX_FILE_BYTES}`);
     }
   }
-  return entries.map((chunks) => Buffer.concat(chunks).toString());
+  return [...chunksByPath].map(([path, chunks]) => ({ path, xml: Buffer.concat(chunks).toString() }));
 }
 
 /** An upper bound of what read-excel-file allocates: every row, and every cell up to the last one with a value. */
@@ -52,9 +57,11 @@ function countGridCells(xml: string): number {
 }
 
 /** A small XLSX file can exhaust memory by its compression ratio, or by one value in a distant cell. */
-export function assertWorkbookWithinLimits(file: Buffer): void {
-  const cellCount = unpackWithinLimit(file).reduce((sum, xml) => sum + countGridCells(xml), 0);
+export function unpackWorkbookWithinLimits(file: Buffer): WorkbookEntry[] {
+  const entries = unpackEntries(file);
+  const cellCount = entries.reduce((sum, { xml }) => sum + countGridCells(xml), 0);
   if (cellCount > MAX_GRID_CELL_COUNT) {
     throw new ApiError('IMPORT_TOO_LARGE', `cellCount=${cellCount} exceeds limit=${MAX_GRID_CELL_COUNT}`);
   }
+  return entries;
 }

@@ -18,6 +18,8 @@ async function previewRows(...overrides) {
 it.each([
   [{ Surname: '' }, 'required', 'B'],
   [{ Surname: '#REF!' }, 'formula_error', 'B'],
+  [{ Allergies: '#SPILL!' }, 'formula_error', 'D'],
+  [{ Allergies: 'Err:502' }, 'formula_error', 'D'],
   [{ Surname: 'N\0l' }, 'invalid', 'B'],
   [{ Surname: 'l'.repeat(101) }, 'too_long', 'B'],
   [{ DOB: '11/25/2023' }, 'date_month_first', 'C'],
@@ -65,9 +67,23 @@ it('warns of an ambiguous date in a column with both orders', async () => {
   expect(row).toMatchObject({ dateOfBirth: '2023-03-04', warnings: [{ code: 'date_assumed_day_first' }] });
 });
 
-it.each(['None', 'geen', 'N/A', '-'])('reads the allergy %s as no allergy', async (text) => {
-  expect(await previewRows({ Allergies: text })).toMatchObject([{ allergies: null }]);
+it.each(['Food allergies', 'Allergies (if any)', 'Kosallergieë'])(
+  'reads allergies under the header %s',
+  async (header) => {
+    expect(await previewRows({ [header]: 'Nuts' })).toMatchObject([{ allergies: 'Nuts' }]);
+  },
+);
+
+it('keeps an allergy that starts like a placeholder', async () => {
+  expect(await previewRows({ Allergies: 'No nuts' })).toMatchObject([{ allergies: 'No nuts' }]);
 });
+
+it.each(['None.', 'geen', 'N/A', '-', '0', 'No known allergies'])(
+  'reads the allergy %s as no allergy',
+  async (text) => {
+    expect(await previewRows({ Allergies: text })).toMatchObject([{ allergies: null }]);
+  },
+);
 
 it('rejects a row whose cells an unquoted comma has shifted', async () => {
   const { rows } = await previewFile(
@@ -99,6 +115,18 @@ it('rejects a second row of a child that has another allergy', async () => {
   const rows = await previewRows({ Name: 'Ann', Allergies: '' }, { Name: 'Ann', Allergies: 'Nuts' });
 
   expect(rows[1].errors).toMatchObject([{ code: 'differs_from_earlier_row', field: 'allergies' }]);
+});
+
+it('rejects a second child with the ID number of an earlier row', async () => {
+  const rows = await previewRows({ ID: '2203155123084' }, { ID: '2203155123084' });
+
+  expect(rows[1].errors).toMatchObject([{ code: 'id_number_in_use' }]);
+});
+
+it('accepts the ID number again on a second row of the same child', async () => {
+  const cells = { Name: 'Ann', ID: '2203155123084' };
+
+  expect(await previewRows(cells, cells)).toMatchObject([{ status: 'new' }, { status: 'repeated' }]);
 });
 
 it('repeats no ID number in the preview', async () => {

@@ -132,6 +132,15 @@ it('reads the chosen sheet, and names a class after it', async () => {
   });
 });
 
+it('names the formula error of an XLSX cell', async () => {
+  const errorCell = '<c r="F3" t="e"><f>VLOOKUP(A3,Health!A:B,2,0)</f><v>#N/A</v></c>';
+  const file = await buildEditedWorkbook((xml) => xml.replace(/<c r="F3".*?<\/c>/, errorCell));
+
+  const { rows } = await previewFile(principal, file);
+
+  expect(rows[1].errors).toEqual([{ code: 'formula_error', field: 'allergies', column: 'F', value: '#N/A' }]);
+});
+
 it('accepts 2,000 rows', async () => {
   expect((await previewFile(principal, buildCsv(buildLongList(2000)))).rows).toHaveLength(2000);
 });
