@@ -29,7 +29,9 @@ export default {
 
   createInvite: ({ childId }) => ({ body: buildInvite({ role: 'parent', childIds: [childId] }) }),
   resendInvite: async (school) => ({ params: { userId: (await inviteParent(school)).userId } }),
-  revokeInvite: async (school) => ({ params: { userId: (await inviteParent(school)).userId } }),
+  revokeInvite: async ({ principal }) => ({
+    params: { userId: (await createInvite(principal, { role: 'principal' })).userId },
+  }),
   previewInvite: async (school) => ({ body: { inviteToken: (await inviteParent(school)).inviteToken } }),
   acceptInvite: async (school) => ({
     body: { inviteToken: (await inviteParent(school)).inviteToken, password: PASSWORD },

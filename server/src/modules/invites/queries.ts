@@ -1,4 +1,4 @@
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { hasRow } from '../../db/expressions.ts';
@@ -18,6 +18,8 @@ export function isInviteUnsent(): SQL<boolean> {
   return sql<boolean>`(${eq(users.status, 'invited')} and not ${hasInviteLink})`;
 }
 
-export async function hasUnsentInvite(database: Database, userId: string): Promise<boolean> {
-  return (await database.$count(users, and(eq(users.id, userId), isInviteUnsent()))) > 0;
+/** Whether the account is invited and its link was never sent or has expired. */
+export async function needsInviteLink(database: Database, userId: string, now: Date): Promise<boolean> {
+  const condition = and(eq(users.id, userId), eq(users.status, 'invited'), not(hasOpenInvite(now)));
+  return (await database.$count(users, condition)) > 0;
 }

@@ -13,7 +13,7 @@ import { getLinkRecipient, sendLinks } from '../links/service.ts';
 import { runWithinPlanLimit } from '../plans/service.ts';
 import { lockSchool } from '../schools/queries.ts';
 import { upsertStaffProfile } from '../staff/profile-queries.ts';
-import { hasUnsentInvite } from './queries.ts';
+import { needsInviteLink } from './queries.ts';
 import type { Invite, InvitePreview, NewInvite } from './schemas.ts';
 import { withdrawInvitedAccount } from './withdrawal.ts';
 
@@ -52,7 +52,7 @@ export function createInvite(
   return runWithinPlanLimit(dependencies, user.schoolId, 'teachers', async (transaction) => {
     if (profile.classId) await getOpenClass(transaction, user, profile.classId);
     const invitee = await saveInvitee(transaction, user.schoolId, profile);
-    const needsLink = await hasUnsentInvite(transaction.database, invitee.id);
+    const needsLink = await needsInviteLink(transaction.database, invitee.id, transaction.clock.getTime());
     if (childIds.length > 0) await linkGuardian(transaction, user, invitee, childIds, relation);
     return needsLink ? sendInvite(transaction, invitee) : { userId: invitee.id, inviteToken: null, inviteUrl: null };
   });
@@ -73,13 +73,14 @@ export function resendInvite(dependencies: Dependencies, schoolId: string, userI
   );
 }
 
-/** An invited staff member who is also a guardian stays invited, as a parent. */
+/** Revokes a staff invite. A guardian stays invited as a parent, until `unlinkGuardian` removes their last child. */
 export function revokeInvite(dependencies: Dependencies, schoolId: string, userId: string): Promise<void> {
   return runInTransaction(dependencies, async (transaction) => {
     const { database } = transaction;
     await lockSchool(database, schoolId);
     const invitee = await getInvitee(transaction, schoolId, userId);
-    if (isStaff(invitee) && (await hasGuardianLinks(database, userId))) {
+    if (!isStaff(invitee)) throw new ApiError('INVITE_NOT_OPEN', `userId=${userId} has role=${invitee.role}`);
+    if (await hasGuardianLinks(database, userId)) {
       await updateUserRow(database, userId, { role: 'parent', classId: null });
     } else {
       await withdrawInvitedAccount(transaction, invitee);

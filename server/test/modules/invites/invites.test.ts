@@ -65,6 +65,14 @@ describe('invite link', () => {
     expect(formatError(await acceptInvite(inviteToken))).toBe('400 LINK_INVALID');
   });
 
+  it('explains an expired link in the language of the invitee', async () => {
+    const { inviteUrl } = await createInvite(await registerPrincipal(), { language: 'af' });
+
+    clock.setTime('2027-03-17T08:00:00+02:00');
+
+    expect((await openLink(inviteUrl)).text).toContain('Hierdie skakel werk nie meer nie');
+  });
+
   it('is replaced by a resend', async () => {
     const principal = await registerPrincipal();
     const invite = await createInvite(principal);
@@ -100,6 +108,38 @@ describe('inviting an existing address', () => {
 
     expect(invite).toEqual({ userId: parent.id, inviteToken: null, inviteUrl: null });
     expect(await listItems(parent, '/children')).toHaveLength(2);
+  });
+
+  it('sends a new link to a parent whose invite has expired', async () => {
+    const { principal, classId, childId } = await createTestSchool();
+    const invitee = { role: 'parent', email: createEmailAddress() };
+    await createInvite(principal, { ...invitee, childIds: [childId] });
+    clock.setTime('2027-03-17T08:00:00+02:00');
+
+    const invite = await createInvite(principal, { ...invitee, childIds: [await createChild(principal, classId)] });
+
+    expect((await acceptInvite(invite.inviteToken)).status).toBe(200);
+  });
+
+  it('keeps an open link valid when a second child is linked', async () => {
+    const { principal, classId, childId } = await createTestSchool();
+    const invitee = { role: 'parent', email: createEmailAddress() };
+    const { inviteToken } = await createInvite(principal, { ...invitee, childIds: [childId] });
+
+    await createInvite(principal, { ...invitee, childIds: [await createChild(principal, classId)] });
+
+    expect((await acceptInvite(inviteToken)).status).toBe(200);
+  });
+
+  it('keeps a guardian linked when their staff invite is revoked twice', async () => {
+    const { principal, childId } = await createTestSchool();
+    const { userId } = await createInvite(principal, { childIds: [childId] });
+
+    await principal.delete(`/invites/${userId}`);
+    await principal.delete(`/invites/${userId}`);
+
+    const guardians = await listItems(principal, `/children/${childId}/guardians`);
+    expect(guardians.map(({ id }) => id)).toContain(userId);
   });
 
   it('makes a teacher a guardian without changing the role', async () => {
