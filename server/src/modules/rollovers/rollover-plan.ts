@@ -67,6 +67,10 @@ function generateTarget(ageBand: AgeBand, language: Language): TargetClass {
   return { key: ageBand, name, ageBand, isBaby: isBabyAgeBand(ageBand), origin: 'generated' };
 }
 
+function listDistinctTargets(targets: TargetClass[]): TargetClass[] {
+  return [...new Map(targets.map((target) => [target.key, target])).values()];
+}
+
 /** Each class continues under its name and age band, unless the principal already made next year's class of that name. */
 function planClasses(
   fromYear: number,
@@ -76,19 +80,23 @@ function planClasses(
   const existingTargets = sortedClasses
     .filter(({ year }) => year === fromYear + 1)
     .map((row) => createTarget(row, 'existing'));
+
+  /** A class of an earlier year that is still open shares the successor of its namesake in `fromYear`. */
+  function selectSuccessor(source: ClassRow): TargetClass {
+    const namesake = sortedClasses.find((row) => row.year === fromYear && hasSameName(row, source));
+    return existingTargets.find((target) => hasSameName(target, source)) ?? createTarget(namesake ?? source, 'copy');
+  }
+
   const oldClasses = sortedClasses
     .filter(({ year }) => year <= fromYear)
-    .map((row) => ({
-      ...row,
-      successor: existingTargets.find((target) => hasSameName(target, row)) ?? createTarget(row, 'copy'),
-    }));
-  const namedTargets = [...new Set([...existingTargets, ...oldClasses.map(({ successor }) => successor)])];
+    .map((row) => ({ ...row, successor: selectSuccessor(row) }));
+  const namedTargets = listDistinctTargets([...existingTargets, ...oldClasses.map(({ successor }) => successor)]);
 
   /** Parallel classes of one age band are spread over the classes of `ageBand`, in alphabetical order. */
   function selectTarget(source: ClassRow, ageBand: AgeBand): TargetClass {
     const candidates = namedTargets.filter((target) => target.ageBand === ageBand);
     const parallelIndex = oldClasses
-      .filter((row) => row.ageBand === source.ageBand)
+      .filter((row) => row.year === source.year && row.ageBand === source.ageBand)
       .findIndex(({ id }) => id === source.id);
     return (
       candidates.find((target) => hasSameName(target, source)) ??
@@ -111,8 +119,7 @@ function planClasses(
     ...sourceClasses.map(({ sameBandTarget }) => sameBandTarget),
     ...sourceClasses.flatMap(({ nextBandTarget }) => nextBandTarget ?? []),
   ];
-  const targetsByKey = new Map(allTargets.map((target) => [target.key, target]));
-  return { sourceClasses, targetClasses: [...targetsByKey.values()].sort(compareClasses) };
+  return { sourceClasses, targetClasses: listDistinctTargets(allTargets).sort(compareClasses) };
 }
 
 /** Gives each child of the classes up to `fromYear` a default target: the next age band, or the archive after Grade R. */

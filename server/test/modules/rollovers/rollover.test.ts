@@ -149,6 +149,15 @@ describe('classes and staff', () => {
     expect(await listItems(school.principal, '/classes')).toMatchObject([{ id, childCount: 1 }]);
   });
 
+  it('continues a class once when last year’s class of that name is still open', async () => {
+    const school = await createDecemberSchool();
+    await createClass(school.principal, { name: 'Owls', ageBand: '5-6y', year: 2026 });
+
+    await runRollover(school);
+
+    expect(await listItems(school.principal, '/classes')).toMatchObject([{ name: 'Owls' }, { name: 'Sunbirds' }]);
+  });
+
   it('keeps parallel classes apart', async () => {
     const school = await createDecemberSchool();
     const { principal } = school;
@@ -199,6 +208,13 @@ describe('refusals', () => {
 
     expect(responses.filter((response) => !response.ok).map(formatError)).toEqual(['409 ROLLOVER_ALREADY_DONE']);
     expect((await getChild(school)).ageBand).toBe('4-5y');
+  });
+
+  it('refuses a school on Standard', async () => {
+    const school = await createSingleClassSchool('3-4y');
+    await school.principal.patch('/school', { plan: 'standard' });
+
+    expect(formatError(await requestRollover(school))).toBe('403 PLAN_UPGRADE_REQUIRED');
   });
 
   it('refuses a year that has not begun', async () => {
