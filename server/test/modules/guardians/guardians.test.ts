@@ -13,6 +13,15 @@ it('ends access to a report on unlinking', async () => {
   expect(formatError(await school.parent.get(`/assessments/${assessmentId}/pdf`))).toBe('404 NOT_FOUND');
 });
 
+it('audits the unlinking', async () => {
+  const { principal, parent, childId } = await createTestSchool();
+
+  await principal.delete(`/children/${childId}/guardians/${parent.id}`);
+
+  const [entry] = await listItems(principal, '/audit-entries');
+  expect(entry).toMatchObject({ action: 'guardian_unlinked', childId, subjectName: parent.name });
+});
+
 it('withdraws the invite of a guardian who has no child left', async () => {
   const { principal, childId } = await createTestSchool();
   const { userId, inviteToken } = await createInvite(principal, { role: 'parent', childIds: [childId] });
