@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import { confirmDialog, fillFields, findButton, findText, tapButton, tapTab } from '../support/actions';
-import { getEmails, registerPrincipal } from '../support/api';
+import { createInvite, getEmails, PASSWORD, registerPrincipal } from '../support/api';
 import { test } from '../support/fixtures';
 import { createSchoolWithFormerChild } from '../support/privacy';
 
@@ -22,6 +22,18 @@ test('the privacy notice opens before sign-up, and the form keeps its input', as
   await tapButton(page, 'Back');
 
   await expect(page.getByRole('textbox', { name: 'Name and surname' })).toHaveValue('Anele Dlamini');
+});
+
+test('an invite keeps its typed password while the privacy notice is open', async ({ openApp }) => {
+  const { inviteToken } = await createInvite(await registerPrincipal());
+  const page = await openApp(null, `/invite?token=${inviteToken}`);
+  await fillFields(page, { Password: PASSWORD });
+
+  await tapButton(page, 'Privacy notice');
+  await findText(page, 'Your school is responsible').waitFor();
+  await tapButton(page, 'Back');
+
+  await expect(page.getByRole('textbox', { name: 'Password' })).toHaveValue(PASSWORD);
 });
 
 test('a parent downloads their data and asks for deletion, and the principal completes it', async ({ openApp }) => {

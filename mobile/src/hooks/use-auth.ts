@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   acceptInvite,
@@ -20,7 +20,6 @@ import { useDeviceServices } from '@/device/environment';
 import { endSession, startSession } from '@/session/session';
 
 import type { Mutation, ScreenQuery } from './types';
-import { useScreenQuery } from './use-screen-query';
 
 function useSessionStart<Variables>(requestToken: (variables: Variables) => Promise<AccessToken>): Mutation<Variables> {
   const deviceServices = useDeviceServices();
@@ -50,14 +49,16 @@ export function useRequestPasswordReset(): Mutation<string> {
   return useMutation({ mutationFn: requestPasswordReset });
 }
 
+/** Stays subscribed while the privacy notice covers the screen, as losing the data would unmount the form. */
 export function useInvitePreview(inviteToken: string): ScreenQuery<InvitePreview> {
-  return useScreenQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ['invite-preview', inviteToken],
     queryFn: () => previewInvite(inviteToken),
     staleTime: 'static',
     gcTime: 0,
     meta: { isSensitive: true },
   });
+  return { data, error, refetch };
 }
 
 export function useSignOut(): () => void {

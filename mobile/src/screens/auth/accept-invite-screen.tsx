@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +9,6 @@ import { Card } from '@/components/card';
 import { FormScreen } from '@/components/form/form-screen';
 import { NewPasswordField } from '@/components/form/password-field';
 import { IllustratedCard } from '@/components/illustrated-card';
-import { Screen } from '@/components/screen/screen';
-import { ScrollBody } from '@/components/screen/scroll-body';
-import { MessageState } from '@/components/states/message-state';
 import { QueryScreen } from '@/components/states/query-content';
 import { Text } from '@/components/text';
 import { useAcceptInvite, useInvitePreview } from '@/hooks/use-auth';
@@ -22,6 +18,7 @@ import { resetNavigation } from '@/lib/navigation';
 import { useIsSignedIn } from '@/store/session';
 
 import { PrivacyNoticeLink } from '../privacy/privacy-notice-link';
+import { InvalidLinkScreen } from './invalid-link-screen';
 
 function AcceptInviteForm({ inviteToken, invite }: { inviteToken: string; invite: InvitePreview }): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +30,7 @@ function AcceptInviteForm({ inviteToken, invite }: { inviteToken: string; invite
     if (!isSignedIn) setInterfaceLanguage(invite.language);
   }, [isSignedIn, invite.language]);
 
+  if (hasErrorCode(acceptInvite.error, 'LINK_INVALID')) return <InvalidLinkScreen linkType="invite" />;
   return (
     <FormScreen
       form={form}
@@ -59,21 +57,7 @@ export function AcceptInviteScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const preview = useInvitePreview(token);
 
-  if (hasErrorCode(preview.error, 'LINK_INVALID', 'VALIDATION_FAILED')) {
-    return (
-      <Screen>
-        <ScrollBody>
-          <MessageState
-            icon={Unlink}
-            tone="warning"
-            title={t('auth.inviteInvalidTitle')}
-            message={t('auth.inviteInvalidMessage')}
-            action={{ label: t('auth.signIn'), onPress: resetNavigation }}
-          />
-        </ScrollBody>
-      </Screen>
-    );
-  }
+  if (hasErrorCode(preview.error, 'LINK_INVALID', 'VALIDATION_FAILED')) return <InvalidLinkScreen linkType="invite" />;
   return (
     <QueryScreen query={preview} title={t('auth.inviteTitle')} skeleton="form">
       {(invite) => <AcceptInviteForm inviteToken={token} invite={invite} />}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { EmailField } from '@/components/form/contact-fields';
 import { FormScreen } from '@/components/form/form-screen';
+import { IllustratedCard } from '@/components/illustrated-card';
 import { Screen } from '@/components/screen/screen';
 import { ScrollBody } from '@/components/screen/scroll-body';
 import { MessageState } from '@/components/states/message-state';
@@ -42,8 +43,12 @@ export function ForgotPasswordScreen(): ReactNode {
       submitLabel={t('auth.sendResetLink')}
       onSubmit={({ email }) => requestReset.mutateAsync(email)}
     >
+      <IllustratedCard label={t('auth.resetStep', { stepNumber: 1 })} title={t('auth.getResetLink')}>
+        <Text variant="caption" color="onSolidSecondary">
+          {t('auth.resetIntroduction')}
+        </Text>
+      </IllustratedCard>
       <Card>
-        <Text color="textSecondary">{t('auth.resetIntroduction')}</Text>
         <EmailField form={form} name="email" />
       </Card>
     </FormScreen>

@@ -36,7 +36,7 @@ export function RegisterSchoolScreen(): ReactNode {
           hint={t('auth.principalHint')}
           autoComplete="name"
         />
-        <EmailField form={form} name="email" nextName="password" />
+        <EmailField form={form} name="email" nextName="password" textContentType="username" />
         <NewPasswordField form={form} name="password" label={t('auth.password')} />
       </Card>
       <PrivacyNoticeLink />

@@ -32,7 +32,7 @@ export function SignInForm(): ReactNode {
 
   return (
     <Card>
-      <EmailField form={form} name="email" nextName="password" />
+      <EmailField form={form} name="email" nextName="password" textContentType="username" />
       <PasswordField
         form={form}
         name="password"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Chips } from '@/components/chips';
@@ -17,10 +17,14 @@ import { spacing } from '@/theme';
 import { PrivacyNoticeLink } from '../privacy/privacy-notice-link';
 import { SignInForm } from './sign-in-form';
 
+/** Below this height, the full illustration pushes the registration button off the screen. */
+const FULL_ILLUSTRATION_MIN_HEIGHT = 800;
+
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { signInFooter } = useEnvironment();
   const language = useInterfaceLanguage();
+  const isShortWindow = useWindowDimensions().height < FULL_ILLUSTRATION_MIN_HEIGHT;
   return (
     <Screen
       header={
@@ -31,7 +35,7 @@ export function SignInScreen(): ReactNode {
     >
       <ScrollBody>
         <View style={styles.brand}>
-          <DassieIllustration size={170} />
+          <DassieIllustration size={isShortWindow ? 128 : 170} />
           <Text role="heading" variant="figure" color="primary">
             Dassie
           </Text>
