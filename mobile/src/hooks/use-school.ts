@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { uploadMedia } from '@/api/endpoints/media';
 import { getSchool, getTermDates, removeLogo, setTermDates, updateSchool } from '@/api/endpoints/school';
 import type { School, SchoolChanges, TermDates } from '@/api/types';
+import type { LocalFile } from '@/device/device-services';
 import { useDeviceServices } from '@/device/environment';
 import { pickImage } from '@/lib/images';
 import { queryClient } from '@/lib/query-client';
@@ -28,14 +29,21 @@ export function useUpdateSchool(): Mutation<SchoolChanges, School> {
   });
 }
 
-/** Opens the image picker and uploads the chosen image. */
-export function useChooseLogo(): Mutation {
-  const { appendFile } = useDeviceServices();
+/** Opens the image picker. Cancelling it does not call `onPick`. */
+export function usePickLogo(onPick: (image: LocalFile) => void): Mutation {
   return useMutation({
     mutationFn: async () => {
       const image = await pickImage(LOGO_MAX_DIMENSION);
-      if (image) await uploadMedia({ purpose: 'logo' }, (formData) => appendFile(formData, image));
+      if (image) onPick(image);
     },
+    meta: { skipsInvalidation: true },
+  });
+}
+
+export function useUploadLogo(): Mutation<LocalFile> {
+  const { appendFile } = useDeviceServices();
+  return useMutation({
+    mutationFn: (image) => uploadMedia({ purpose: 'logo' }, (formData) => appendFile(formData, image)),
   });
 }
 

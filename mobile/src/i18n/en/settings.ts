@@ -18,6 +18,7 @@ export const settings = {
   perChildHint: 'Staff write in the language on the child’s profile.',
   enforcedHint: 'Staff write in this language. Parents still choose their own.',
   termDates: 'Term dates',
+  termDatesOfYear: 'Term dates for {{year}}',
   currentTerm: 'Now in term {{term}} of {{year}}',
   babyAddon: 'Baby daily reports',
   babyAddonHint: 'An add-on for any plan.',

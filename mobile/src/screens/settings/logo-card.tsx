@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isRejection } from '@/api/request-error';
 import type { School } from '@/api/types';
 import { AuthenticatedImage } from '@/components/authenticated-image';
 import { Button } from '@/components/button';
@@ -13,14 +14,15 @@ import { ErrorBanner } from '@/components/form/error-banner';
 import { IconButton } from '@/components/icon-button';
 import { IconTile } from '@/components/icon-tile';
 import { Row } from '@/components/row';
-import { useChooseLogo, useRemoveLogo } from '@/hooks/use-school';
+import { usePickLogo, useRemoveLogo, useUploadLogo } from '@/hooks/use-school';
 import { requestConfirmation } from '@/store/confirmation';
 import { showErrorToast } from '@/store/toast';
-import { radii } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 export function LogoCard({ school: { logoUrl } }: { school: School }): ReactNode {
   const { t } = useTranslation();
-  const chooseLogo = useChooseLogo();
+  const uploadLogo = useUploadLogo();
+  const pickLogo = usePickLogo(uploadLogo.mutate);
   const removeLogo = useRemoveLogo();
 
   function confirmRemoval(): void {
@@ -57,19 +59,22 @@ export function LogoCard({ school: { logoUrl } }: { school: School }): ReactNode
           )
         }
       />
-      <ErrorBanner error={chooseLogo.error} />
+      <ErrorBanner error={pickLogo.error ?? uploadLogo.error} />
+      {uploadLogo.isError && !isRejection(uploadLogo.error) && (
+        <Button variant="link" label={t('common.retry')} onPress={() => uploadLogo.mutate(uploadLogo.variables)} />
+      )}
       <Button
         variant="tonal"
         icon={ImageUp}
         label={t('settings.chooseLogo')}
-        isLoading={chooseLogo.isPending}
-        onPress={chooseLogo.mutate}
+        isLoading={pickLogo.isPending || uploadLogo.isPending}
+        onPress={pickLogo.mutate}
       />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingTop: 4 },
+  card: { gap: spacing.tiny, paddingTop: spacing.tiny },
   logo: { width: 60, height: 60, borderRadius: radii.small },
 });

@@ -1,9 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TermDates } from '@/api/types';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DateTimeField } from '@/components/form/date-time-field';
 import { FormScreen } from '@/components/form/form-screen';
@@ -11,6 +12,7 @@ import { Columns } from '@/components/layout';
 import { QueryScreen } from '@/components/states/query-content';
 import { Text } from '@/components/text';
 import { useSetTermDates, useTermDates } from '@/hooks/use-school';
+import { getSchoolYear } from '@/lib/clock';
 import { navigateBack } from '@/lib/navigation';
 
 function TermDatesForm({ year, termDates }: { year: number; termDates: TermDates }): ReactNode {
@@ -36,6 +38,13 @@ function TermDatesForm({ year, termDates }: { year: number; termDates: TermDates
           </Columns>
         </Card>
       ))}
+      {year === getSchoolYear() && (
+        <Button
+          variant="link"
+          label={t('settings.termDatesOfYear', { year: year + 1 })}
+          onPress={() => router.push(`/settings/terms/${year + 1}`)}
+        />
+      )}
     </FormScreen>
   );
 }
