@@ -5,6 +5,7 @@ import { archiveClass, createClass, listArchivedClasses, listClasses, updateClas
 import type { ArchivedClass, AssessmentSummary, ClassSummary, NewClass } from '@/api/types';
 
 import type { Mutation, PagedQuery, ScreenQuery } from './types';
+import { invalidateAccount } from './use-account';
 import { selectListItem, usePagedQuery, useScreenQuery } from './use-screen-query';
 
 export function useClasses(): ScreenQuery<ClassSummary[]> {
@@ -30,5 +31,5 @@ export function useSaveClass(classId?: string): Mutation<NewClass> {
 }
 
 export function useArchiveClass(): Mutation<string> {
-  return useMutation({ mutationFn: archiveClass });
+  return useMutation({ mutationFn: archiveClass, onSuccess: invalidateAccount });
 }

@@ -5,7 +5,7 @@ export const children = {
   search: 'Soek ’n kind',
   choose: 'Kies ’n kind',
   add: 'Voeg ’n kind by',
-  edit: 'Wysig besonderhede',
+  edit: 'Wysig profiel',
   emptyTitle: 'Nog geen kinders nie',
   emptyMessage: 'Die kinders wat jy byvoeg, sal hier verskyn.',
   tabs: {

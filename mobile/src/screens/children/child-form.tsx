@@ -26,6 +26,7 @@ export function ChildForm({ title, defaultValues, classes, onSubmit }: ChildForm
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
   const today = getSchoolDate();
+  const isArchived = defaultValues.status === 'archived';
   return (
     <FormScreen form={form} title={title} onSubmit={onSubmit}>
       <Card>
@@ -38,10 +39,12 @@ export function ChildForm({ title, defaultValues, classes, onSubmit }: ChildForm
           label={t('children.dateOfBirth')}
           maximumDate={today}
         />
-        <SelectField form={form} name="classId" label={t('classes.class')} options={createClassOptions(t, classes)} />
+        {!isArchived && (
+          <SelectField form={form} name="classId" label={t('classes.class')} options={createClassOptions(t, classes)} />
+        )}
         <ChoiceField form={form} name="language" label={t('common.language')} options={LANGUAGE_OPTIONS} />
         <DateTimeField form={form} name="enrolmentDate" mode="date" label={t('children.enrolmentDate')} />
-        {defaultValues.leavingDate && (
+        {isArchived && (
           <DateTimeField
             form={form}
             name="leavingDate"

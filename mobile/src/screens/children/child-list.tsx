@@ -17,13 +17,22 @@ interface ChildListProps {
   empty?: ReactNode;
   /** Replaces the list while the search field is empty. */
   unfilteredBody?: ReactNode;
+  /** Defaults to true. */
+  showsClassName?: boolean;
   /** Defaults to opening the child's profile. */
   onSelect?: (child: ChildSummary) => void;
   onRefresh: () => Promise<unknown>;
 }
 
 /** A screen's body: children under a search field. */
-export function ChildList({ items, empty, unfilteredBody, onSelect, onRefresh }: ChildListProps): ReactNode {
+export function ChildList({
+  items,
+  empty,
+  unfilteredBody,
+  showsClassName = true,
+  onSelect,
+  onRefresh,
+}: ChildListProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isFiltered = searchText.trim() !== '' && items.length > 0;
@@ -40,7 +49,7 @@ export function ChildList({ items, empty, unfilteredBody, onSelect, onRefresh }:
         <ListBody
           sections={[{ items: filterBySearch(items, searchText, formatFullName) }]}
           getKey={(child) => child.id}
-          renderItem={(child) => <ChildRow child={child} onSelect={onSelect} />}
+          renderItem={(child) => <ChildRow child={child} showsClassName={showsClassName} onSelect={onSelect} />}
           empty={isFiltered ? <NoMatchesState searchText={searchText} /> : empty}
           onRefresh={onRefresh}
         />

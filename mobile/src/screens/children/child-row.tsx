@@ -17,9 +17,11 @@ function openProfile(child: ChildSummary): void {
 
 export function ChildRow({
   child,
+  showsClassName,
   onSelect = openProfile,
 }: {
   child: ChildSummary;
+  showsClassName: boolean;
   onSelect?: (child: ChildSummary) => void;
 }): ReactNode {
   const { formatAge } = useFormatters();
@@ -27,7 +29,7 @@ export function ChildRow({
     <Row
       leading={<ChildThumbnail child={child} />}
       title={formatFullName(child)}
-      subtitle={joinDetails(child.className, formatAge(child.dateOfBirth))}
+      subtitle={joinDetails(showsClassName && child.className, formatAge(child.dateOfBirth))}
       onPress={() => onSelect(child)}
     >
       {child.allergies && <Tag tone="error" icon={TriangleAlert} label={child.allergies} />}

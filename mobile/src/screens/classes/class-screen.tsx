@@ -99,6 +99,7 @@ export function ClassScreen(): ReactNode {
         >
           <ChildList
             items={allChildren.filter((child) => child.classId === classId)}
+            showsClassName={false}
             empty={
               <MessageState
                 icon={Plus}
