@@ -37,9 +37,6 @@ export function InviteSentSheet({
     <Sheet title={t('invites.statuses.invited')} onClose={onClose}>
       <Banner tone="success" icon={MailCheck} message={t('invites.emailed', { email: invitee.email })} />
       <Text color="textSecondary">{t('invites.shareHint', { name })}</Text>
-      <Text selectable variant="caption" color="primary">
-        {inviteUrl}
-      </Text>
       <Button icon={Share} label={t('invites.shareLink')} onPress={shareInvite} />
       <Button variant="link" label={t('common.done')} onPress={onClose} />
     </Sheet>

@@ -1,9 +1,11 @@
+import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/avatar';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Checkbox } from '@/components/checkbox';
 import { ErrorBanner } from '@/components/form/error-banner';
@@ -14,7 +16,6 @@ import { Screen } from '@/components/screen/screen';
 import { MessageState } from '@/components/states/message-state';
 import { QueryContent } from '@/components/states/query-content';
 import { Tag } from '@/components/tag';
-import { Text } from '@/components/text';
 import { useSendUnsentInvites, useUnsentInvites } from '@/hooks/use-invites';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/store/toast';
@@ -57,7 +58,7 @@ export function UnsentInvitesScreen(): ReactNode {
       <QueryContent query={query}>
         {(invites) => (
           <ListBody
-            header={invites.length > 0 && <Text color="textSecondary">{t('invites.unsentHint')}</Text>}
+            header={invites.length > 0 && <Banner tone="accent" icon={Mail} message={t('invites.unsentHint')} />}
             sections={[{ title: t('invites.statuses.unsent'), action: selectionAction, items: invites }]}
             getKey={({ id }) => id}
             renderItem={({ id, name, email, childNames }) => (
