@@ -6,13 +6,20 @@ import { setSchoolTime } from './attendance';
 
 const ROLLOVER_DATE = '2027-12-07';
 
-/** Taps the button named `buttonName`, and answers the file picker with a CSV file of `lines`. */
-export async function pickClassList(page, buttonName, lines, encoding = 'utf8') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, buttonName);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Aloe 2027.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n'), encoding) });
+/** Taps the button named `buttonName`, and answers the file picker with `file`. */
+async function pickFile(page, buttonName, file) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, buttonName)]);
+  await fileChooser.setFiles(file);
+}
+
+export function pickClassList(page, buttonName, lines, encoding = 'utf8') {
+  const buffer = Buffer.from(lines.join('\r\n'), encoding);
+  return pickFile(page, buttonName, { name: 'Aloe 2027.csv', mimeType: 'text/csv', buffer });
+}
+
+/** The workbook has Naledi Dube on the sheet Meerkats, and René Fourie on the sheet Owls. */
+export function pickWorkbook(page, buttonName) {
+  return pickFile(page, buttonName, 'e2e/support/class-lists.xlsx');
 }
 
 /** A school in December 2027. Ben and Mia are in Meerkats, and Mia is too young for Owls. Carli is in Grade R. */

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { chooseOption, confirmDialog, findText, tapButton, tapTab } from '../support/actions';
 import { createEmailAddress, createTestSchool, getEmails, registerPrincipal } from '../support/api';
 import { findMarkButton, setSchoolTime } from '../support/attendance';
-import { createYearEndSchool, pickClassList } from '../support/class-lists';
+import { createYearEndSchool, pickClassList, pickWorkbook } from '../support/class-lists';
 import { test } from '../support/fixtures';
 
 test('a new school imports its class list and invites the parent later', async ({ openApp }) => {
@@ -57,6 +57,20 @@ test('a new school imports its class list and invites the parent later', async (
     await findText(page, 'No invites left to send').waitFor();
     expect(await getEmails(email)).toHaveLength(1);
   });
+});
+
+test('a workbook is imported one sheet after another', async ({ openApp }) => {
+  const principal = await registerPrincipal();
+  const page = await openApp(principal, '/children/import');
+  await pickWorkbook(page, 'Choose a file');
+
+  await tapButton(page, 'Import 1 child');
+  await tapButton(page, 'The file also has the sheet “Owls”.');
+  await findText(page, 'René Fourie').waitFor();
+  await tapButton(page, 'Import 1 child');
+  await findText(page, '1 child added').waitFor();
+
+  expect((await principal.get('/children')).items).toMatchObject([{ className: 'Meerkats' }, { className: 'Owls' }]);
 });
 
 test('the exported list has nothing new to import', async ({ openApp }) => {

@@ -51,7 +51,17 @@ export function ImportPreviewScreen({ file, onPickFile }: { file: PickedFile; on
   const hasUnsavedChanges = (Object.keys(options).length > 0 || ageBands.size > 0) && !importClassList.isSuccess;
   usePreventRemove(hasUnsavedChanges, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
 
-  if (importClassList.data) return <ImportResultScreen result={importClassList.data} />;
+  function previewSheet(sheetName: string): void {
+    setOptions({ sheetName });
+    importClassList.reset();
+  }
+
+  if (importClassList.data) {
+    const nextSheetName = query.data?.sheetNames[query.data.sheetNames.indexOf(query.data.sheetName) + 1];
+    return (
+      <ImportResultScreen result={importClassList.data} nextSheetName={nextSheetName} onOpenSheet={previewSheet} />
+    );
+  }
 
   const newCount = query.data ? countRows(query.data, 'new') : 0;
   const newClasses = (query.data?.newClasses ?? []).map((newClass) => ({

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Layers from 'lucide-react-native/icons/layers';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -14,7 +15,14 @@ import { MessageState } from '@/components/states/message-state';
 import { navigateBack } from '@/lib/navigation';
 import { appendParagraph, joinDetails } from '@/lib/text';
 
-export function ImportResultScreen({ result }: { result: ImportResult }): ReactNode {
+interface ImportResultScreenProps {
+  result: ImportResult;
+  /** The sheet that follows the imported one in a workbook. */
+  nextSheetName: string | undefined;
+  onOpenSheet: (sheetName: string) => void;
+}
+
+export function ImportResultScreen({ result, nextSheetName, onOpenSheet }: ImportResultScreenProps): ReactNode {
   const { t } = useTranslation();
   const { childCount, classCount, guardianCount, skippedRowCount } = result;
   const hasGuardians = guardianCount > 0;
@@ -36,6 +44,14 @@ export function ImportResultScreen({ result }: { result: ImportResult }): ReactN
             tone="warning"
             icon={TriangleAlert}
             message={t('classLists.skippedRows', { count: skippedRowCount })}
+          />
+        )}
+        {nextSheetName !== undefined && (
+          <Banner
+            tone="accent"
+            icon={Layers}
+            message={t('classLists.nextSheet', { sheetName: nextSheetName })}
+            action={{ label: t('classLists.openNextSheet'), onPress: () => onOpenSheet(nextSheetName) }}
           />
         )}
         <MessageState
