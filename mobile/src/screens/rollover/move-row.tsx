@@ -3,14 +3,17 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import type { IconAppearance } from '@/components/icon-tile';
+import { SpaceBetween } from '@/components/layout';
 import { Row } from '@/components/row';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useFormatters } from '@/hooks/use-language';
 import { formatFullName } from '@/lib/names';
+import { radii, sizes, spacing, tones } from '@/theme';
 
 import { ChildThumbnail } from '../children/child-thumbnail';
 import type { Move } from './moves';
@@ -34,25 +37,40 @@ export function MoveRow({ move, isReadOnly, onEdit, onRetain }: MoveRowProps): R
   const { child, target, outcome, isTooYoung } = move;
   const { icon, tone } = OUTCOME_APPEARANCES[outcome];
   return (
-    <Row
-      leading={<ChildThumbnail child={child} />}
-      title={formatFullName(child)}
-      subtitle={formatAge(child.dateOfBirth)}
-      accessory={
-        isTooYoung && !isReadOnly && <Button variant="tonal" label={t('rollover.keepBack')} onPress={onRetain} />
-      }
-      onPress={isReadOnly ? undefined : onEdit}
-    >
-      <Tag
-        icon={icon}
-        tone={isTooYoung ? 'warning' : tone}
-        label={t(`rollover.outcomes.${outcome}`, { className: target?.name })}
-      />
+    <>
+      <Row
+        leading={<ChildThumbnail child={child} />}
+        title={formatFullName(child)}
+        subtitle={formatAge(child.dateOfBirth)}
+        onPress={isReadOnly ? undefined : onEdit}
+      >
+        <Tag
+          icon={icon}
+          tone={isTooYoung ? 'warning' : tone}
+          label={t(`rollover.outcomes.${outcome}`, { className: target?.name })}
+        />
+      </Row>
       {isTooYoung && (
-        <Text variant="caption" color="warning">
-          {t('rollover.tooYoung')}
-        </Text>
+        <View style={styles.warning}>
+          <SpaceBetween>
+            <Text variant="label" color="warning">
+              {t('rollover.tooYoung')}
+            </Text>
+            {!isReadOnly && <Button variant="link" label={t('rollover.keepBack')} onPress={onRetain} />}
+          </SpaceBetween>
+        </View>
       )}
-    </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginBottom: spacing.card,
+    paddingHorizontal: spacing.gap,
+    borderRadius: radii.small,
+    backgroundColor: tones.warning.container,
+  },
+});
