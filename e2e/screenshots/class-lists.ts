@@ -1,6 +1,7 @@
 import { confirmDialog, findText, tapButton } from '../support/actions';
 import { registerPrincipal } from '../support/api';
-import { createYearEndSchool, pickClassList } from '../support/class-lists';
+import { setSchoolTime } from '../support/attendance';
+import { createYearEndSchool, pickClassList, pickWorkbook } from '../support/class-lists';
 import { defineRouteScene, defineScene } from '../support/scenes';
 
 const TALL_VIEWPORTS = { viewports: [{ width: 360, height: 1480 }] };
@@ -67,9 +68,23 @@ defineScene('import-invites', async (scene) => {
   return page;
 });
 
+defineScene('import-next-sheet', async ({ openAs, strings }) => {
+  const page = await openAs(await registerPrincipal(), '/children/import');
+  await pickWorkbook(page, strings.classLists.chooseFile);
+  await tapButton(page, strings.classLists.confirm_one.replace('{{count}}', '1'));
+  await findText(page, strings.classLists.openNextSheet).waitFor();
+  return page;
+});
+
 defineScene('rollover-preview', openRollover);
 defineRouteScene('rollover-demo', 'principal', '/rollover');
 defineScene('rollover-empty', async ({ openAs }) => openAs(await registerPrincipal(), '/rollover'));
+
+defineScene('rollover-due', async ({ openAs }) => {
+  const { principal } = await createYearEndSchool();
+  await setSchoolTime('07:30', '2028-01-03');
+  return openAs(principal, '/children');
+});
 
 defineScene('rollover-read-only', async ({ openAs }) => {
   const { principal } = await createYearEndSchool();

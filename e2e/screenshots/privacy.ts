@@ -13,6 +13,7 @@ async function createRequest({ isCompleted }) {
 
 defineRouteScene('privacy-notice', null, '/privacy-notice');
 defineRouteScene('privacy-school', 'principal', '/privacy');
+defineRouteScene('privacy-last-principal', 'principal', '/account/privacy');
 defineRouteScene('privacy-requests', 'principal', '/deletion-requests');
 defineRouteScene('privacy-audit-log', 'principal', '/audit-log');
 defineRouteScene('privacy-close-school', 'principal', '/privacy/close-school');
@@ -41,6 +42,13 @@ for (const status of ['open', 'completed']) {
     return openAs(principal, path);
   });
 }
+
+defineScene('privacy-request-confirmation', async ({ openAs, strings }) => {
+  const { principal, path } = await createRequest({ isCompleted: false });
+  const page = await openAs(principal, path);
+  await tapButton(page, strings.deletions.complete);
+  return page;
+});
 
 defineScene('privacy-requests-completed', async ({ openAs, strings }) => {
   const page = await openAs((await createRequest({ isCompleted: true })).principal, '/deletion-requests');
