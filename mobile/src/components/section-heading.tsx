@@ -11,7 +11,7 @@ export function SectionHeading({ title, action }: { title: string; action?: Butt
   return (
     <View style={styles.heading}>
       <SpaceBetween>
-        <Text role="heading" variant="rowTitle">
+        <Text role="heading" variant="rowTitle" style={styles.title}>
           {title}
         </Text>
         {action && <Button variant="link" {...action} />}
@@ -29,4 +29,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.gap,
     paddingHorizontal: spacing.tiny,
   },
+  // Keeps a title that wraps clear of the card below.
+  title: { paddingVertical: spacing.small },
 });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import {
   acceptInvite,
@@ -20,6 +20,7 @@ import { useDeviceServices } from '@/device/environment';
 import { endSession, startSession } from '@/session/session';
 
 import type { Mutation, ScreenQuery } from './types';
+import { useSensitiveQuery } from './use-screen-query';
 
 function useSessionStart<Variables>(requestToken: (variables: Variables) => Promise<AccessToken>): Mutation<Variables> {
   const deviceServices = useDeviceServices();
@@ -49,16 +50,8 @@ export function useRequestPasswordReset(): Mutation<string> {
   return useMutation({ mutationFn: requestPasswordReset });
 }
 
-/** Stays subscribed while the privacy notice covers the screen, as losing the data would unmount the form. */
 export function useInvitePreview(inviteToken: string): ScreenQuery<InvitePreview> {
-  const { data, error, refetch } = useQuery({
-    queryKey: ['invite-preview', inviteToken],
-    queryFn: () => previewInvite(inviteToken),
-    staleTime: 'static',
-    gcTime: 0,
-    meta: { isSensitive: true },
-  });
-  return { data, error, refetch };
+  return useSensitiveQuery(['invite-preview', inviteToken], () => previewInvite(inviteToken));
 }
 
 export function useSignOut(): () => void {

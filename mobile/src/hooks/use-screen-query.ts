@@ -14,13 +14,23 @@ function isAccessLost(error: Error | null): boolean {
 
 /** A query that fetches, polls and renders only while its screen is focused. */
 export function useScreenQuery<Data>(options: UseQueryOptions<Data>): ScreenQuery<Data> {
-  const { data, error, refetch } = useQuery({ ...options, subscribed: useIsFocused() });
+  const { data, error, refetch } = useQuery({ subscribed: useIsFocused(), ...options });
   return { data: isAccessLost(error) ? undefined : data, error, refetch };
 }
 
-/** For a record with an ID number. It is fetched once, and neither persisted nor kept after its screen closes. */
+/**
+ * For an ID number or a link's token. The data is fetched once, and neither persisted nor kept after its screen closes.
+ * The query stays subscribed under another screen, as losing the data would unmount a form.
+ */
 export function useSensitiveQuery<Data>(queryKey: QueryKey, queryFn: () => Promise<Data>): ScreenQuery<Data> {
-  return useScreenQuery({ queryKey, queryFn, staleTime: 'static', gcTime: 0, meta: { isSensitive: true } });
+  return useScreenQuery({
+    queryKey,
+    queryFn,
+    staleTime: 'static',
+    gcTime: 0,
+    subscribed: true,
+    meta: { isSensitive: true },
+  });
 }
 
 export function usePagedQuery<Item>(

@@ -15,10 +15,11 @@ export function FormSheet<Values extends FieldValues>({
   title,
   subtitle,
   submitLabel,
+  isDestructive = false,
   onSubmit,
   onClose,
   children,
-}: FormProps<Values> & { onClose: () => void }): ReactNode {
+}: FormProps<Values> & { isDestructive?: boolean; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { submitForm, isSubmitting, error, hasUnsavedChanges } = useFormSubmission(form, async (values) => {
     await onSubmit(values);
@@ -28,7 +29,12 @@ export function FormSheet<Values extends FieldValues>({
     <Sheet title={title} subtitle={subtitle} onClose={hasUnsavedChanges ? () => confirmDiscard(onClose) : onClose}>
       {children}
       <ErrorBanner error={error} />
-      <Button label={submitLabel ?? t('common.save')} isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={submitLabel ?? t('common.save')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ export const auth = {
   getResetLink: 'Kry ’n skakel',
   resetIntroduction: 'Ons e-pos vir jou ’n skakel om ’n nuwe wagwoord te kies.',
   sendResetLink: 'Stuur die skakel',
-  resetSentTitle: 'Kyk na jou e-pos',
+  resetSentTitle: 'Gaan jou e-pos na',
   resetSentMessage: 'As {{email}} ’n rekening het, is ’n skakel op pad. Dit is een uur geldig.',
   backToSignIn: 'Terug na aanmelding',
   chooseNewPassword: 'Kies ’n nuwe wagwoord',

@@ -3,7 +3,6 @@ export const classLists = {
   import: 'Voer ’n klaslys in',
   importOrExport: 'Voer kinders in of uit',
   emptyMessage: 'Voer die klaslys in wat jy reeds het, of voeg kinders een vir een by.',
-  setupHint: 'Een Excel- of CSV-lêer voeg jou klasse, kinders en ouers by.',
   formats: 'Excel of CSV',
   startTitle: 'Gebruik jou eie lys',
   startMessage: 'Jy gaan elke kind na voordat iets gestoor word.',

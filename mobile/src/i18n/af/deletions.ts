@@ -27,7 +27,7 @@ export const deletions = {
   retainedTitle: 'Wat bly, net vir skoolhoofde',
   retained: {
     parent: 'Elke gekose kind se bywoning en voorvalle, vir 3 jaar. ’n Besering word bewaar totdat die kind 19 word.',
-    staff: 'Werksure, vir 3 jaar. Dit verdwyn van die betaalstaat, so voer eers die laaste betaalstaat uit.',
+    staff: 'Werksure, vir 3 jaar. Dit verdwyn van die betaalstaat; voer dus eers die laaste betaalstaat uit.',
   },
   complete: 'Handel die versoek af',
   confirmTitle: 'Wis dit permanent uit?',

@@ -16,7 +16,7 @@ export const privacy = {
     school: {
       title: '’n Kopie van alle rekords',
       message:
-        'Een ZIP-lêer met sigblaaie, verslae en foto’s. Dit kan groot wees, so gebruik wi-fi en hou hierdie skerm oop.',
+        'Een ZIP-lêer met sigblaaie, verslae en foto’s. Dit kan groot wees. Gebruik dus wi-fi en hou hierdie skerm oop.',
       action: 'Voer die hele skool uit',
       fileName: 'Dassie skooluitvoer.zip',
     },

@@ -3,7 +3,7 @@ export const rollover = {
   preview: 'Voorskou',
   years: '{{fromYear}} na {{year}}',
   summary: '{{movedCount}}\u00A0skuif, {{retainedCount}}\u00A0bly, {{archivedCount}}\u00A0gaan\u00A0weg',
-  earlyHint: '{{fromYear}} is nog nie verby nie. Kinders skuif dadelik, so wag tot ná die laaste skooldag.',
+  earlyHint: '{{fromYear}} is nog nie verby nie. Kinders skuif dadelik; wag dus tot ná die laaste skooldag.',
   dueHint: 'Kinders is nog in hul klasse van {{fromYear}}.',
   tooYoung: 'Te jonk',
   tooYoungCount_one: '{{count}} kind sal te jonk wees vir die nuwe klas.',

@@ -56,5 +56,5 @@ export const settings = {
       'Dit geld dadelik en beëindig enige proeftydperk. Al jou rekords bly, en Professioneel se funksies kan dan net gelees word.',
     professional: 'Dit geld dadelik en beëindig enige proeftydperk. Jy kan enige tyd weer van plan verander.',
   },
-  paymentHint: 'Geen betaling word in die app geneem nie.',
+  paymentHint: 'Jy betaal nie in die app nie.',
 };

@@ -3,7 +3,6 @@ export const classLists = {
   import: 'Import a class list',
   importOrExport: 'Import or export children',
   emptyMessage: 'Bring in the class list you already have, or add children one at a time.',
-  setupHint: 'One Excel or CSV file adds your classes, children and parents.',
   formats: 'Excel or CSV',
   startTitle: 'Use the list you have',
   startMessage: 'You check every child before anything is saved.',

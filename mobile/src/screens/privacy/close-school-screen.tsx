@@ -36,6 +36,7 @@ function ConfirmationSheet({ onClose }: { onClose: () => void }): ReactNode {
       form={form}
       title={t('privacy.closing.confirmTitle')}
       submitLabel={t('privacy.closing.confirm')}
+      isDestructive
       onSubmit={({ schoolName }) => closeSchool.mutateAsync(schoolName)}
       onClose={onClose}
     >
