@@ -63,7 +63,7 @@ test('an e-mailed link resets a forgotten password', async ({ openApp }) => {
   await findText(page, 'Check your e-mail').waitFor();
 
   await page.goto((await getEmails(email))[0].text.match(/http\S+/)[0]);
-  await page.getByRole('link').click();
+  await page.getByRole('link').first().click();
   await fillFields(page, { 'New password': 'a new password' });
   await tapButton(page, 'Save and sign in');
 

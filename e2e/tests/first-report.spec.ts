@@ -7,7 +7,7 @@ import { test } from '../support/fixtures';
 async function joinFromEmail(openApp, address, labels) {
   const [email] = await getEmails(address);
   const page = await openApp(null, email.text.match(/http\S+/)[0]);
-  await page.getByRole('link').click();
+  await page.getByRole('link').first().click();
   await fillFields(page, { [labels.password]: PASSWORD });
   await tapButton(page, labels.join);
   return page;

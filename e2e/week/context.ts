@@ -55,7 +55,7 @@ export async function createWeekContext(openApp, language) {
     async acceptInvite(role, address) {
       const [email] = await getEmails(address);
       const page = await openPhone(role, email.text.match(/http\S+/)[0]);
-      await page.getByRole('link').click();
+      await page.getByRole('link').first().click();
       await fillFields(page, { [t('auth.password')]: PASSWORD });
       await tapButton(page, t('auth.joinSchool'));
       await findButton(page, t('account.title')).waitFor();

@@ -40,6 +40,7 @@ export function createDevDependencies({
       jwtSecret: 'a-secret-for-development-only-0123456789',
       publicUrl: 'https://dassie.example',
       appLinkPrefix: 'dassie://',
+      installUrls: { android: 'https://example.com/android', ios: 'https://example.com/ios' },
       addressAttemptLimit: 1_000_000,
       aiDailyLimit: 1_000_000,
       ...settings,

@@ -11,7 +11,7 @@ import { createApiRouter } from './routes.ts';
 const SECURITY_HEADER_OPTIONS = {
   contentSecurityPolicy: {
     useDefaults: false,
-    directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'", frameAncestors: "'none'" },
+    directives: { defaultSrc: "'none'", imgSrc: 'data:', styleSrc: "'unsafe-inline'", frameAncestors: "'none'" },
   },
   crossOriginOpenerPolicy: false,
   originAgentCluster: false,

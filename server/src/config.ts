@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+const httpsUrlSchema = z.url({ protocol: /^https$/ });
 const endpointUrlSchema = z.url({ protocol: /^https?$/ }).optional();
 
 const proxySchema = z.union(
@@ -23,7 +24,9 @@ export type AiConfig = z.output<typeof aiConfigSchema>;
 const configSchema = aiConfigSchema.extend({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   JWT_SECRET: z.string().min(32),
-  PUBLIC_URL: z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/$/, '')),
+  PUBLIC_URL: httpsUrlSchema.transform((url) => url.replace(/\/$/, '')),
+  ANDROID_APP_URL: httpsUrlSchema.optional(),
+  IOS_APP_URL: httpsUrlSchema.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
   MEDIA_DIRECTORY: z.string().min(1),

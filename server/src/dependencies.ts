@@ -15,6 +15,8 @@ export interface Settings {
   publicUrl: string;
   /** The prefix of links that open the app, such as `dassie://`. */
   appLinkPrefix: string;
+  /** Where the app can be installed, such as its store listings. */
+  installUrls: { android?: string; ios?: string };
   /** Failed sign-ins, registrations and reset requests allowed from one IP address in 15 minutes. */
   addressAttemptLimit: number;
   /** Text generation and transcription requests allowed per school and day. */

@@ -27,6 +27,7 @@ async function main(): Promise<void> {
       jwtSecret: config.JWT_SECRET,
       publicUrl: config.PUBLIC_URL,
       appLinkPrefix: 'dassie://',
+      installUrls: { android: config.ANDROID_APP_URL, ios: config.IOS_APP_URL },
       addressAttemptLimit: ADDRESS_ATTEMPT_LIMIT,
       aiDailyLimit: config.AI_DAILY_LIMIT,
     },

@@ -3,10 +3,15 @@ import escapeHtml from 'escape-html';
 import { COLORS } from './colors.ts';
 import type { Language } from './enums.ts';
 
+interface Link {
+  label: string;
+  url: string;
+}
+
 export interface MessageContent {
   title: string;
   body: string;
-  action?: { label: string; url: string };
+  action?: Link;
 }
 
 interface Message extends MessageContent {
@@ -14,16 +19,25 @@ interface Message extends MessageContent {
   senderName: string;
   logoUrl?: string;
   footer: string;
+  footerLinks?: Link[];
+}
+
+function renderLink({ label, url }: Link, style: string): string {
+  return `<a href="${escapeHtml(url)}" style="display:block;padding:17px;border-radius:18px;font-size:16px;font-weight:600;text-align:center;text-decoration:none;${style}">${escapeHtml(label)}</a>`;
 }
 
 /** The layout of e-mails and link pages. Styles are inline because mail clients drop style sheets. */
-export function renderMessageHtml({ language, senderName, logoUrl, title, body, action, footer }: Message): string {
+export function renderMessageHtml(message: Message): string {
+  const { language, senderName, logoUrl, title, body, action, footer, footerLinks = [] } = message;
   const logo = logoUrl
     ? `<img src="${escapeHtml(logoUrl)}" alt="" height="44" style="vertical-align:middle;margin-right:12px;border-radius:12px">`
     : '';
   const button = action
-    ? `<a href="${escapeHtml(action.url)}" style="display:block;margin-top:24px;padding:17px;border-radius:18px;background:${COLORS.primary};color:${COLORS.surface};font-size:16px;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(action.label)}</a>`
+    ? renderLink(action, `margin-top:24px;background:${COLORS.primary};color:${COLORS.surface}`)
     : '';
+  const footerButtons = footerLinks.map((link) =>
+    renderLink(link, `margin-top:12px;background:${COLORS.surface};color:${COLORS.primary}`),
+  );
   return `<!doctype html>
 <html lang="${language}">
 <head>
@@ -40,6 +54,7 @@ export function renderMessageHtml({ language, senderName, logoUrl, title, body, 
 ${button}
 </div>
 <p style="margin:16px 4px 0;font-size:13px;line-height:19px;color:${COLORS.neutral}">${escapeHtml(footer)}</p>
+${footerButtons.join('')}
 </div>
 </body>
 </html>`;

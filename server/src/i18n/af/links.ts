@@ -1,7 +1,8 @@
 export const links = {
   openApp: 'Maak Dassie oop',
   installHint:
-    'Maak dit oop op die selfoon wat die Dassie-app het. As jy nog nie die app het nie, installeer dit eers.',
+    'Maak dit oop op die selfoon met die Dassie-app. Nog nie die app nie? Installeer dit en maak dan hierdie skakel weer oop.',
+  install: { android: 'Kry Dassie vir Android', ios: 'Kry Dassie vir iPhone' },
   invite: {
     title: '{{schoolName}} nooi jou na Dassie',
     body: 'Hallo {{name}}. {{schoolName}} gebruik die Dassie-app om personeel en ouers op hoogte te hou. Kies ’n wagwoord om te begin. Hierdie skakel werk een keer en is 14 dae geldig.',

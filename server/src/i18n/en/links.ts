@@ -1,6 +1,7 @@
 export const links = {
   openApp: 'Open Dassie',
-  installHint: 'Open this on the cellphone that has the Dassie app. If you don’t have the app yet, install it first.',
+  installHint: 'Open this on the cellphone that has the Dassie app. No app yet? Install it, then open this link again.',
+  install: { android: 'Get Dassie for Android', ios: 'Get Dassie for iPhone' },
   invite: {
     title: '{{schoolName}} has invited you to Dassie',
     body: 'Hello {{name}}. {{schoolName}} uses the Dassie app to keep staff and parents in touch. Choose a password to get started. This link works once, for 14 days.',

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { LinkPurpose } from '../../db/tables/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
@@ -6,6 +8,9 @@ import type { Language } from '../../lib/enums.ts';
 import { type MessageContent, renderMessageHtml } from '../../lib/message-html.ts';
 import { formatLinkMessage } from './message.ts';
 import { findLinkRecipient } from './queries.ts';
+
+const LOGO_URL = `data:image/svg+xml;base64,${readFileSync(new URL('../../../data/dassie.svg', import.meta.url), 'base64')}`;
+const PLATFORMS = ['android', 'ios'] as const;
 
 interface LinkPageRequest {
   language: Language;
@@ -33,7 +38,18 @@ async function getPageContent(
 export async function renderLinkPage(dependencies: Dependencies, request: LinkPageRequest): Promise<FileResponse> {
   const { language } = request;
   const content = await getPageContent(dependencies, request);
-  const footer = getTranslator(language)('links.installHint');
-  const html = renderMessageHtml({ ...content, language, senderName: 'Dassie', footer });
+  const t = getTranslator(language);
+  const footerLinks = PLATFORMS.flatMap((platform) => {
+    const url = dependencies.settings.installUrls[platform];
+    return url ? [{ label: t(`links.install.${platform}`), url }] : [];
+  });
+  const html = renderMessageHtml({
+    ...content,
+    language,
+    senderName: 'Dassie',
+    logoUrl: LOGO_URL,
+    footer: t('links.installHint'),
+    footerLinks,
+  });
   return { content: Buffer.from(html), contentType: 'text/html' };
 }
