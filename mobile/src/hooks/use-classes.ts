@@ -3,13 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import { listAssessments } from '@/api/endpoints/assessments';
 import { archiveClass, createClass, listArchivedClasses, listClasses, updateClass } from '@/api/endpoints/classes';
 import type { ArchivedClass, AssessmentSummary, ClassSummary, NewClass } from '@/api/types';
+import { CLASSES_QUERY_KEY } from '@/lib/query-keys';
 
 import type { Mutation, PagedQuery, ScreenQuery } from './types';
 import { invalidateAccount } from './use-account';
 import { selectListItem, usePagedQuery, useScreenQuery } from './use-screen-query';
 
 export function useClasses(): ScreenQuery<ClassSummary[]> {
-  return useScreenQuery({ queryKey: ['classes'], queryFn: listClasses });
+  return useScreenQuery({ queryKey: CLASSES_QUERY_KEY, queryFn: listClasses });
 }
 
 export function useClass(classId: string): ScreenQuery<ClassSummary> {
