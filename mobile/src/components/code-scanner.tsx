@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ViewfinderProps } from '@/device/device-services';
 import { useDeviceServices } from '@/device/environment';
@@ -17,6 +18,8 @@ import { Text } from './text';
 
 /** The camera reports a code in every frame that shows it. */
 const REPEAT_WINDOW_MS = 3000;
+/** The viewfinder's share of the window's height, which keeps it on screen in either orientation. */
+const HEIGHT_RATIO = 0.35;
 
 interface CodeScannerProps extends Pick<ViewfinderProps, 'barcodeTypes' | 'onScan'> {
   initialFacing: ViewfinderProps['facing'];
@@ -36,10 +39,13 @@ export function CodeScanner({
   onScan,
 }: CodeScannerProps): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { Viewfinder } = useDeviceServices().scanner;
   const { permission, requestPermission } = useScannerPermission();
   const [camera, setCamera] = useState({ facing: initialFacing, hasFailed: false });
   const [isNewCode] = useState(() => createRepeatFilter(REPEAT_WINDOW_MS));
+  // Under another screen a camera would keep scanning, and on Android a second camera unbinds it permanently.
+  const isFocused = useIsFocused();
 
   function handleScan(code: string): void {
     if (!isPaused && isNewCode(code)) onScan(code);
@@ -66,8 +72,8 @@ export function CodeScanner({
       {camera.hasFailed ? (
         <Banner tone="warning" icon={CameraOff} title={t('scanner.failedTitle')} message={fallbackMessage} />
       ) : (
-        <View style={styles.viewfinder}>
-          {permission && (
+        <View style={[styles.viewfinder, { height: height * HEIGHT_RATIO }]}>
+          {permission && isFocused && (
             <Viewfinder
               barcodeTypes={barcodeTypes}
               facing={camera.facing}
@@ -89,7 +95,7 @@ export function CodeScanner({
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: radii.medium, backgroundColor: colors.text },
+  viewfinder: { overflow: 'hidden', borderRadius: radii.medium, backgroundColor: colors.text },
   frame: {
     position: 'absolute',
     inset: 28,

@@ -37,6 +37,7 @@ export const kiosk = {
     'Die kiosk kan niks bevestig voordat dit weer aanlyn is nie. Sê vir die skoolhoof hoe laat jy gekom of gegaan het.',
   planTitle: 'Inklok is afgeskakel',
   planMessage: 'Dit is deel van Professioneel. Die skoolhoof kan die plan in Skoolinstellings verander.',
+  scanPickup: 'Afhaalkode',
   exit: 'Verlaat die kiosk',
   exitHint: 'Tik ’n skoolhoof se PIN in',
   exitMismatch: 'Dit is nie ’n skoolhoof se PIN nie.',

@@ -2,7 +2,6 @@ export const pickups = {
   title: 'Afhaal',
   scan: 'Skandeer afhaalkode',
   scanTitle: 'Skandeer die afhaalkode',
-  scanHint: 'Hou die kode voor die kamera',
   scanAnother: 'Skandeer nog ’n kode',
   cameraMessage: 'Die kamera lees afhaalkodes. Daarsonder kan jy die persoon steeds volgens kind soek.',
   cameraMessageWithoutLookup: 'Die kamera lees afhaalkodes. Roep asseblief ’n personeellid.',

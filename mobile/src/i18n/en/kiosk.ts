@@ -37,6 +37,7 @@ export const kiosk = {
     'The kiosk can’t confirm anything until it is back online. Tell the principal when you arrived or left.',
   planTitle: 'Clocking in is switched off',
   planMessage: 'It is part of Professional. The principal can change the plan in School settings.',
+  scanPickup: 'Scan pickup',
   exit: 'Leave the kiosk',
   exitHint: 'Enter a principal’s PIN',
   exitMismatch: 'That isn’t a principal’s PIN.',

@@ -2,7 +2,6 @@ export const pickups = {
   title: 'Pickup',
   scan: 'Scan pickup',
   scanTitle: 'Scan the pickup code',
-  scanHint: 'Hold the code in front of the camera',
   scanAnother: 'Scan another code',
   cameraMessage: 'The camera reads pickup codes. Without it, you can still look the person up by child.',
   cameraMessageWithoutLookup: 'The camera reads pickup codes. Please call a staff member.',

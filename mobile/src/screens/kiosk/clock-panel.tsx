@@ -83,6 +83,7 @@ export function ClockPanel({ staff, onConfirmationChange }: ClockPanelProps): Re
       )}
       {method === 'barcode' && (
         <>
+          {errorMessage && <Banner tone="error" icon={TriangleAlert} message={errorMessage} />}
           <CodeScanner
             prompt={t(submitClockEvent.isPending ? 'kiosk.checking' : 'kiosk.prompts.barcode')}
             barcodeTypes={['code128']}
@@ -91,7 +92,6 @@ export function ClockPanel({ staff, onConfirmationChange }: ClockPanelProps): Re
             isPaused={submitClockEvent.isPending}
             onScan={(barcode) => submitCredentials({ barcode })}
           />
-          {errorMessage && <Banner tone="error" icon={TriangleAlert} message={errorMessage} />}
         </>
       )}
       {method !== 'barcode' && !member && <NameGrid staff={staff} onSelect={setMember} />}

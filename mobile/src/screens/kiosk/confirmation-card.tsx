@@ -12,6 +12,7 @@ import { colors, radii } from '@/theme';
 
 import { CLOCK_EVENT_APPEARANCES } from '../payroll/clock-event-appearances';
 
+/** Its text is not scaled, as a taller card would move the keys while the next person enters a PIN. */
 export function ConfirmationCard({ confirmation }: { confirmation: ClockConfirmation }): ReactNode {
   const { t } = useTranslation();
   const { name, eventType, occurredAt, className } = confirmation;
@@ -23,8 +24,12 @@ export function ConfirmationCard({ confirmation }: { confirmation: ClockConfirma
         <Check size={30} strokeWidth={2.6} color={colors.onSolid} />
       </View>
       <View accessible role="alert" aria-live="assertive" style={styles.text}>
-        <Text variant="header">{t(`kiosk.greetings.${eventType}`, { name })}</Text>
-        <Text color="textSecondary">{joinDetails(t(`payroll.events.${eventType}`, { time }), className)}</Text>
+        <Text variant="header" maxFontSizeMultiplier={1}>
+          {t(`kiosk.greetings.${eventType}`, { name })}
+        </Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={1}>
+          {joinDetails(t(`payroll.events.${eventType}`, { time }), className)}
+        </Text>
       </View>
     </Card>
   );

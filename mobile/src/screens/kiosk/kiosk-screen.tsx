@@ -53,7 +53,7 @@ export function KioskScreen(): ReactNode {
             <Button
               variant="secondary"
               icon={ScanLine}
-              label={t('pickups.scan')}
+              label={t('kiosk.scanPickup')}
               onPress={() => router.push('/kiosk/pickup')}
             />
           </View>

@@ -79,6 +79,7 @@ export function AuthorisedScreen({ pickup, onDone, onVoid, onClose }: Authorised
             message={describePickup(t, earlierPickup)}
           />
         )}
+        {!person.photoUrl && <Banner tone="warning" icon={IdCard} message={t('pickups.noPhoto')} />}
         <PersonCard person={person} />
         <SectionHeading title={t('pickups.collecting')} />
         <RowCard>
@@ -88,7 +89,6 @@ export function AuthorisedScreen({ pickup, onDone, onVoid, onClose }: Authorised
             subtitle={joinDetails(child.className, t('pickups.loggedAt', { time: getPickupTime(pickup) }))}
           />
         </RowCard>
-        {!person.photoUrl && <Banner tone="warning" icon={IdCard} message={t('pickups.noPhoto')} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Hand from 'lucide-react-native/icons/hand';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -62,6 +63,10 @@ function UndecidedState({ attempt, lookupAction, onDone }: PickupResultProps): R
 /** Red from the moment of the tap, whether or not the alert reaches the server. */
 function VoidedScreen({ voidPickup, restartAction, onClose }: PickupResultProps): ReactNode {
   const { t } = useTranslation();
+  const { isPending } = voidPickup;
+  // Leaving by the back button or gesture would hide a failure of the request.
+  usePreventRemove(isPending, () => undefined);
+
   if (voidPickup.isError) {
     const action = {
       label: t('common.retry'),
@@ -70,7 +75,6 @@ function VoidedScreen({ voidPickup, restartAction, onClose }: PickupResultProps)
     };
     return <RefusalScreen message={t('pickups.void.failed')} action={action} onClose={onClose} />;
   }
-  const { isPending } = voidPickup;
   return (
     <RefusalScreen
       message={t(isPending ? 'pickups.void.sending' : 'pickups.void.done')}

@@ -19,7 +19,7 @@ interface RefusalScreenProps {
   onClose: () => void;
 }
 
-/** The red screen. It cannot be left while `isLoading`, so a failed request is always seen. */
+/** The red screen. It has no close button while `isLoading`. */
 export function RefusalScreen({ message, action, secondaryAction, isLoading, onClose }: RefusalScreenProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -10,7 +9,6 @@ import { Card } from '@/components/card';
 import { CodeScanner } from '@/components/code-scanner';
 import { Screen } from '@/components/screen/screen';
 import { ScrollBody } from '@/components/screen/scroll-body';
-import { Text } from '@/components/text';
 import type { ViewfinderProps } from '@/device/device-services';
 import type { Mutation } from '@/hooks/types';
 
@@ -40,8 +38,6 @@ export function PickupScanFlow({
   onLookup,
 }: PickupScanFlowProps): ReactNode {
   const { t } = useTranslation();
-  // A camera that stays mounted under another screen would still log pickups.
-  const isFocused = useIsFocused();
 
   function clearResult(callback?: () => void): void {
     scanCode.reset();
@@ -69,18 +65,13 @@ export function PickupScanFlow({
     >
       <ScrollBody>
         <Card>
-          <Text role="heading" variant="header" isCentered>
-            {t('pickups.scanTitle')}
-          </Text>
-          {isFocused && (
-            <CodeScanner
-              barcodeTypes={['qr']}
-              initialFacing={facing}
-              prompt={t('pickups.scanHint')}
-              fallbackMessage={t(onLookup ? 'pickups.cameraMessage' : 'pickups.cameraMessageWithoutLookup')}
-              onScan={scanCode.mutate}
-            />
-          )}
+          <CodeScanner
+            barcodeTypes={['qr']}
+            initialFacing={facing}
+            prompt={t('pickups.scanTitle')}
+            fallbackMessage={t(onLookup ? 'pickups.cameraMessage' : 'pickups.cameraMessageWithoutLookup')}
+            onScan={scanCode.mutate}
+          />
         </Card>
       </ScrollBody>
     </Screen>
