@@ -56,7 +56,13 @@ export function useCachedRegisters(classes: { id: string }[], date: string): Loc
   return queries.flatMap(({ data }) => (data ? [applyMarks(data, pendingMarks, { isPending: true })] : []));
 }
 
-/** Queues one mark per item. On today's register, `time` defaults to the current time. */
+/** Changing late to present keeps the arrival time. Changing present to late means that the child has only now arrived. */
+function getMarkDefaults(item: RegisterItem, { status }: MarkValues, currentTime: string | null): Partial<MarkValues> {
+  if (status === 'absent') return { reason: item.reason };
+  return { time: status === 'present' ? (item.time ?? currentTime) : currentTime };
+}
+
+/** Queues one mark per item. */
 export function markChildren(
   { classId, date }: RegisterReference,
   items: RegisterItem[],
@@ -69,10 +75,10 @@ export function markChildren(
   }
 
   const now = getCurrentTime();
-  const time = date === getSchoolDate(now) ? getSchoolTime(now) : null;
+  const currentTime = date === getSchoolDate(now) ? getSchoolTime(now) : null;
   const writes = items.map((item) => {
     const clientId = randomUUID();
-    const defaults = values.status === 'absent' ? { reason: item.reason } : { time };
+    const defaults = getMarkDefaults(item, values, currentTime);
     const markedAt = getNextMarkedAt(item, now);
     const payload: QueuedMark = { clientId, classId, date, childId: item.childId, markedAt, ...defaults, ...values };
     return { clientId, recordId: date, label: formatFullName(item), payload };

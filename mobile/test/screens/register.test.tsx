@@ -17,16 +17,14 @@ jest.mock('@/screens/attendance/attendance-status', () => {
   return { ...actualModule, describeAttendance: jest.fn(actualModule.describeAttendance) };
 });
 
+function buildItem(firstName, overrides = {}) {
+  return { childId: firstName, firstName, lastName: 'Botha', status: null, markedAt: null, ...overrides };
+}
+
 const register = {
   classId: 'sunbirds',
   date: '2020-03-02',
-  items: ['Ben', 'Carli', 'Neo'].map((name) => ({
-    childId: name,
-    firstName: name,
-    lastName: 'Botha',
-    status: null,
-    markedAt: null,
-  })),
+  items: [buildItem('Ben'), buildItem('Carli'), buildItem('Neo', { status: 'late', time: '08:40' })],
 };
 
 function PendingRegister() {
@@ -64,4 +62,10 @@ it('saves the reason that is chosen after a second tap on Absent', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('Absent · Sick')).toBeOnTheScreen();
+});
+
+it('keeps the arrival time when late is changed to present', async () => {
+  await pressMark('Present: Neo Botha');
+
+  expect(screen.getByText('Present 08:40')).toBeOnTheScreen();
 });

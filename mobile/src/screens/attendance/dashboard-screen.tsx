@@ -151,5 +151,5 @@ export function AttendanceDashboardScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   classRates: { gap: 0, paddingVertical: spacing.gap },
-  classRate: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  classRate: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.tiny },
 });

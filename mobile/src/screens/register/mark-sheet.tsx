@@ -41,7 +41,7 @@ interface MarkFormValues {
   reason: AbsenceReason | null;
 }
 
-/** Shows the full allergy text and the parent's note, and edits the time or reason of a mark. */
+/** Shows the allergies and the parent's note, and edits the time or reason of a mark. */
 export function MarkSheet({ register, item, status: defaultStatus, isReadOnly, onClose }: MarkSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm<MarkFormValues>({

@@ -38,7 +38,7 @@ export function RegisterList({ register, isReadOnly, onRefresh }: RegisterListPr
       <ReadOnlyPlanBanner />
       {closedDay && (
         <Banner
-          tone="primary"
+          tone="accent"
           icon={CalendarOff}
           title={closedDay.name ?? undefined}
           message={t('register.closedMessage')}

@@ -26,8 +26,41 @@ interface RegisterRowProps extends RegisterEntry, RegisterReference {
   onEdit: (draft: MarkDraft) => void;
 }
 
+interface StatusButtonsProps {
+  name: string;
+  selectedStatus: AttendanceStatus | null;
+  isReadOnly: boolean;
+  onSelect: (status: AttendanceStatus) => void;
+}
+
 /** In a narrower window, or with larger text, the name needs the avatar's space. */
 const MIN_WIDTH_FOR_AVATAR = 380;
+
+function StatusButtons({ name, selectedStatus, isReadOnly, onSelect }: StatusButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={name} style={styles.buttons}>
+      {ATTENDANCE_STATUSES.map((status) => {
+        const { icon: Icon, tone } = ATTENDANCE_APPEARANCES[status];
+        const isSelected = status === selectedStatus;
+        if (isReadOnly && !isSelected) return null;
+        return (
+          <Touchable
+            key={status}
+            role="radio"
+            aria-label={`${t(`attendance.statuses.${status}`)}: ${name}`}
+            aria-checked={isSelected}
+            disabled={isReadOnly}
+            style={[styles.button, isSelected && { backgroundColor: tones[tone].solid }]}
+            onPress={() => onSelect(status)}
+          >
+            <Icon size={20} color={isSelected ? tones[tone].onSolid : colors.textSecondary} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
 
 /** Takes the entry's fields as props, so that `memo` compares their values and a mark renders only its own row. */
 export const RegisterRow = memo(function RegisterRow({
@@ -50,46 +83,33 @@ export const RegisterRow = memo(function RegisterRow({
   }
 
   return (
-    <View style={styles.row}>
-      <Touchable style={styles.child} onPress={() => onEdit({ item, status: item.status ?? 'present' })}>
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <ChildThumbnail child={item} />}
-        <View style={styles.text}>
-          <Text variant="rowTitle">{name}</Text>
-          <View style={styles.status}>
-            <Text variant="caption" color="textSecondary">
-              {describeAttendance(t, item)}
-            </Text>
-            {item.isPending && (
-              <View role="img" aria-label={t('outbox.savedOnPhone')}>
-                <CloudUpload size={14} color={colors.warning} />
-              </View>
-            )}
+    <>
+      <View style={styles.row}>
+        <Touchable style={styles.child} onPress={() => onEdit({ item, status: item.status ?? 'present' })}>
+          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <ChildThumbnail child={item} />}
+          <View style={styles.text}>
+            <Text variant="rowTitle">{name}</Text>
+            <View style={styles.status}>
+              <Text variant="caption" color="textSecondary">
+                {describeAttendance(t, item)}
+              </Text>
+              {item.isPending && (
+                <View role="img" aria-label={t('outbox.savedOnPhone')}>
+                  <CloudUpload size={14} color={colors.warning} />
+                </View>
+              )}
+            </View>
+            {item.pickup && <CollectedTag pickup={item.pickup} />}
           </View>
-          {item.pickup && <CollectedTag pickup={item.pickup} />}
-          {item.allergies && <Tag tone="error" icon={TriangleAlert} label={item.allergies} />}
-        </View>
-      </Touchable>
-      <View role="radiogroup" aria-label={name} style={styles.buttons}>
-        {ATTENDANCE_STATUSES.map((status) => {
-          const { icon: Icon, tone } = ATTENDANCE_APPEARANCES[status];
-          const isSelected = status === item.status;
-          if (isReadOnly && !isSelected) return null;
-          return (
-            <Touchable
-              key={status}
-              role="radio"
-              aria-label={`${t(`attendance.statuses.${status}`)}: ${name}`}
-              aria-checked={isSelected}
-              disabled={isReadOnly}
-              style={[styles.button, isSelected && { backgroundColor: tones[tone].solid }]}
-              onPress={() => selectStatus(status)}
-            >
-              <Icon size={20} color={isSelected ? tones[tone].onSolid : colors.textSecondary} />
-            </Touchable>
-          );
-        })}
+        </Touchable>
+        <StatusButtons name={name} selectedStatus={item.status} isReadOnly={isReadOnly} onSelect={selectStatus} />
       </View>
-    </View>
+      {item.allergies && (
+        <View style={styles.allergies}>
+          <Tag tone="error" icon={TriangleAlert} label={item.allergies} />
+        </View>
+      )}
+    </>
   );
 });
 
@@ -105,6 +125,12 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, alignItems: 'flex-start', gap: 1, paddingLeft: 2 },
   status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  allergies: {
+    alignItems: 'flex-start',
+    marginHorizontal: -spacing.tiny,
+    marginTop: -spacing.tiny,
+    paddingBottom: spacing.gap,
+  },
   buttons: { flexDirection: 'row', gap: spacing.tiny },
   button: {
     width: sizes.touchTarget,

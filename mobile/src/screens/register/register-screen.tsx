@@ -54,7 +54,7 @@ export function RegisterScreen(): ReactNode {
       }
     />
   );
-  const footer = !isReadOnly && remainingItems.length > 0 && (
+  const footer = !isReadOnly && !query.data?.closedDay && remainingItems.length > 0 && (
     <Button
       icon={CheckCheck}
       label={isWholeClass ? t('register.markAll') : t('register.markRest', { count: remainingItems.length })}
