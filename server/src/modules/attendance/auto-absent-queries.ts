@@ -1,4 +1,4 @@
-import { and, count, eq, gt, gte, inArray, isNull, lte, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, gte, inArray, isNull, lt, lte, not, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { hasRow, isAnyOf } from '../../db/expressions.ts';
@@ -80,7 +80,7 @@ export function claimSchoolsPastCutoff(
       .select({ id: schools.id })
       .from(schools)
       .where(
-        and(lte(schools.absenceCutoff, time), or(isNull(schools.autoAbsentDate), ne(schools.autoAbsentDate, date))),
+        and(lte(schools.absenceCutoff, time), or(isNull(schools.autoAbsentDate), lt(schools.autoAbsentDate, date))),
       )
       .orderBy(schools.id)
       .limit(limit)

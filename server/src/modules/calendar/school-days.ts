@@ -13,9 +13,13 @@ export interface SchoolCalendar {
   closures: Closure[];
 }
 
+/** A proclaimed holiday on a Sunday also closes the Monday. */
+export function getClosedRange({ type, startDate, endDate }: Closure): DateRange {
+  return { startDate, endDate: type === 'public_holiday' ? (getObservedDate(endDate) ?? endDate) : endDate };
+}
+
 function isDateInClosure(date: string, closure: Closure): boolean {
-  if (isDateInRange(date, closure)) return true;
-  return closure.type === 'public_holiday' && getObservedDate(closure.endDate) === date;
+  return isDateInRange(date, getClosedRange(closure));
 }
 
 function findStatutoryHoliday(date: string): StatutoryHoliday | undefined {

@@ -10,7 +10,7 @@ import { lockSchool } from '../schools/queries.ts';
 import { validateDateRange } from './date-range.ts';
 import { deleteClosureRow, insertClosure, selectClosures } from './queries.ts';
 import type { CalendarYear, NewClosure } from './schemas.ts';
-import { isSchoolDay, listNamedHolidays, type SchoolCalendar } from './school-days.ts';
+import { getClosedRange, isSchoolDay, listNamedHolidays, type SchoolCalendar } from './school-days.ts';
 
 const MAX_DAY_COUNTS = { closure: 366, public_holiday: 1 };
 
@@ -53,10 +53,11 @@ export function createClosure(
 ): Promise<ClosureRow> {
   const range = { startDate, endDate };
   validateDateRange(range, MAX_DAY_COUNTS[type]);
+  const closure = { type, name, ...range };
   return runInTransaction(dependencies, async ({ database }) => {
     await lockSchool(database, schoolId);
-    await deleteAutomaticMarks(database, { schoolId, ...range });
-    return insertClosure(database, { schoolId, type, name, ...range });
+    await deleteAutomaticMarks(database, { schoolId, ...getClosedRange(closure) });
+    return insertClosure(database, { schoolId, ...closure });
   });
 }
 

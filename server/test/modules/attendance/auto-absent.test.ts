@@ -128,6 +128,15 @@ describe('nobody is marked or notified', () => {
     await expectNoAbsence();
   });
 
+  it('for an earlier date after the clock is set back', async () => {
+    await markChild(school);
+    await runAutoAbsentAt('09:00');
+
+    await runAutoAbsentAt('09:00', '2027-03-01');
+
+    await expectNoAbsence('2027-03-01');
+  });
+
   it('after an upgrade later on the same day', async () => {
     await school.principal.patch('/school', { plan: 'standard' });
     await runAutoAbsentAt('09:00');
@@ -221,4 +230,12 @@ describe('after an automatic mark', () => {
     expect(await getRegisterItem(school)).toMatchObject({ status: null });
     expect(await getRegisterItem(school, '2027-03-01')).toMatchObject({ status: 'present' });
   });
+});
+
+it('deletes Monday’s automatic marks when a holiday is proclaimed for the Sunday', async () => {
+  await runAutoAbsentAt('09:00', '2027-03-08');
+
+  await createClosure(school.principal, { type: 'public_holiday', startDate: '2027-03-07' });
+
+  expect(await getRegisterItem(school, '2027-03-08')).toMatchObject({ status: null });
 });

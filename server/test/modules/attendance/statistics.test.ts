@@ -187,7 +187,5 @@ describe('progress report', () => {
 });
 
 it.each(['2000-01', '2099-12'])('charts the months around %s, the edge of the accepted range', async (month) => {
-  const { principal } = await createAttendanceSchool();
-
-  expect((await principal.get(`/attendance/dashboard?month=${month}`)).body.months).toHaveLength(6);
+  expect((await school.principal.get(`/attendance/dashboard?month=${month}`)).body.months).toHaveLength(6);
 });
