@@ -19,7 +19,7 @@ export async function sendExpiryAlerts(dependencies: Dependencies): Promise<void
   });
   const events = rows.flatMap(({ id, school, userId, userName, name, expiryDate }) => {
     const status = getExpiryStatus(expiryDate, today);
-    if (!expiryDate || status === 'valid' || !hasProfessionalFeatures(school, now)) return [];
+    if (!expiryDate || status === 'valid' || school.erasureDate || !hasProfessionalFeatures(school, now)) return [];
     const notificationType = `qualification_${status}` as const;
     return {
       schoolId: school.id,

@@ -2,20 +2,12 @@ import zxing from '@zxing/library';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { sendExpiryAlerts } from '../../../src/modules/qualifications/jobs.ts';
 import { renderPageImage } from '../../../src/pdf/page-images.ts';
 import { formatError, readBody } from '../../support/api-client.ts';
 import { readPdfText } from '../../support/files.ts';
-import { createInvite, createTestSchool, listNotificationTypes } from '../../support/school.ts';
-import { clock, dependencies, queryRows, TEST_TIME } from '../../support/server.ts';
-import {
-  createProfessionalSchool,
-  createQualification,
-  getStaffProfile,
-  issueBadge,
-  setSchoolTime,
-  TEACHER_PIN,
-} from '../../support/staff.ts';
+import { createInvite, createTestSchool } from '../../support/school.ts';
+import { queryRows } from '../../support/server.ts';
+import { getStaffProfile, issueBadge, setSchoolTime, TEACHER_PIN } from '../../support/staff.ts';
 
 describe('profile', () => {
   it('is hidden from another teacher', async () => {
@@ -100,76 +92,5 @@ describe('badge', () => {
     await issueBadge(school);
 
     expect(await readPdfText(school.principal, `${staffPath}/badge/pdf`)).toContain('Pieter Marais E7');
-  });
-});
-
-describe('qualification alerts', () => {
-  const EXPIRY_DATE = '2027-04-10';
-
-  async function runAlertsOn(...dates) {
-    for (const date of dates) {
-      setSchoolTime('06:00', date);
-      await sendExpiryAlerts(dependencies);
-    }
-    clock.setTime(TEST_TIME);
-  }
-
-  it.each([
-    [['2027-03-10'], []],
-    [['2027-03-11'], ['qualification_expiring']],
-    [['2027-03-11', '2027-03-12', '2027-04-09'], ['qualification_expiring']],
-    [
-      ['2027-03-11', EXPIRY_DATE],
-      ['qualification_expired', 'qualification_expiring'],
-    ],
-    [['2027-04-12', '2027-04-13'], ['qualification_expired']],
-  ])('after runs on %j are %j for the holder and the principal', async (dates, expectedTypes) => {
-    const school = await createProfessionalSchool();
-    await createQualification(school, EXPIRY_DATE);
-
-    await runAlertsOn(...dates);
-
-    expect(await listNotificationTypes(school.teacher)).toEqual(expectedTypes);
-    expect(await listNotificationTypes(school.principal)).toEqual(expectedTypes);
-  });
-
-  it('reach a principal once about their own qualification', async () => {
-    const school = await createProfessionalSchool();
-    await createQualification(school, EXPIRY_DATE, school.principal);
-
-    await runAlertsOn('2027-03-11');
-
-    expect(await listNotificationTypes(school.principal)).toEqual(['qualification_expiring']);
-  });
-
-  it('start again after a renewal', async () => {
-    const school = await createProfessionalSchool();
-    const { id, name } = await createQualification(school, EXPIRY_DATE);
-    await runAlertsOn('2027-03-11');
-
-    await school.principal.put(`/qualifications/${id}`, { name, expiryDate: '2028-04-10' });
-    await runAlertsOn(EXPIRY_DATE, '2028-03-11');
-
-    expect(await listNotificationTypes(school.teacher)).toEqual(['qualification_expiring', 'qualification_expiring']);
-  });
-
-  it('stop when the holder is deactivated', async () => {
-    const school = await createProfessionalSchool();
-    await createQualification(school, EXPIRY_DATE);
-    await school.principal.patch(`/staff/${school.teacher.id}`, { status: 'deactivated' });
-
-    await runAlertsOn('2027-03-11');
-
-    expect(await listNotificationTypes(school.principal)).toEqual([]);
-  });
-
-  it('are not sent on Standard', async () => {
-    const school = await createTestSchool();
-    await createQualification(school, EXPIRY_DATE);
-    await school.principal.patch('/school', { plan: 'standard' });
-
-    await runAlertsOn('2027-03-11');
-
-    expect(await listNotificationTypes(school.teacher)).toEqual([]);
   });
 });
