@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ClosureType, NewClosure } from '@/api/types';
@@ -16,6 +16,8 @@ export function ClosureSheet({ type, onClose }: { type: ClosureType; onClose: ()
   const form = useForm<NewClosure>({
     defaultValues: { type, name: '', startDate: '', ...(isRange && { endDate: '' }) },
   });
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
+
   return (
     <FormSheet
       form={form}
@@ -38,7 +40,15 @@ export function ClosureSheet({ type, onClose }: { type: ClosureType; onClose: ()
           mode="date"
           label={t(isRange ? 'common.firstDay' : 'calendar.date')}
         />
-        {isRange && <DateTimeField form={form} name="endDate" mode="date" label={t('common.lastDay')} />}
+        {isRange && (
+          <DateTimeField
+            form={form}
+            name="endDate"
+            mode="date"
+            label={t('common.lastDay')}
+            minimumDate={startDate || undefined}
+          />
+        )}
       </Columns>
     </FormSheet>
   );

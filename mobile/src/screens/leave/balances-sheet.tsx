@@ -42,11 +42,12 @@ export function BalancesSheet({ profile, onClose }: { profile: StaffProfile; onC
       onClose={onClose}
     >
       <Text color="textSecondary">{t('leave.adjustHint')}</Text>
-      {LEAVE_TYPES.map((type) => (
+      {LEAVE_TYPES.map((type, index) => (
         <TextField
           key={type}
           form={form}
           name={type}
+          nextName={LEAVE_TYPES[index + 1]}
           label={t(`leave.types.${type}`)}
           inputMode="decimal"
           validate={(text) => (DECIMAL_PATTERN.test(text.trim()) ? undefined : 'invalid')}

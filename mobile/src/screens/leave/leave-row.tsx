@@ -14,11 +14,14 @@ import { LEAVE_STATUS_APPEARANCES, LEAVE_TYPE_APPEARANCES } from './leave-appear
 export function LeaveRow({ leave, isOwn = false }: { leave: LeaveSummary; isOwn?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
+  const typeText = t(`leave.types.${leave.type}`);
+  const rangeText = formatDateRange(leave);
+
   return (
     <Row
       {...LEAVE_TYPE_APPEARANCES[leave.type]}
-      title={isOwn ? t(`leave.types.${leave.type}`) : leave.userName}
-      subtitle={formatDateRange(leave)}
+      title={isOwn ? typeText : leave.userName}
+      subtitle={isOwn ? rangeText : `${typeText}\n${rangeText}`}
       onPress={() => router.push(`/leave/${leave.id}`)}
     >
       <Tag

@@ -1,6 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { DateTimeField } from '@/components/form/date-time-field';
 import { ErrorBanner } from '@/components/form/error-banner';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
+import { ReadOnlyPlanBanner } from '@/components/states/read-only-plan-banner';
 import { useFormatters } from '@/hooks/use-language';
 import { type LeavePeriod, useLeavePreview, useRequestLeave } from '@/hooks/use-leave';
 import { navigateBack } from '@/lib/navigation';
@@ -43,6 +44,11 @@ export function NewLeaveScreen(): ReactNode {
   const form = useForm<NewLeave>({ defaultValues: { type: 'annual', startDate: '', endDate: '', note: '' } });
   const [type, startDate, endDate] = useWatch({ control: form.control, name: ['type', 'startDate', 'endDate'] });
 
+  // One day of leave then needs only its first day, and the dates cannot be out of order.
+  useEffect(() => {
+    if (endDate < startDate) form.setValue('endDate', startDate, { shouldValidate: true });
+  }, [form, startDate, endDate]);
+
   async function sendRequest(values: NewLeave): Promise<void> {
     await requestLeave.mutateAsync(values);
     showToast(t('leave.requestSent'));
@@ -51,6 +57,7 @@ export function NewLeaveScreen(): ReactNode {
 
   return (
     <FormScreen form={form} title={t('leave.request')} submitLabel={t('leave.send')} onSubmit={sendRequest}>
+      <ReadOnlyPlanBanner />
       <Card>
         <ChoiceField
           form={form}

@@ -9,6 +9,7 @@ import { TextField } from '@/components/form/text-field';
 import { Columns } from '@/components/layout';
 import { useFormatters } from '@/hooks/use-language';
 import { useRemoveClockEvent, useSaveClockEvent } from '@/hooks/use-payroll';
+import { getSchoolDate } from '@/lib/clock';
 
 interface ClockEventSheetProps {
   userId: string;
@@ -33,7 +34,9 @@ export function ClockEventSheet({ userId, date, event, onClose }: ClockEventShee
       onClose={onClose}
     >
       <Columns>
-        {!date && <DateTimeField form={form} name="date" mode="date" label={t('calendar.date')} />}
+        {!date && (
+          <DateTimeField form={form} name="date" mode="date" label={t('calendar.date')} maximumDate={getSchoolDate()} />
+        )}
         <DateTimeField form={form} name="time" mode="time" label={t('payroll.time')} />
       </Columns>
       <TextField form={form} name="reason" label={t('attendance.reason')} hint={t('payroll.reasonHint')} />

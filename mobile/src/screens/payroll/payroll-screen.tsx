@@ -15,6 +15,7 @@ import { MessageState } from '@/components/states/message-state';
 import { QueryContent } from '@/components/states/query-content';
 import { ReadOnlyPlanBanner } from '@/components/states/read-only-plan-banner';
 import { Text } from '@/components/text';
+import { useIsReadOnlyPlan } from '@/hooks/use-account';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatters } from '@/hooks/use-language';
 import { usePayroll, useSharePayroll } from '@/hooks/use-payroll';
@@ -91,6 +92,7 @@ export function PayrollScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatHours } = useFormatters();
   const today = getSchoolDate(useCurrentTime());
+  const isReadOnlyPlan = useIsReadOnlyPlan();
   const range = usePayPeriod();
   const query = usePayroll(range);
   const items = query.data?.items ?? [];
@@ -99,6 +101,7 @@ export function PayrollScreen(): ReactNode {
   );
   const unpairedCount = unpairedEntries.length;
   const hasEvents = unpairedCount > 0 || items.some((item) => item.dayCount > 0);
+  const kioskAction = { label: t('payroll.setUpKiosk'), onPress: () => router.push('/kiosks') };
   const sections = [
     {
       title: t('payroll.toCorrect'),
@@ -140,7 +143,7 @@ export function PayrollScreen(): ReactNode {
                 icon={Wallet}
                 title={t('payroll.emptyTitle')}
                 message={t('payroll.emptyMessage')}
-                action={{ label: t('payroll.setUpKiosk'), onPress: () => router.push('/kiosks') }}
+                action={isReadOnlyPlan ? undefined : kioskAction}
               />
             }
             onRefresh={query.refetch}

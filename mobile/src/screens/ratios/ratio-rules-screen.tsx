@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-field';
 import { QueryScreen } from '@/components/states/query-content';
+import { ReadOnlyPlanBanner } from '@/components/states/read-only-plan-banner';
 import { Text } from '@/components/text';
 import { useSchool, useUpdateSchool } from '@/hooks/use-school';
 import { navigateBack } from '@/lib/navigation';
@@ -30,6 +31,7 @@ function RatioRulesForm({ rules }: { rules: RatioRules }): ReactNode {
 
   return (
     <FormScreen form={form} title={t('ratios.rules')} onSubmit={saveRules}>
+      <ReadOnlyPlanBanner />
       <Card>
         <Text color="textSecondary">{t('ratios.rulesHint')}</Text>
         {AGE_BANDS.map((ageBand, index) => (

@@ -28,10 +28,11 @@ interface ScheduleCellProps {
   day: ScheduleDay;
   isClosed: boolean;
   label: string;
+  isCompact: boolean;
   onPress?: () => void;
 }
 
-export function ScheduleCell({ day, isClosed, label, onPress }: ScheduleCellProps): ReactNode {
+export function ScheduleCell({ day, isClosed, label, isCompact, onPress }: ScheduleCellProps): ReactNode {
   const { shift } = day;
   const dayOff = getDayOffAppearance(day, isClosed);
   const tone = shift ? getShiftTone(shift) : dayOff?.tone;
@@ -50,7 +51,7 @@ export function ScheduleCell({ day, isClosed, label, onPress }: ScheduleCellProp
         <Text
           variant="tag"
           color={tone}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={isCompact ? 1 : 1.3}
           isCentered
         >{`${shift.startTime}\n${shift.endTime}`}</Text>
       ) : (

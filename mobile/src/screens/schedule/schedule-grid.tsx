@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schedule, ScheduleDay, ScheduleItem } from '@/api/types';
 import { Banner } from '@/components/banner';
 import { ListBody } from '@/components/screen/list-body';
-import { useIsTablet } from '@/components/screen/window-size';
+import { useIsNarrowLayout, useIsTablet } from '@/components/screen/window-size';
 import { Text } from '@/components/text';
 import { useFormatters } from '@/hooks/use-language';
 import { useCanManageStaff } from '@/hooks/use-staff';
@@ -18,6 +18,7 @@ import { ShiftSheet } from './shift-sheet';
 import { describeScheduleDay } from './shift-text';
 
 const NAME_COLUMN_WIDTH = 190;
+const MAX_REGULAR_COLUMN_COUNT = 5;
 
 export interface ScheduleViewProps {
   schedule: Schedule;
@@ -25,15 +26,28 @@ export interface ScheduleViewProps {
   onRefresh: () => Promise<unknown>;
 }
 
+/** Whether the columns are too narrow for enlarged text. */
+function useIsCompactGrid(columnCount: number): boolean {
+  return !useIsTablet() && columnCount > MAX_REGULAR_COLUMN_COUNT;
+}
+
 function DayHeadings({ dates, today }: { dates: string[]; today: string }): ReactNode {
   const { formatDate } = useFormatters();
   const isTablet = useIsTablet();
+  const isCompact = useIsCompactGrid(dates.length);
+  const separator = useIsNarrowLayout() || isCompact ? '\n' : ' ';
+
   return (
     <View style={[styles.cells, styles.headings, isTablet && styles.tabletHeadings]}>
       {dates.map((date) => (
         <View key={date} style={styles.fill}>
-          <Text variant="label" color={date === today ? 'primary' : 'textSecondary'} isCentered>
-            {formatDate(date, 'weekdayAndDay')}
+          <Text
+            variant="label"
+            color={date === today ? 'primary' : 'textSecondary'}
+            maxFontSizeMultiplier={isCompact ? 1 : 1.3}
+            isCentered
+          >
+            {formatDate(date, 'weekdayAndDay').replace(' ', separator)}
           </Text>
         </View>
       ))}
@@ -51,6 +65,8 @@ function ScheduleRow({ item, closedDates, onSelect }: ScheduleRowProps): ReactNo
   const { t } = useTranslation();
   const { formatDate, formatHours } = useFormatters();
   const isTablet = useIsTablet();
+  const isCompact = useIsCompactGrid(item.days.length);
+
   return (
     <View style={[styles.row, isTablet && styles.tabletRow]}>
       <View style={isTablet ? styles.nameColumn : styles.nameLine}>
@@ -67,6 +83,7 @@ function ScheduleRow({ item, closedDates, onSelect }: ScheduleRowProps): ReactNo
               key={day.date}
               day={day}
               isClosed={isClosed}
+              isCompact={isCompact}
               label={`${item.name}, ${formatDate(day.date, 'weekday')}: ${describeScheduleDay(t, day, isClosed)}`}
               onPress={onSelect && !day.isOnLeave ? () => onSelect(day) : undefined}
             />
@@ -101,12 +118,7 @@ export function ScheduleGrid({ schedule, today, onRefresh }: ScheduleViewProps):
         footer={
           <>
             {closureNames.length > 0 && (
-              <Banner
-                tone="neutral"
-                icon={CalendarOff}
-                title={t('schedule.closed')}
-                message={closureNames.join(', ')}
-              />
+              <Banner tone="accent" icon={CalendarOff} title={t('schedule.closed')} message={closureNames.join(', ')} />
             )}
             {canManageStaff && weekShifts.length === 0 && (
               <Banner tone="primary" icon={Info} message={t('schedule.emptyHint')} />
@@ -122,9 +134,9 @@ export function ScheduleGrid({ schedule, today, onRefresh }: ScheduleViewProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  cells: { flexDirection: 'row', gap: spacing.tiny },
+  cells: { flexDirection: 'row', gap: spacing.tiny, marginHorizontal: -spacing.tiny },
   headings: { paddingHorizontal: spacing.page + spacing.card, paddingBottom: spacing.tiny },
-  tabletHeadings: { marginLeft: NAME_COLUMN_WIDTH },
+  tabletHeadings: { marginLeft: NAME_COLUMN_WIDTH - spacing.tiny },
   row: { rowGap: spacing.small, paddingVertical: spacing.gap },
   tabletRow: { flexDirection: 'row', alignItems: 'center' },
   nameLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.gap },
