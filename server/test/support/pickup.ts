@@ -1,5 +1,4 @@
 import { listItems, readBody } from './api-client.ts';
-import { clock } from './server.ts';
 
 export const ID_NUMBER = '2203155123084';
 export const CUSTODY_NOTE = 'Court order: release only to the mother.';
@@ -53,9 +52,4 @@ export function buildContact(overrides = {}) {
 
 export function addContact(user, childId, overrides = {}) {
   return readBody(user.post(`/children/${childId}/emergency-contacts`, buildContact(overrides)));
-}
-
-/** Sets the clock to a South African `HH:mm` or `HH:mm:ss` time on the test date. */
-export function setTimeOfDay(time) {
-  clock.setTime(`2027-03-02T${time}+02:00`);
 }

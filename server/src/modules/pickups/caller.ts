@@ -1,12 +1,7 @@
-import type { CurrentUser } from '../../http/authentication.ts';
-
-interface KioskCaller {
-  schoolId: string;
-  name: string;
-}
+import type { CurrentKiosk, CurrentUser } from '../../http/authentication.ts';
 
 /** A staff member or a kiosk. */
-export type PickupCaller = CurrentUser | KioskCaller;
+export type PickupCaller = CurrentUser | CurrentKiosk;
 
 export function isStaffCaller(caller: PickupCaller): caller is CurrentUser {
   return 'role' in caller;

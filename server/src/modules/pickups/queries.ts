@@ -1,7 +1,6 @@
-import { and, between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { isAnyOfOptionalIds } from '../../db/expressions.ts';
 import { cachePreparedQuery } from '../../db/prepared-queries.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children, type ChildRow } from '../../db/tables/children.ts';
@@ -9,7 +8,6 @@ import { classes } from '../../db/tables/classes.ts';
 import { custodyNotes } from '../../db/tables/emergency.ts';
 import { type PickupRefusalRow, pickupRefusals, type PickupRow, pickups } from '../../db/tables/pickups.ts';
 import { users } from '../../db/tables/users.ts';
-import type { AttendanceScope } from '../attendance/queries.ts';
 import { childPhotoUrl } from '../children/queries.ts';
 
 export interface ScannedChild extends Pick<ChildRow, 'id' | 'firstName' | 'lastName' | 'status'> {
@@ -57,20 +55,14 @@ const getPickupsQuery = cachePreparedQuery((database) =>
   database
     .select()
     .from(pickups)
-    .where(
-      and(
-        eq(pickups.schoolId, sql.placeholder('schoolId')),
-        between(pickups.date, sql.placeholder('startDate'), sql.placeholder('endDate')),
-        isAnyOfOptionalIds(pickups.childId, sql.placeholder('childIds')),
-      ),
-    )
+    .where(and(eq(pickups.childId, sql.placeholder('childId')), eq(pickups.date, sql.placeholder('date'))))
     .orderBy(desc(pickups.occurredAt))
     .prepare('select_pickups'),
 );
 
 /** Returns the newest pickup first, voided ones included. */
-export function selectPickups(database: Database, scope: AttendanceScope): Promise<PickupRow[]> {
-  return getPickupsQuery(database).execute({ childIds: null, ...scope });
+export function selectPickupsOfChild(database: Database, childId: string, date: string): Promise<PickupRow[]> {
+  return getPickupsQuery(database).execute({ childId, date });
 }
 
 export async function findPickup(

@@ -12,7 +12,7 @@ import { findPerson, type Person } from '../pickup-people/queries.ts';
 import { isQrToken } from '../pickup-people/tokens.ts';
 import { isStaffCaller, type PickupCaller } from './caller.ts';
 import { notifyOfPickup } from './notifications.ts';
-import { insertPickup, insertRefusal, lockScannedChild, type ScannedChild, selectPickups } from './queries.ts';
+import { insertPickup, insertRefusal, lockScannedChild, type ScannedChild, selectPickupsOfChild } from './queries.ts';
 import type { LoggedPickup, ScanResult } from './schemas.ts';
 
 const REPEAT_WINDOW_MINUTES = 5;
@@ -85,14 +85,13 @@ function releaseChild(
   attempt: Attempt,
   person: Person,
 ): Promise<ScanResult> {
-  const { schoolId, date, occurredAt } = attempt;
+  const { date, occurredAt } = attempt;
   return runInTransaction(dependencies, async (transaction) => {
     const child = await lockScannedChild(transaction.database, person.childId);
     if (!person.isActive) return refuseAttempt(transaction, attempt, 'inactive_code', person);
     if (child.status === 'archived') return refuseAttempt(transaction, attempt, 'child_archived', person);
 
-    const scope = { schoolId, startDate: date, endDate: date, childIds: [child.id] };
-    const todaysPickups = await selectPickups(transaction.database, scope);
+    const todaysPickups = await selectPickupsOfChild(transaction.database, child.id, date);
     const hasVoidedPickup = todaysPickups.some((row) => row.personId === person.id && row.voidedAt !== null);
     // Without the first condition, someone whom staff turned away could use the same code at the kiosk.
     if ((hasVoidedPickup && !isStaffCaller(caller)) || !(await canReleaseChild(transaction, caller, child))) {

@@ -2,8 +2,9 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { listItems, readBody } from '../../support/api-client.ts';
 import { getRegisterItem, markChild, TODAY } from '../../support/attendance.ts';
-import { collectChild, setTimeOfDay } from '../../support/pickup.ts';
+import { collectChild } from '../../support/pickup.ts';
 import { createTestSchool } from '../../support/school.ts';
+import { setSchoolTime } from '../../support/staff.ts';
 
 let school;
 let pickup;
@@ -11,9 +12,9 @@ let pickup;
 beforeEach(async () => {
   school = await createTestSchool();
   await markChild(school);
-  setTimeOfDay('11:00');
+  setSchoolTime('11:00');
   pickup = await collectChild(school);
-  setTimeOfDay('12:00');
+  setSchoolTime('12:00');
 });
 
 async function countPresentChildren() {
@@ -58,7 +59,7 @@ it('keeps the pickup when a mark from before it arrives late', async () => {
 
 it('shows a second pickup of a child who came back', async () => {
   await markChild(school);
-  setTimeOfDay('16:00');
+  setSchoolTime('16:00');
 
   await collectChild(school, { name: 'Sipho Dube' });
 

@@ -1,17 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { formatError, listItems, readBody } from '../../support/api-client.ts';
-import {
-  addPerson,
-  collectChild,
-  ID_NUMBER,
-  listOutcomes,
-  scanCode,
-  setActive,
-  setTimeOfDay,
-} from '../../support/pickup.ts';
+import { addPerson, collectChild, ID_NUMBER, listOutcomes, scanCode, setActive } from '../../support/pickup.ts';
 import { createParent, createTestSchool, listNotificationTypes } from '../../support/school.ts';
 import { clock, getEmails } from '../../support/server.ts';
+import { setSchoolTime } from '../../support/staff.ts';
 
 const REFUSAL = { isAuthorised: false, isStaffRequired: false, pickup: null };
 
@@ -37,7 +30,7 @@ describe('an active code', () => {
 
   it('notifies every guardian', async () => {
     const secondGuardian = await createParent(school.principal, [school.childId], { language: 'af' });
-    setTimeOfDay('14:05');
+    setSchoolTime('14:05');
 
     await scanCode(school, person);
 
@@ -46,9 +39,9 @@ describe('an active code', () => {
   });
 
   it('logs nothing new within 5 minutes', async () => {
-    setTimeOfDay('14:00');
+    setSchoolTime('14:00');
     const firstResult = await scanCode(school, person);
-    setTimeOfDay('14:04:30');
+    setSchoolTime('14:04:30');
 
     expect(await scanCode(school, person)).toEqual(firstResult);
     expect(await listNotificationTypes(school.parent)).toEqual(['pickup_logged']);
@@ -61,9 +54,9 @@ describe('an active code', () => {
   });
 
   it('logs a later scan and shows the earlier pickup', async () => {
-    setTimeOfDay('14:00');
+    setSchoolTime('14:00');
     const { occurredAt } = (await scanCode(school, person)).pickup;
-    setTimeOfDay('14:05:30');
+    setSchoolTime('14:05:30');
 
     const { pickup } = await scanCode(school, person);
 
