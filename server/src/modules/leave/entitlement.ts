@@ -1,8 +1,4 @@
-import { addYears } from 'date-fns/addYears';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-
-import { type DateRange, getWeekday, getYearOfDate, listDates } from '../../lib/school-time.ts';
+import { addYearsToDate, type DateRange, getWeekday, getYearOfDate, listDates } from '../../lib/school-time.ts';
 import { isPublicHoliday, type SchoolCalendar } from '../calendar/school-days.ts';
 import type { LeaveBalances } from './schemas.ts';
 
@@ -19,8 +15,7 @@ export function countLeaveDays(calendar: SchoolCalendar, range: DateRange): numb
 /** The anniversary of 29 February is 28 February in a common year. */
 function countAnniversaries(startDate: string, date: string): number {
   const yearCount = getYearOfDate(date) - getYearOfDate(startDate);
-  const anniversary = formatISO(addYears(parseISO(startDate), yearCount), { representation: 'date' });
-  return Math.max(0, anniversary <= date ? yearCount : yearCount - 1);
+  return Math.max(0, addYearsToDate(startDate, yearCount) <= date ? yearCount : yearCount - 1);
 }
 
 /** Applies the anniversaries of `startDate` that fall after `accrualDate`, up to and including `today`. */

@@ -159,3 +159,11 @@ describe('clock events', () => {
     expect(response.status).toBe(expectedStatus);
   });
 });
+
+it('generates one six-digit daily code for concurrent requests', async () => {
+  const principal = await registerPrincipal();
+
+  const overviews = await Promise.all([readBody(principal.get('/kiosks')), readBody(principal.get('/kiosks'))]);
+
+  expect([...new Set(overviews.map(({ dailyCode }) => dailyCode))]).toEqual([expect.stringMatching(/^\d{6}$/)]);
+});

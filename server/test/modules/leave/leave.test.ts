@@ -59,6 +59,15 @@ describe('request', () => {
     expect((await principal.post('/leave', buildLeave())).status).toBe(200);
   });
 
+  it('shows the teacher why it was declined', async () => {
+    const { principal, teacher } = await createTestSchool();
+    const path = `/leave/${await createLeave(teacher)}`;
+
+    await principal.post(`${path}/decline`, { reason: 'Concert week' });
+
+    expect(await readBody(teacher.get(path))).toMatchObject({ status: 'declined', declineReason: 'Concert week' });
+  });
+
   it('of a colleague is hidden from a teacher', async () => {
     const { principal, teacher } = await createTestSchool();
     const leaveId = await createLeave(principal);
@@ -148,6 +157,15 @@ describe('balance', () => {
 });
 
 describe('notifications', () => {
+  it('name neither the type nor the note', async () => {
+    const { principal, teacher } = await createTestSchool();
+    await createLeave(teacher, { type: 'sick', note: 'Migraine' });
+
+    const [notification] = await listItems(principal, '/notifications');
+
+    expect(JSON.stringify(notification)).not.toMatch(/sick|migraine/i);
+  });
+
   it('tell the principal of a request and its cancellation', async () => {
     const { principal, teacher } = await createTestSchool();
 

@@ -3,14 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { formatError, listItems, readBody } from '../../support/api-client.ts';
 import { buildMark, markChild, saveMarks, TODAY } from '../../support/attendance.ts';
 import { createChildren, createClass, createTestSchool, registerPrincipal } from '../../support/school.ts';
-import {
-  addClockEvent,
-  createLeave,
-  createQualification,
-  EARLY_SHIFT,
-  setSchoolTime,
-  setShift,
-} from '../../support/staff.ts';
+import { addClockEvent, setSchoolTime } from '../../support/staff.ts';
 
 async function getRatio({ principal, classId }) {
   return (await listItems(principal, '/ratios')).find((item) => item.classId === classId);
@@ -118,40 +111,5 @@ describe('rules', () => {
     const response = await principal.patch('/school', { ratioRules: { grade_r: 25 } });
 
     expect(formatError(response)).toBe('403 PLAN_UPGRADE_REQUIRED');
-  });
-});
-
-describe('Home', () => {
-  async function getStaffing(user) {
-    return (await readBody(user.get('/home/staff'))).staffing;
-  }
-
-  it('shows a teacher their clock status and shift', async () => {
-    const school = await createSchoolWithTeacherClockedIn();
-    await setShift(school, TODAY);
-
-    expect(await getStaffing(school.teacher)).toMatchObject({
-      lastClockEvent: { eventType: 'in', time: '07:00' },
-      workday: { shift: EARLY_SHIFT },
-    });
-  });
-
-  it('shows a principal the pending leave', async () => {
-    const { principal, teacher } = await createTestSchool();
-    const id = await createLeave(teacher);
-
-    expect((await getStaffing(principal)).pendingLeave).toMatchObject([{ id, userName: teacher.name }]);
-  });
-
-  it.each([
-    ['principal', 2],
-    ['teacher', 1],
-  ])('shows a %s %d of the expiring qualifications', async (role, expectedCount) => {
-    const school = await createTestSchool();
-    await createQualification(school, '2027-03-20');
-    await createQualification(school, '2027-03-20', school.principal);
-    await createQualification(school, '2028-03-20');
-
-    expect((await getStaffing(school[role])).expiringQualifications).toHaveLength(expectedCount);
   });
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { formatError, listItems, readBody } from '../../support/api-client.ts';
 import { TODAY } from '../../support/attendance.ts';
-import { createInvite, createTestSchool } from '../../support/school.ts';
+import { createInvite, createTestSchool, registerPrincipal } from '../../support/school.ts';
 import { queryRows } from '../../support/server.ts';
 import { addClockEvent, createKioskSchool, enterTeacherPin, setSchoolTime } from '../../support/staff.ts';
 
@@ -170,6 +170,21 @@ describe('CSV file', () => {
     await addClockTimes(school, MONDAY, ['07:30', '12:00', '13:00']);
 
     expect(await exportCsv(school)).toContain('\r\nE7,Pieter Marais,4.5,1,1,2027-03-01 13:00\r\n');
+  });
+
+  it('can be exported on Standard', async () => {
+    const school = await createTestSchool();
+    await addClockTimes(school, MONDAY, ['07:00', '15:00']);
+
+    await school.principal.patch('/school', { plan: 'standard' });
+
+    expect(await exportCsv(school)).toContain('Pieter Marais,8,');
+  });
+
+  it('has an ASCII header in Afrikaans', async () => {
+    const principal = await registerPrincipal({ language: 'af' });
+
+    expect(await exportCsv({ principal })).toMatch(/^\uFEFFWerknemernommer,[ -~]+\r\n/);
   });
 
   it('keeps accents behind a byte-order mark', async () => {
