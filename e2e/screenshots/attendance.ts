@@ -1,23 +1,28 @@
-import { disconnectApi, findText, tapButton } from '../support/actions';
+import { chooseOption, disconnectApi, findText, tapButton } from '../support/actions';
 import { anonymous, registerPrincipal } from '../support/api';
-import { createMorningSchool, findMarkButton, prepareDemoMorning, setSchoolTime } from '../support/attendance';
+import {
+  createMorningSchool,
+  findMarkButton,
+  prepareDemoMorning,
+  SCHOOL_DATE,
+  setSchoolTime,
+} from '../support/attendance';
 import { defineRouteScene, defineScene, findDemoId } from '../support/scenes';
 
 for (const [name, role, path] of [
   ['register-home-principal', 'principal', '/home'],
   ['register-home-parent', 'parent', '/today'],
   ['registers', 'principal', '/registers'],
+  ['attendance-dashboard', 'principal', '/attendance'],
+  ['attendance-family', 'parent', '/my-child?tab=attendance'],
 ]) {
   defineRouteScene(name, role, () => prepareDemoMorning().then(() => path));
 }
 
-defineRouteScene('attendance-dashboard', 'principal', '/attendance');
-defineRouteScene('attendance-family', 'parent', '/my-child?tab=attendance');
-defineRouteScene(
-  'attendance-child',
-  'teacher',
-  async () => `/children/${await findDemoId('/children', { firstName: 'Carli' })}?tab=attendance`,
-);
+defineRouteScene('attendance-child', 'teacher', async () => {
+  await prepareDemoMorning();
+  return `/children/${await findDemoId('/children', { firstName: 'Carli' })}?tab=attendance`;
+});
 defineRouteScene('calendar', 'principal', '/settings/calendar');
 defineScene('attendance-empty', async ({ openAs }) => openAs(await registerPrincipal(), '/attendance'));
 
@@ -25,9 +30,11 @@ for (const [name, role, path, getLabel] of [
   ['attendance-export', 'principal', '/attendance', (strings) => strings.attendance.monthlyRegister],
   ['attendance-report', 'parent', '/today', (strings) => strings.attendance.reportAbsence],
   ['calendar-weekdays', 'principal', '/settings/calendar', (strings) => strings.calendar.openDays],
+  ['calendar-cutoff', 'principal', '/settings/calendar', (strings) => strings.calendar.cutoff],
   ['calendar-closure', 'principal', '/settings/calendar', (strings) => strings.calendar.add],
 ]) {
   defineScene(name, async ({ openAs, strings }) => {
+    await prepareDemoMorning();
     const page = await openAs(role, path);
     await tapButton(page, getLabel(strings));
     return page;
@@ -65,4 +72,45 @@ defineScene('attendance-automatic', async ({ openAs }) => {
   await setSchoolTime('08:00');
   await anonymous.post('/dev/jobs/run');
   return openAs(parent, '/today');
+});
+
+defineScene('register-allergies', async ({ openAs }) => {
+  const { principal, childId, registerPath } = await createMorningSchool(['Ben', 'Dineo']);
+  await principal.patch(`/children/${childId}`, {
+    allergies:
+      'Peanuts, tree nuts, egg, cow’s milk, sesame and penicillin. Adrenaline pen is in the class first-aid box.',
+  });
+  return openAs(principal, registerPath);
+});
+
+defineScene('register-closed', async ({ openAs }) => {
+  const { principal, registerPath } = await createMorningSchool(['Ben']);
+  await principal.post('/school/closures', { type: 'closure', name: 'Burst pipe', startDate: SCHOOL_DATE });
+  return openAs(principal, registerPath);
+});
+
+defineScene('attendance-report-invalid', async ({ openAs, strings }) => {
+  const page = await openAs('parent', '/today');
+  await tapButton(page, strings.attendance.reportAbsence);
+  await tapButton(page, strings.attendance.sendReport);
+  return page;
+});
+
+defineScene('attendance-report-saving', async ({ openAs, strings }) => {
+  const page = await openAs('parent', '/today');
+  await page.route('**/absence-reports', () => undefined);
+  await tapButton(page, strings.attendance.reportAbsence);
+  await chooseOption(page, strings.attendance.reasons.sick);
+  await tapButton(page, strings.attendance.sendReport);
+  return page;
+});
+
+defineScene('attendance-reported', async ({ openAs }) => {
+  const { parent, childId } = await createMorningSchool();
+  await parent.post(`/children/${childId}/absence-reports`, {
+    startDate: '2027-03-04',
+    endDate: '2027-03-09',
+    reason: 'holiday',
+  });
+  return openAs(parent, `/family/attendance/${childId}`);
 });

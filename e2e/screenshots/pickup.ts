@@ -1,6 +1,6 @@
 import { confirmDialog, disconnectApi, findText, restartApp, tapButton } from '../support/actions';
-import { signInToDemoSchool } from '../support/api';
-import { setSchoolTime } from '../support/attendance';
+import { createTestSchool, signInToDemoSchool } from '../support/api';
+import { prepareDemoAfternoon, setSchoolTime } from '../support/attendance';
 import { createPickupSchool, denyCamera, scanCode } from '../support/pickup';
 import { defineRouteScene, defineScene, findDemoId } from '../support/scenes';
 
@@ -20,19 +20,9 @@ async function getPersonPath(name) {
   return `/pickup-people/${childId}/${id}`;
 }
 
-async function getLatestLogPath() {
-  const teacher = await signInToDemoSchool('teacher');
-  for (let time = Date.now(); ; time -= 24 * 60 * 60 * 1000) {
-    const path = `/pickups?date=${new Date(time).toISOString().slice(0, 10)}`;
-    if ((await teacher.get(path)).items.length > 5) return path;
-  }
-}
-
-async function createSchoolWithPickup() {
-  const school = await createPickupSchool(['Ben']);
-  await setSchoolTime('08:42');
-  await school.teacher.post('/pickups/scan', { qrToken: school.person.qrToken });
-  return school;
+async function prepareLog() {
+  await prepareDemoAfternoon();
+  return '/pickups';
 }
 
 defineRouteScene('pickup-own-code', 'parent', '/pickup');
@@ -42,7 +32,7 @@ defineRouteScene('pickup-person-form', 'parent', async () => `${await getPersonP
 defineRouteScene('pickup-guardian', 'principal', () => getPersonPath('Marli Botha'));
 defineRouteScene('pickup-profile', 'principal', async () => `/children/${await findChildId('Ben')}?tab=pickup`);
 defineRouteScene('pickup-lookup', 'teacher', async () => `/pickups/lookup/${await findChildId('Ben')}`);
-defineRouteScene('pickup-log', 'teacher', getLatestLogPath);
+defineRouteScene('pickup-log', 'teacher', prepareLog);
 defineRouteScene('pickup-log-empty', 'teacher', '/pickups?date=2026-01-05');
 defineRouteScene('emergency-family', 'parent', '/my-child?tab=emergency');
 defineRouteScene(
@@ -50,12 +40,18 @@ defineRouteScene(
   'teacher',
   async () => `/emergency-list?classId=${await findDemoId('/classes', { name: 'Meerkats' })}`,
 );
+defineRouteScene('emergency-child', 'teacher', async () => `/children/${await findChildId('Ben')}?tab=emergency`);
+defineRouteScene('pickup-person-inactive', 'parent', () => getPersonPath('Vusi Mthembu'));
+defineRouteScene('pickup-lookup-child', 'teacher', '/pickups/lookup');
+defineRouteScene('pickup-register', 'teacher', prepareDemoAfternoon);
 
-defineScene('pickup-today', async ({ openAs }) => openAs((await createSchoolWithPickup()).parent, '/today'));
-
-defineScene('pickup-register', async ({ openAs }) => {
-  const { teacher, registerPath } = await createSchoolWithPickup();
-  return openAs(teacher, registerPath);
+defineScene('pickup-today', async ({ openAs }) => {
+  // On a past date, the afternoon triggers no automatic marks in the demo school.
+  await setSchoolTime('14:05', '2026-03-03');
+  const { teacher, parent, childId } = await createTestSchool();
+  const { qrToken } = await parent.post(`/children/${childId}/pickup-people`, { name: 'Hester Botha' });
+  await teacher.post('/pickups/scan', { qrToken });
+  return openAs(parent, '/today');
 });
 
 defineScene('pickup-withdrawn', async ({ openAs }) => {
@@ -75,7 +71,13 @@ for (const [name, role, getPath, getLabel] of [
     async () => `/children/${await findChildId('Carli')}?tab=pickup`,
     (strings) => strings.emergency.addCustodyNote,
   ],
-  ['pickup-log-entry', 'teacher', getLatestLogPath, () => 'Carli Botha'],
+  [
+    'pickup-person-invalid',
+    'parent',
+    async () => `/pickup-people/${await findChildId('Carli')}/new`,
+    (strings) => strings.common.save,
+  ],
+  ['pickup-log-entry', 'teacher', prepareLog, () => 'Carli Botha Hester Botha'],
 ]) {
   defineScene(name, async ({ openAs, strings }) => {
     const page = await openAs(role, await getPath());
@@ -94,21 +96,24 @@ defineScene('pickup-camera-denied', async ({ openAs }) => {
 });
 
 defineScene('pickup-authorised', async ({ openAs }) => {
+  // A repeat of the seeded scan, which logs nothing new.
+  await prepareDemoAfternoon('12:33');
   const page = await openAs('teacher', '/pickups/scan');
   await scanCode(page, (await findPerson('Hester Botha')).qrToken);
   await findText(page, 'Carli Botha').waitFor();
   return page;
 });
 
-defineScene('pickup-warnings', async ({ openAs }) => {
-  const { principal, teacher, childId, person } = await createSchoolWithPickup();
-  await principal.put(`/children/${childId}/custody-note`, {
-    text: 'Court order on file: her father may not collect her.',
-  });
-  await setSchoolTime('08:55');
-  const page = await openAs(teacher, '/pickups/scan');
-  await scanCode(page, person.qrToken);
-  await findText(page, 'Court order').waitFor();
+defineScene('pickup-warnings', async ({ openAs, strings }) => {
+  await prepareDemoAfternoon('14:05');
+  const teacher = await signInToDemoSchool('teacher');
+  const [guardian] = (await teacher.get(`/children/${await findChildId('Ben')}/pickup-people`)).items;
+  await teacher.post('/pickups', { personId: guardian.id });
+  await prepareDemoAfternoon('14:20');
+  const page = await openAs('teacher', `/pickups/lookup/${guardian.childId}`);
+  await tapButton(page, guardian.name);
+  await confirmDialog(page, strings.pickups.confirm);
+  await findText(page, strings.pickups.earlierToday).waitFor();
   return page;
 });
 

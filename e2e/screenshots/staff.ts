@@ -1,18 +1,29 @@
-import { chooseOption, disconnectApi, findText, pickDateTime, tapButton } from '../support/actions';
+import { chooseOption, disconnectApi, findText, pickDateTime, tapButton, tapTab } from '../support/actions';
 import { registerPrincipal, signInToDemoSchool } from '../support/api';
-import { prepareDemoMorning } from '../support/attendance';
+import { createMorningSchool, prepareDemoMorning } from '../support/attendance';
+import { scanCode } from '../support/pickup';
 import { defineRouteScene, defineScene, findDemoId } from '../support/scenes';
-import { createKioskSchool, enterDigits, lockKiosk, TEACHER_PIN } from '../support/staff';
+import { addClockEvent, createKioskSchool, enterDigits, lockKiosk, TEACHER_PIN, WRONG_PIN } from '../support/staff';
 
 const SMALL_PHONE = { width: 360, height: 740 };
 const LANDSCAPE_TABLET = { width: 1180, height: 820 };
-const KIOSK_VIEWPORTS = [LANDSCAPE_TABLET, SMALL_PHONE, { width: 800, height: 1280 }, { width: 740, height: 360 }];
+const KIOSK_VIEWPORTS = [LANDSCAPE_TABLET, { width: 800, height: 1280 }, { width: 740, height: 360 }, SMALL_PHONE];
 /** Shows the whole of a screen that scrolls. */
 const TALL_VIEWPORTS = [{ width: 360, height: 1300 }];
 
-const getStaffPath = async () => `/staff/${await findDemoId('/staff', { name: 'Lerato Sithebe' })}`;
+const findStaffId = (name) => findDemoId('/staff', { name });
+const getStaffPath = async () => `/staff/${await findStaffId('Lerato Sithebe')}`;
+const getHoursPath = async () => `/hours/${await findStaffId('Elna Venter')}`;
+const getPendingLeavePath = async () => `/leave/${await findDemoId('/leave', { status: 'pending' })}`;
+
+async function createStandardSchool() {
+  const school = await createKioskSchool();
+  await school.principal.patch('/school', { plan: 'standard' });
+  return school;
+}
 
 async function startDemoKiosk() {
+  await prepareDemoMorning();
   return (await signInToDemoSchool('principal')).post('/kiosks', { name: 'Side gate' });
 }
 
@@ -32,48 +43,72 @@ for (const [name, role, getPath] of [
   );
 }
 
-defineRouteScene('staff-ratio-rules', 'principal', '/settings/ratio-rules');
-defineRouteScene('staff-kiosks', 'principal', '/kiosks');
-defineRouteScene('staff-leave-own', 'teacher', '/leave');
-defineRouteScene(
-  'staff-leave-request',
-  'principal',
-  async () => `/leave/${await findDemoId('/leave', { status: 'pending' })}`,
-);
-defineRouteScene('staff-schedule-own', 'teacher', '/schedule');
-defineRouteScene('staff-payroll', 'principal', '/payroll');
-defineRouteScene(
-  'staff-hours',
-  'principal',
-  async () => `/hours/${await findDemoId('/staff', { name: 'Elna Venter' })}`,
-);
-defineScene('staff-schedule', ({ openAs }) => openAs('principal', '/schedule'), {
-  viewports: [SMALL_PHONE, LANDSCAPE_TABLET],
+for (const [name, role, getPath] of [
+  ['staff-ratio-rules', 'principal', () => '/settings/ratio-rules'],
+  ['staff-kiosks', 'principal', () => '/kiosks'],
+  ['staff-profile-own', 'teacher', async () => `/profile/${await findStaffId('Pieter Marais')}`],
+  ['staff-leave-own', 'teacher', () => '/leave'],
+  ['staff-leave-request', 'principal', getPendingLeavePath],
+  ['staff-schedule-own', 'teacher', () => '/schedule'],
+  ['staff-payroll', 'principal', () => '/payroll'],
+  ['staff-hours', 'principal', getHoursPath],
+]) {
+  defineRouteScene(name, role, () => prepareDemoMorning().then(getPath));
+}
+
+defineScene('staff-schedule', ({ openAs }) => prepareDemoMorning().then(() => openAs('principal', '/schedule')), {
+  viewports: [LANDSCAPE_TABLET, SMALL_PHONE],
 });
 defineScene('staff-leave-empty', async ({ openAs }) => openAs(await registerPrincipal(), '/leave'));
 
-for (const [name, getLabel] of [
-  ['staff-badge', (strings) => strings.staff.badge.title],
-  ['staff-qualification', () => 'First aid'],
+defineScene('staff-leave-all', async ({ openAs, strings }) => {
+  const page = await openAs('principal', '/leave');
+  await tapTab(page, strings.leave.tabs.all);
+  await findText(page, 'Fatima Adams').waitFor();
+  return page;
+});
+
+for (const [name, getPath, listButtonLabels] of [
+  ['staff-badge', getStaffPath, ({ staff }) => [staff.badge.title]],
+  ['staff-qualification', getStaffPath, () => ['First aid']],
+  ['staff-employment', getStaffPath, ({ staff }) => [staff.employment.title]],
+  ['staff-pin-invalid', getStaffPath, ({ staff, common }) => [staff.pin.title, common.save]],
+  ['staff-leave-balances', getStaffPath, ({ leave }) => [leave.adjust]],
+  ['staff-leave-decline', getPendingLeavePath, ({ leave }) => [leave.decline]],
+  ['staff-leave-invalid', () => '/leave/new', ({ leave }) => [leave.send]],
+  ['staff-ratio-move', () => '/ratios', () => ['Thandi Mokoena']],
+  ['staff-shift', () => '/schedule', () => ['Elna Venter']],
+  ['staff-pay-period', () => '/payroll', ({ payroll }) => [payroll.chooseDates]],
+  ['staff-hours-invalid', getHoursPath, ({ payroll, common }) => [payroll.addTime, common.save]],
+  ['kiosk-start', () => '/kiosks', ({ kiosk }) => [kiosk.useThisDevice]],
 ]) {
   defineScene(name, async ({ openAs, strings }) => {
-    const page = await openAs('principal', await getStaffPath());
-    await tapButton(page, getLabel(strings));
+    await prepareDemoMorning();
+    const page = await openAs('principal', await getPath());
+    for (const label of listButtonLabels(strings)) await tapButton(page, label);
     return page;
   });
 }
 
-defineScene('staff-shift', async ({ openAs }) => {
-  const page = await openAs('principal', '/schedule');
-  await tapButton(page, 'Elna Venter');
-  return page;
+for (const route of ['schedule', 'ratios', 'payroll']) {
+  defineScene(`staff-${route}-standard`, async ({ openAs }) =>
+    openAs((await createStandardSchool()).principal, `/${route}`),
+  );
+}
+
+defineScene('staff-schedule-seven-days', async ({ openAs }) => {
+  const { principal, teacher } = await createMorningSchool();
+  await principal.patch('/school', { openWeekdays: [1, 2, 3, 4, 5, 6, 7] });
+  for (const date of ['2027-03-23', '2027-03-27']) {
+    await principal.put(`/staff/${teacher.id}/shifts/${date}`, { startTime: '08:00', endTime: '13:00' });
+  }
+  return openAs(principal, '/schedule?date=2027-03-22');
 });
 
 defineScene('staff-hours-day', async ({ openAs }) => {
-  await prepareDemoMorning();
-  const page = await openAs('principal', `/hours/${await findDemoId('/staff', { name: 'Pieter Marais' })}`);
-  await findText(page, /\d\d:\d\d/).click();
-  return page;
+  const school = await createMorningSchool();
+  for (const time of ['07:00', '15:10']) await addClockEvent(school, school.teacher, '2027-03-01', time);
+  return openAs(school.principal, `/hours/${school.teacher.id}?date=2027-03-01`);
 });
 
 defineScene('staff-leave-new', async ({ openAs, strings }) => {
@@ -99,12 +134,16 @@ defineScene(
 );
 
 for (const permission of ['granted', 'denied']) {
-  defineScene(`kiosk-camera-${permission}`, async ({ openAs, strings }) => {
-    const page = await openAs(await startDemoKiosk(), '/');
-    await page.evaluate((value) => localStorage.setItem('cameraPermission', value), permission);
-    await chooseOption(page, strings.kiosk.methods.barcode);
-    return page;
-  });
+  defineScene(
+    `kiosk-camera-${permission}`,
+    async ({ openAs, strings }) => {
+      const page = await openAs(await startDemoKiosk(), '/');
+      await page.evaluate((value) => localStorage.setItem('cameraPermission', value), permission);
+      await chooseOption(page, strings.kiosk.methods.barcode);
+      return page;
+    },
+    { viewports: KIOSK_VIEWPORTS },
+  );
 }
 
 defineScene('kiosk-locked', async ({ openAs }) => {
@@ -126,4 +165,29 @@ defineScene('kiosk-exit', async ({ openAs, strings }) => {
   const page = await openAs(await startDemoKiosk(), '/');
   await tapButton(page, strings.kiosk.exit);
   return page;
+});
+
+defineScene('kiosk-wrong-pin', async ({ openAs, strings }) => {
+  const page = await openAs(await startDemoKiosk(), '/');
+  await tapButton(page, 'Elna Venter');
+  await enterDigits(page, WRONG_PIN);
+  await findText(page, strings.kiosk.mismatches.pin).waitFor();
+  return page;
+});
+
+defineScene(
+  'kiosk-unknown-badge',
+  async ({ openAs, strings }) => {
+    const page = await openAs(await startDemoKiosk(), '/');
+    await chooseOption(page, strings.kiosk.methods.barcode);
+    await scanCode(page, 'unknown');
+    await findText(page, strings.kiosk.mismatches.barcode).waitFor();
+    return page;
+  },
+  { viewports: KIOSK_VIEWPORTS },
+);
+
+defineScene('kiosk-standard', async ({ openAs }) => openAs((await createStandardSchool()).kiosk, '/'));
+defineScene('kiosk-pickup', async ({ openAs }) => openAs(await startDemoKiosk(), '/kiosk/pickup'), {
+  viewports: KIOSK_VIEWPORTS,
 });

@@ -19,15 +19,27 @@ export function findMarkButton(page, status, firstName) {
   return page.getByRole('radio', { name: `${status}: ${firstName}` });
 }
 
-/** Sets the clock to the morning of the demo school's latest register, and returns the path of the unfinished one. */
-export async function prepareDemoMorning() {
+function getPreviousDate(date) {
+  return new Date(Date.parse(date) - 1).toISOString().slice(0, 10);
+}
+
+/** Sets the clock to `time` on the latest date with a matching item on the demo teacher's register, and returns its path. */
+async function setDemoTime(time, matchesItem) {
   const teacher = await signInToDemoSchool('teacher');
   const path = `/classes/${teacher.classId}/register`;
   let register = await teacher.get(path);
-  while (!register.items.some((item) => item.source === 'staff')) {
-    const previousDate = new Date(Date.parse(register.date) - 1).toISOString().slice(0, 10);
-    register = await teacher.get(`${path}?date=${previousDate}`);
-  }
-  await setSchoolTime('08:42', register.date);
+  while (!register.items.some(matchesItem))
+    register = await teacher.get(`${path}?date=${getPreviousDate(register.date)}`);
+  await setSchoolTime(time, register.date);
   return path;
+}
+
+/** Sets the clock to the morning of the demo school's latest register, and returns the path of the unfinished one. */
+export function prepareDemoMorning() {
+  return setDemoTime('08:42', (item) => item.source === 'staff');
+}
+
+/** Sets the clock to `time` on the date of the demo school's pickups, and returns the path of their register. */
+export function prepareDemoAfternoon(time = '13:40') {
+  return setDemoTime(time, (item) => item.pickup);
 }

@@ -2,8 +2,6 @@ import { addMinutes, subDays } from 'date-fns';
 
 import { addDaysToDate, getSchoolDate, parseSchoolDateTime } from '../../src/lib/school-time.ts';
 import { selectPeriodRows } from '../../src/modules/attendance/period-query.ts';
-import { listSchoolDays } from '../../src/modules/calendar/school-days.ts';
-import { loadSchoolCalendar } from '../../src/modules/calendar/service.ts';
 import { uploadMedia } from '../../src/modules/media/service.ts';
 import { type Person, selectPeopleOfChild } from '../../src/modules/pickup-people/queries.ts';
 import type { NewPerson } from '../../src/modules/pickup-people/schemas.ts';
@@ -37,31 +35,33 @@ const PEOPLE: { childName: string; person: NewPerson; portraitColors?: Parameter
   },
 ];
 
-/** Returns the latest school day on which the seeded pickups are all in the past. */
-async function findPickupDate(
-  dependencies: DevDependencies,
-  { principal }: SeededSchool,
-  now: Date,
-): Promise<string | undefined> {
-  const today = getSchoolDate(now);
-  const calendar = await loadSchoolCalendar(dependencies, principal.school);
-  return listSchoolDays(calendar, { startDate: addDaysToDate(today, -30), endDate: today }).findLast(
-    (date) => getPickupTime(date, PICKUP_COUNT) < now,
-  );
-}
-
 function getPickupTime(date: string, index: number): Date {
   return addMinutes(parseSchoolDateTime(date, FIRST_PICKUP_TIME), index * PICKUP_INTERVAL_MINUTES);
 }
 
-/** The half-day children go home, and a deactivated driver is refused. */
-async function seedPickupLog(dependencies: DevDependencies, school: SeededSchool, date: string): Promise<void> {
+/**
+ * Carli and the other half-day children go home, and a deactivated driver is refused. This happens before the date of
+ * the latest register, which shows a morning.
+ */
+async function seedPickupLog(dependencies: DevDependencies, school: SeededSchool, today: string): Promise<void> {
   const { database, clock } = dependencies;
   const { child, teacher } = getDemoChild(school, 'Carli');
-  const { marks } = await selectPeriodRows(database, { schoolId: child.schoolId, startDate: date, endDate: date });
-  const presentMarks = marks.filter(({ classId, status }) => classId === child.classId && status !== 'absent');
+  const { schoolId, classId } = child;
+  const { marks } = await selectPeriodRows(database, {
+    schoolId,
+    classId,
+    startDate: addDaysToDate(today, -45),
+    endDate: today,
+  });
+  const earlierDates = [...new Set(marks.map((mark) => mark.date))].sort().slice(0, -1);
+  const listPresentIds = (date: string): string[] =>
+    marks.filter((mark) => mark.date === date && mark.status !== 'absent').map((mark) => mark.childId);
+  const date = earlierDates.findLast((candidate) => listPresentIds(candidate).includes(child.id));
+  if (!date) return;
+
+  const childIds = [...new Set([child.id, ...listPresentIds(date)])].slice(0, PICKUP_COUNT);
   const people: (Person | undefined)[] = [];
-  for (const { childId } of presentMarks.slice(0, PICKUP_COUNT)) {
+  for (const childId of childIds) {
     people.push((await selectPeopleOfChild(database, childId)).findLast((person) => person.isActive));
   }
   people.push((await selectPeopleOfChild(database, child.id)).find((person) => !person.isActive));
@@ -80,6 +80,5 @@ export async function seedPickups(dependencies: DevDependencies, school: SeededS
       portrait && (await uploadMedia(dependencies, guardian, { purpose: 'pickup_photo', childId: child.id }, portrait));
     await createPerson(dependencies, guardian, child.id, { ...person, photoMediaId: photo?.id });
   }
-  const date = await findPickupDate(dependencies, school, now);
-  if (date) await seedPickupLog(dependencies, school, date);
+  await seedPickupLog(dependencies, school, getSchoolDate(now));
 }
