@@ -8,6 +8,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Language } from '@/api/types';
 import { getCurrentTime, getSchoolDate, getSchoolTime } from '@/lib/clock';
+import { getMonthOfDate } from '@/lib/dates';
 
 import { i18n } from './i18n';
 
@@ -15,6 +16,7 @@ const DATE_PATTERNS = {
   long: 'd MMMM yyyy',
   short: 'd MMM yyyy',
   weekday: 'EEEE d MMMM',
+  day: 'd',
   dayMonth: 'd MMMM',
   longWeekday: 'EEEE',
   shortWeekday: 'EEE',
@@ -40,10 +42,13 @@ export function createFormatters(language: Language): Formatters {
   const formatDate: Formatters['formatDate'] = (date, pattern = 'long') =>
     format(parseISO(date), DATE_PATTERNS[pattern], { locale: language === 'af' ? af : enZA });
 
-  const formatDateRange: Formatters['formatDateRange'] = ({ startDate, endDate }) =>
-    startDate === endDate
-      ? formatDate(startDate, 'weekday')
-      : `${formatDate(startDate, 'dayMonth')} – ${formatDate(endDate, 'dayMonth')}`;
+  const formatDateRange: Formatters['formatDateRange'] = ({ startDate, endDate }) => {
+    if (startDate === endDate) return formatDate(startDate, 'weekday');
+    const endText = formatDate(endDate, 'dayMonth');
+    return getMonthOfDate(startDate) === getMonthOfDate(endDate)
+      ? `${formatDate(startDate, 'day')}–${endText}`
+      : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
+  };
 
   const formatDecimal = (value: number): string => String(value).replace('.', language === 'af' ? ',' : '.');
   const formatHours = (hours: number): string => t('payroll.hours', { hours: formatDecimal(hours) });

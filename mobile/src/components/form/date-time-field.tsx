@@ -22,6 +22,13 @@ interface DateTimeInputProps extends PickerOptions {
   onChange: (value: string) => void;
 }
 
+/** iOS shows `minimumDate` in place of an earlier value, but confirms the value unless the user moves the wheel. */
+function getInitialValue(value: string, { mode, minimumDate = '' }: PickerOptions): string {
+  if (mode === 'time') return value || getSchoolTime();
+  const date = value || getSchoolDate();
+  return date < minimumDate ? minimumDate : date;
+}
+
 export function DateTimeInput({ label, value, isInvalid, onChange, ...pickerOptions }: DateTimeInputProps): ReactNode {
   const { DateTimePicker } = useDeviceServices();
   const { formatDate } = useFormatters();
@@ -47,7 +54,7 @@ export function DateTimeInput({ label, value, isInvalid, onChange, ...pickerOpti
         <DateTimePicker
           {...pickerOptions}
           title={label}
-          value={value || (isDate ? getSchoolDate() : getSchoolTime())}
+          value={getInitialValue(value, pickerOptions)}
           onConfirm={confirmValue}
           onCancel={() => setIsOpen(false)}
         />
