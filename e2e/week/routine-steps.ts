@@ -42,7 +42,7 @@ export async function readPickupToken({ pages: { parent } }) {
 }
 
 export async function collectChild({ t, pages: { kiosk } }, qrToken) {
-  await tapButton(kiosk, t('pickups.scan'));
+  await tapButton(kiosk, t('kiosk.scanPickup'));
   await scanCode(kiosk, qrToken);
   await expect(findText(kiosk, 'Marli Botha')).toBeVisible();
   await tapButton(kiosk, t('common.done'));

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, tones } from '@/theme';
+import { colors, radii, sizes, tones } from '@/theme';
 
 import type { ButtonAction } from './button';
 import type { IconAppearance } from './icon-tile';
@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.medium,
+    borderWidth: 1,
+    borderColor: colors.surface,
   },
   text: { flex: 1, gap: 2 },
 });

@@ -25,7 +25,7 @@ interface NotificationText {
 const textCache = new LRUCache<string, NotificationText>({ max: 5000 });
 
 export function createDateParams(date: string): NotificationParams {
-  return { dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
+  return { date, dateEn: formatLongDate(date, 'en'), dateAf: formatLongDate(date, 'af') };
 }
 
 /** The bell, e-mail and push share this text. */

@@ -17,7 +17,7 @@ export const kiosk = {
   start: 'Begin die kiosk',
   method: 'Hoe om in of uit te klok',
   methods: { pin: 'PIN', barcode: 'Kaart', code: 'Dagkode', manual: 'Deur ’n skoolhoof ingevul' },
-  tapYourName: 'Tik op jou naam om te klok',
+  tapYourName: 'Tik op jou naam om in of uit te klok',
   prompts: { pin: 'Tik jou PIN in', barcode: 'Hou jou kaart voor die kamera', code: 'Tik vandag se kode in' },
   mismatches: {
     pin: 'Verkeerde PIN. Probeer weer.',

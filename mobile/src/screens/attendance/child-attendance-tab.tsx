@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -59,8 +60,9 @@ export function ChildAttendanceTab({ child, onWithdraw }: ChildAttendanceTabProp
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const today = getSchoolDate(useCurrentTime());
+  const { date: initialDate = today } = useLocalSearchParams<{ date?: string }>();
   const [selectedMonth, setSelectedMonth] = useState<string>();
-  const month = selectedMonth ?? getMonthOfDate(today);
+  const month = selectedMonth ?? getMonthOfDate(initialDate);
   const query = useChildAttendance(child.id, month);
   const openReports = query.data?.openReports ?? [];
   return (
@@ -68,7 +70,7 @@ export function ChildAttendanceTab({ child, onWithdraw }: ChildAttendanceTabProp
       <ReadOnlyPlanBanner />
       <Card style={styles.calendar}>
         <MonthNavigator month={month} onChange={setSelectedMonth} />
-        {query.data && <MonthCalendar key={month} days={query.data.days} today={today} />}
+        {query.data && <MonthCalendar key={month} days={query.data.days} today={today} initialDate={initialDate} />}
       </Card>
       <QuerySection query={query}>{(attendance) => <MonthSummary attendance={attendance} />}</QuerySection>
       {openReports.length > 0 && (

@@ -14,6 +14,7 @@ import { getReferenceDate, getWeekday, WEEKDAYS } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { colors, radii, sizes, spacing, tones } from '@/theme';
 
+import { describePickup } from '../pickups/pickup-text';
 import { ATTENDANCE_APPEARANCES, describeAttendance } from './attendance-status';
 
 const UNMARKED_APPEARANCE: IconAppearance = { icon: CalendarDays, tone: 'neutral' };
@@ -39,16 +40,28 @@ function DayTile({ day, isSelected }: { day: AttendanceDay; isSelected: boolean 
 }
 
 /** The days of one month from Monday to Sunday, and the details of the selected day. */
-export function MonthCalendar({ days, today }: { days: AttendanceDay[]; today: string }): ReactNode {
+interface MonthCalendarProps {
+  days: AttendanceDay[];
+  today: string;
+  initialDate: string;
+}
+
+export function MonthCalendar({ days, today, initialDate }: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [selectedDate, setSelectedDate] = useState<string>();
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const [firstDay] = days;
   if (!firstDay) return null;
-  const selectedDay = days.find((day) => day.date === (selectedDate ?? today)) ?? firstDay;
+  const selectedDay = days.find((day) => day.date === selectedDate) ?? firstDay;
 
   function describeDay(day: AttendanceDay): string {
-    if (day.status) return joinDetails(describeAttendance(t, day), day.note);
+    if (day.status ?? day.pickup) {
+      return joinDetails(
+        day.status && describeAttendance(t, day),
+        day.note,
+        day.pickup && describePickup(t, day.pickup),
+      );
+    }
     if (day.closedDay) return joinDetails(t('attendance.closed'), day.closedDay.name);
     if (!day.isEnrolled) return t('attendance.notEnrolled');
     return t(day.date > today ? 'attendance.schoolDay' : 'attendance.notMarked');

@@ -25,6 +25,14 @@ export interface NotificationTarget extends IconAppearance {
   getHref: (notification: UserNotification) => Href;
 }
 
+function getEventDate({ date, createdAt }: UserNotification): string {
+  return date ?? getSchoolDate(new Date(createdAt));
+}
+
+function getAttendanceDayHref(notification: UserNotification): Href {
+  return `/family/attendance/${notification.refId}?date=${getEventDate(notification)}`;
+}
+
 export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> = {
   assessment_approved: {
     icon: FileText,
@@ -33,10 +41,18 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   },
   assessment_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/assessments/${refId}` },
   assessment_submitted: { icon: BadgeCheck, tone: 'primary', getHref: ({ refId }) => `/reports/assessments/${refId}` },
-  absence_reported: { icon: CalendarX, tone: 'warning', getHref: ({ refId }) => `/children/${refId}?tab=attendance` },
-  attendance_absent: { icon: CalendarX, tone: 'error', getHref: ({ refId }) => `/family/attendance/${refId}` },
-  attendance_corrected: { icon: CalendarCheck, tone: 'success', getHref: ({ refId }) => `/family/attendance/${refId}` },
-  register_reminder: { icon: AlarmClock, tone: 'warning', getHref: ({ refId }) => `/classes/${refId}/register` },
+  absence_reported: {
+    icon: CalendarX,
+    tone: 'warning',
+    getHref: (notification) => `/children/${notification.refId}?tab=attendance&date=${getEventDate(notification)}`,
+  },
+  attendance_absent: { icon: CalendarX, tone: 'error', getHref: getAttendanceDayHref },
+  attendance_corrected: { icon: CalendarCheck, tone: 'success', getHref: getAttendanceDayHref },
+  register_reminder: {
+    icon: AlarmClock,
+    tone: 'warning',
+    getHref: (notification) => `/classes/${notification.refId}/register?date=${getEventDate(notification)}`,
+  },
   baby_report_approved: { icon: Milk, tone: 'success', getHref: ({ refId }) => `/family/baby-reports/${refId}` },
   baby_report_batch_submitted: { icon: Milk, tone: 'primary', getHref: () => '/approve' },
   baby_report_returned: { icon: Undo, tone: 'warning', getHref: ({ refId }) => `/baby-reports/${refId}` },
@@ -56,9 +72,9 @@ export const NOTIFICATION_TARGETS: Record<NotificationType, NotificationTarget> 
   pickup_alert: {
     icon: ShieldAlert,
     tone: 'error',
-    getHref: ({ createdAt }) => `/pickups?date=${getSchoolDate(new Date(createdAt))}`,
+    getHref: (notification) => `/pickups?date=${getEventDate(notification)}`,
   },
-  pickup_logged: { icon: DoorOpen, tone: 'success', getHref: ({ refId }) => `/family/pickup/${refId}` },
+  pickup_logged: { icon: DoorOpen, tone: 'success', getHref: getAttendanceDayHref },
   pickup_voided: { icon: ShieldAlert, tone: 'error', getHref: ({ refId }) => `/family/pickup/${refId}` },
   deletion_requested: { icon: UserRoundX, tone: 'warning', getHref: ({ refId }) => `/deletion-requests/${refId}` },
   deletion_reminder: { icon: UserRoundX, tone: 'error', getHref: ({ refId }) => `/deletion-requests/${refId}` },

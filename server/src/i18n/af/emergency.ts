@@ -14,7 +14,7 @@ export const emergency = {
     aunt_or_uncle: 'Tannie of oom',
     sibling: 'Broer of suster',
     nanny: 'Kinderoppasser',
-    driver: 'Bestuurder',
+    driver: 'Drywer',
     friend: 'Vriend of buur',
     other: 'Ander',
   },

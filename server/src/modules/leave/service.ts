@@ -6,6 +6,7 @@ import { ApiError, NotFoundError } from '../../http/errors.ts';
 import { getSchoolDate } from '../../lib/school-time.ts';
 import { validateDateRange } from '../calendar/date-range.ts';
 import { loadSchoolCalendar } from '../calendar/service.ts';
+import { markNotificationsRead } from '../notifications/service.ts';
 import { canSeeEmployee, getEmployee, runWithEmployeeLock } from '../staff/employee-service.ts';
 import type { Employee } from '../staff/profile-queries.ts';
 import { getLeaveBalances, saveLeaveBalances } from './balance-service.ts';
@@ -114,6 +115,7 @@ async function runLeaveAction(
     }
     await updateLeaveRow(transaction.database, leaveId, await applyAction(transaction, employee, leave));
     const updatedLeave = await getLeave(transaction, user, leaveId);
+    await markNotificationsRead(transaction, user, { refId: leaveId });
     await notifyOfLeaveStatus(transaction, user, updatedLeave);
     return updatedLeave;
   });

@@ -10,6 +10,8 @@ const notificationSchema = z
     notificationType: z.enum(NOTIFICATION_TYPES).meta({ id: 'NotificationType' }),
     refId: idSchema,
     childId: idSchema.nullable(),
+    /** The date that the text names, if any. */
+    date: z.string().optional(),
     title: z.string(),
     body: z.string(),
     isRead: z.boolean(),

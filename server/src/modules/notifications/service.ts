@@ -12,9 +12,9 @@ export async function listNotifications(
 ): Promise<Page<UserNotification>> {
   const { items: rows, nextCursor } = createPage(await selectNotificationPage(database, user.id, cursor));
   const items = rows.map((row) => {
-    const { id, notificationType, refId, childId, isRead, createdAt } = row;
+    const { id, notificationType, refId, childId, params, isRead, createdAt } = row;
     const { title, body } = formatNotification(row, user.language);
-    return { id, notificationType, refId, childId, title, body, isRead, createdAt };
+    return { id, notificationType, refId, childId, date: params.date?.toString(), title, body, isRead, createdAt };
   });
   return { items, nextCursor };
 }

@@ -166,6 +166,14 @@ describe('notifications', () => {
     expect(JSON.stringify(notification)).not.toMatch(/sick|migraine/i);
   });
 
+  it('count as read once the principal has decided', async () => {
+    const { principal, teacher } = await createTestSchool();
+
+    await principal.post(`/leave/${await createLeave(teacher)}/approve`);
+
+    expect(await listItems(principal, '/notifications')).toMatchObject([{ isRead: true }]);
+  });
+
   it('tell the principal of a request and its cancellation', async () => {
     const { principal, teacher } = await createTestSchool();
 

@@ -5,6 +5,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { notifyPrincipals } from '../../../src/modules/notifications/delivery.ts';
 import { listItems, readBody } from '../../support/api-client.ts';
 import { createApprovedAssessment, createSubmittedAssessment } from '../../support/assessments.ts';
+import { reportAbsence } from '../../support/attendance.ts';
 import { uploadLogo } from '../../support/files.ts';
 import { createTestSchool, listNotificationTypes, registerPrincipal } from '../../support/school.ts';
 import { dependencies, getEmails, queryRows, runJobs } from '../../support/server.ts';
@@ -21,6 +22,14 @@ describe('bell', () => {
     expect(await listItems(school.principal, '/notifications')).toMatchObject([
       { refId: assessmentId, title: 'Carli’s report needs your approval', isRead: false },
     ]);
+  });
+
+  it('gives the date that a notification is about', async () => {
+    const school = await createTestSchool();
+
+    await reportAbsence(school, { startDate: '2027-04-06' });
+
+    expect(await listItems(school.teacher, '/notifications')).toMatchObject([{ date: '2027-04-06' }]);
   });
 
   it('does not tell a principal of their own submission', async () => {
