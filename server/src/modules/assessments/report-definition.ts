@@ -84,7 +84,7 @@ export const assessmentReportDefinition: ReportDefinition<AssessmentPdfContent> 
   reportType: 'assessment',
   path: '/assessments',
   operationNoun: 'Assessment',
-  async validateSubmission(transaction, user, report, submission) {
+  async prepareSubmission(transaction, user, report, submission) {
     await assertComplete(transaction, user, report, submission);
     await freezeSuggestions(transaction, report);
   },

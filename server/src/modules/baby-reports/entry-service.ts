@@ -10,15 +10,14 @@ import { getSchoolDate } from '../../lib/school-time.ts';
 import { assertPhotoConsent } from '../children/photos.ts';
 import { type Child, lockChildRows } from '../children/queries.ts';
 import { getChild } from '../children/service.ts';
-import { type Attachment, setAttachments } from '../reports/attachments.ts';
 import { createDraftReport } from '../reports/service.ts';
 import { reopenReport, reviseReport } from '../reports/workflow.ts';
-import { getPhotoIds, validateEntry } from './entries.ts';
+import { validateEntry } from './entries.ts';
 import { assertBabyReportsEnabled } from './permissions.ts';
-import { findLatestVersion, insertBabyReport, lockVersions, updateEntries } from './queries.ts';
+import { findLatestVersion, insertBabyReport, lockVersions } from './queries.ts';
 import { babyReportDefinition } from './report-definition.ts';
 import type { EntryChange, EntryResult, EntryWrite, NewEntry } from './schemas.ts';
-import { presentBabyReport } from './service.ts';
+import { presentBabyReport, setEntries } from './service.ts';
 
 type EntriesUpdate = (entries: BabyEntry[], child: Child) => BabyEntry[];
 
@@ -63,9 +62,7 @@ async function saveEntries(
   if (isDeepStrictEqual(entries, storedEntries)) return;
 
   const report = await openEditableVersion(transaction, user, write, latestVersion);
-  const attachments = getPhotoIds(entries).map((mediaId): Attachment => ({ mediaId, purpose: 'baby_photo' }));
-  await setAttachments(transaction, user, report, attachments);
-  await updateEntries(database, report.id, entries);
+  await setEntries(transaction, user, report, entries);
 }
 
 /** Applies an outbox write to the child's report for that date. A replayed `clientId` only returns the report. */

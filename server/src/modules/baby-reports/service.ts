@@ -1,10 +1,13 @@
 import { createPage, type Page } from '../../db/pagination.ts';
 import { getSingleRow } from '../../db/rows.ts';
+import type { BabyEntry } from '../../db/tables/baby-reports.ts';
+import type { ReportRow } from '../../db/tables/reports.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { ApiError, NotFoundError } from '../../http/errors.ts';
 import { addDaysToDate, getSchoolDate } from '../../lib/school-time.ts';
 import { getChild } from '../children/service.ts';
+import { type Attachment, setAttachments } from '../reports/attachments.ts';
 import type { ReportFilter } from '../reports/schemas.ts';
 import { getPermittedActions } from '../reports/service.ts';
 import { computeTotals, getPhotoIds } from './entries.ts';
@@ -17,6 +20,7 @@ import {
   selectReturnedBabyReports,
   selectSubmittedBabyReports,
   type StoredBabyReport,
+  updateEntries,
 } from './queries.ts';
 import type { BabyReport } from './schemas.ts';
 
@@ -39,7 +43,11 @@ export function presentBabyReport(
   };
 }
 
-function presentBabyReports(dependencies: Dependencies, user: CurrentUser, reports: StoredBabyReport[]): BabyReport[] {
+function presentBabyReports(
+  dependencies: Dependencies,
+  user: CurrentUser,
+  reports: StoredBabyReport[],
+): (StoredBabyReport & BabyReport)[] {
   return reports.map((report) => presentBabyReport(dependencies, user, report));
 }
 
@@ -52,7 +60,7 @@ export async function getBabyReports(
   const reports = await selectBabyReportsByIds(dependencies.database, user, reportIds);
   const unknownId = reportIds.find((reportId) => !reports.some(({ id }) => id === reportId));
   if (unknownId) throw new NotFoundError('reportId', unknownId);
-  return reports.map((report) => presentBabyReport(dependencies, user, report));
+  return presentBabyReports(dependencies, user, reports);
 }
 
 export async function getBabyReport(
@@ -61,6 +69,18 @@ export async function getBabyReport(
   reportId: string,
 ): Promise<BabyReport> {
   return getSingleRow(await getBabyReports(dependencies, user, [reportId]));
+}
+
+/** Replaces the entries of a locked report, and keeps its photo files in step. */
+export async function setEntries(
+  transaction: Dependencies,
+  user: CurrentUser,
+  report: ReportRow,
+  entries: BabyEntry[],
+): Promise<void> {
+  const attachments = getPhotoIds(entries).map((mediaId): Attachment => ({ mediaId, purpose: 'baby_photo' }));
+  await setAttachments(transaction, user, report, attachments);
+  await updateEntries(transaction.database, report.id, entries);
 }
 
 export function assertHasEntries({ id, entries }: BabyReport): void {

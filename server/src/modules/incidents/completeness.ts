@@ -10,13 +10,26 @@ import { type FieldDefinition, INCIDENT_SECTIONS } from './form.ts';
 import type { Condition } from './form-schemas.ts';
 
 type AuthoredIncident = IncidentContent & { id: string; authorName: string };
+type AnswerContent = Pick<IncidentContent, 'sections' | 'bodyPoints'>;
 
 function isConditionMet(sections: IncidentSections, { section, field, values, isNegated = false }: Condition): boolean {
   return values.some((value) => value === sections[section]?.[field]) !== isNegated;
 }
 
-export function getShownFields(sections: IncidentSections, sectionKey: IncidentSectionKey): FieldDefinition[] {
+function getShownFields(sections: IncidentSections, sectionKey: IncidentSectionKey): FieldDefinition[] {
   return INCIDENT_SECTIONS[sectionKey].fields.filter(({ shownIf }) => !shownIf || isConditionMet(sections, shownIf));
+}
+
+/** Returns the content without the answers and body points of the fields that another answer hides. */
+export function omitHiddenAnswers({ sections, bodyPoints }: AnswerContent): AnswerContent {
+  const isShown = (sectionKey: IncidentSectionKey, fieldKey: string): boolean =>
+    getShownFields(sections, sectionKey).some(({ key }) => key === fieldKey);
+  const shownSections: IncidentSections = {};
+  for (const sectionKey of INCIDENT_SECTION_KEYS) {
+    const answers = Object.entries(sections[sectionKey] ?? {}).filter(([fieldKey]) => isShown(sectionKey, fieldKey));
+    if (answers.length > 0) shownSections[sectionKey] = Object.fromEntries(answers);
+  }
+  return { sections: shownSections, bodyPoints: isShown('injuries', 'bodyPoints') ? bodyPoints : [] };
 }
 
 const nameCollator = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });

@@ -7,8 +7,8 @@ import { isStaff } from '../accounts/roles.ts';
 import { getPermittedActions } from '../reports/service.ts';
 import { formatAnswer, getAbuseAnswer, getTextAnswer } from './answers.ts';
 import { BODY_FIGURE, findBodyRegion } from './body-map.ts';
-import { getShownFields } from './completeness.ts';
-import { INCIDENT_TYPES, LOCATIONS, SEVERITIES } from './form.ts';
+import { omitHiddenAnswers } from './completeness.ts';
+import { INCIDENT_SECTIONS, INCIDENT_TYPES, LOCATIONS, SEVERITIES } from './form.ts';
 import { findIncidentActionError } from './permissions.ts';
 import type { StoredIncident } from './queries.ts';
 import type { FormattedIncident, Incident, IncidentStage } from './schemas.ts';
@@ -52,9 +52,7 @@ export function presentIncident(
 /** Leaves out the answers of fields that another answer hides. */
 export function formatIncident(incident: Incident, language: Language): FormattedIncident {
   const t = getTranslator(language);
-  const { sections } = incident;
-  const showsBodyMap = getShownFields(sections, 'injuries').some((field) => field.type === 'body_map');
-  const bodyPoints = showsBodyMap ? incident.bodyPoints : [];
+  const { sections, bodyPoints } = omitHiddenAnswers(incident);
   return {
     ...incident,
     bodyFigure: BODY_FIGURE,
@@ -62,7 +60,7 @@ export function formatIncident(incident: Incident, language: Language): Formatte
     sections: INCIDENT_SECTION_KEYS.map((key) => ({
       key,
       title: t(`incidentForm.sections.${key}.title`),
-      rows: getShownFields(sections, key)
+      rows: INCIDENT_SECTIONS[key].fields
         .map((field) => ({
           label: t(`incidentForm.fields.${field.key}`),
           text: formatAnswer(field, sections[key]?.[field.key], language),

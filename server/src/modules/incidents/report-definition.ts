@@ -1,9 +1,9 @@
 import { updateReportRow } from '../reports/queries.ts';
 import type { ReportDefinition } from '../reports/report-definition.ts';
-import { assertSectionsComplete } from './completeness.ts';
+import { assertSectionsComplete, omitHiddenAnswers } from './completeness.ts';
 import { buildIncidentPdfContent, type IncidentPdfContent } from './pdf-content.ts';
 import { findIncidentActionError } from './permissions.ts';
-import { insertIncident, selectIncidentRow } from './queries.ts';
+import { insertIncident, selectIncidentRow, updateIncidentRow } from './queries.ts';
 import { getFormattedIncident, getIncident, saveIncidentContent } from './service.ts';
 
 export const incidentReportDefinition: ReportDefinition<IncidentPdfContent> = {
@@ -15,8 +15,11 @@ export const incidentReportDefinition: ReportDefinition<IncidentPdfContent> = {
   findActionError: findIncidentActionError,
   handleReturn: (transaction, user, report) => saveIncidentContent(transaction, user, report, { signatures: [] }),
   getNotificationParams: (_transaction, { authorName }) => Promise.resolve({ authorName }),
-  async validateSubmission(transaction, user, { id }) {
-    assertSectionsComplete(await getIncident(transaction, user, id));
+  async prepareSubmission(transaction, user, { id }) {
+    const incident = await getIncident(transaction, user, id);
+    assertSectionsComplete(incident);
+    // The principal reviews no hidden answer, so none may reach a guardian through the API or an export.
+    await updateIncidentRow(transaction.database, id, omitHiddenAnswers(incident));
   },
   async loadPdfContent(dependencies, user, { id }, language) {
     return buildIncidentPdfContent(await getFormattedIncident(dependencies, user, id, language), language);

@@ -37,8 +37,10 @@ export interface ReportDefinition<Content extends ReportPdfContent = ReportPdfCo
   findActionError?: ActionGuard;
   /** Called in the transaction that returns `report` to its author. */
   handleReturn?(transaction: Dependencies, user: CurrentUser, report: Report): Promise<void>;
-  /** Throws a 409 error if the report is incomplete. */
-  validateSubmission(
+  /** Called in the transaction that approves `report`, before its PDFs are frozen. */
+  handleApproval?(transaction: Dependencies, user: CurrentUser, report: Report): Promise<void>;
+  /** Throws a 409 error if the report is incomplete, and otherwise finalises the content that is submitted. */
+  prepareSubmission(
     transaction: Dependencies,
     user: CurrentUser,
     report: Report,

@@ -49,7 +49,7 @@ export function submitReport(
   return runInTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction;
     const report = await lockReportWithGuard(transaction, user, definition, reportId, 'submit');
-    await definition.validateSubmission(transaction, user, report, submission);
+    await definition.prepareSubmission(transaction, user, report, submission);
     const event = await createNotificationEvent(transaction, user, definition, report, 'submitted');
     await notifyPrincipals(transaction, [event]);
     const authorId = getNextAuthorId(user, definition, report);
@@ -85,6 +85,7 @@ export function approveReport(
     const { database, clock } = transaction;
     const report = await lockReportWithGuard(transaction, user, definition, reportId, 'approve');
     const approvedAt = clock.getTime();
+    await definition.handleApproval?.(transaction, user, report);
     await freezePdfs(transaction, user, definition, report, { approverName: user.name, approvedAt, minorVersion: 0 });
     await supersedeEarlierVersions(database, report);
     await recordAuditEvents(transaction, user, [

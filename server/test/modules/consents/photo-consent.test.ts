@@ -147,6 +147,27 @@ describe('with consent', () => {
     expect((await school.principal.get(`/media/${entry.value.mediaId}`)).status).toBe(404);
   });
 
+  it('shows an approved photo again when consent is renewed', async () => {
+    const entry = await buildPhotoEntry(school);
+    await createApprovedBabyReport(school, entry);
+    await recordAnswer(school.parent, false);
+
+    await recordAnswer(school.parent, true);
+
+    expect((await school.parent.get(`/media/${entry.value.mediaId}`)).status).toBe(200);
+  });
+
+  it('never publishes a photo that was hidden during approval', async () => {
+    await addEntry(school);
+    const reportId = await createSubmittedBabyReport(school, await buildPhotoEntry(school));
+    await recordAnswer(school.parent, false);
+    await readBody(school.principal.post(`/baby-reports/${reportId}/approve`));
+
+    await recordAnswer(school.parent, true);
+
+    expect((await readBody(school.parent.get(`/baby-reports/${reportId}`))).photoIds).toEqual([]);
+  });
+
   it('rejects a photo entry that arrives after withdrawal', async () => {
     const entry = await buildPhotoEntry(school);
 

@@ -112,6 +112,22 @@ describe('submission', () => {
 
     expect((await submitIncident(incidentId)).body.status).toBe('submitted');
   });
+
+  it('deletes the body points that "no injury" hides', async () => {
+    const incidentId = await createSubmittedIncident(school, {
+      injuries: { ...MINOR_FALL.injuries, hasNoInjury: true },
+    });
+
+    expect((await readIncident(incidentId)).bodyPoints).toEqual([]);
+  });
+
+  it('deletes an answer that another answer hides', async () => {
+    const incidentId = await createSubmittedIncident(school, {
+      firstAid: { firstAidStatus: 'none_needed', medicine: 'Paracetamol' },
+    });
+
+    expect((await readIncident(incidentId)).sections.firstAid).toEqual({ firstAidStatus: 'none_needed' });
+  });
 });
 
 describe('editing', () => {
@@ -188,6 +204,15 @@ describe('signatures', () => {
     });
 
     expect((await readIncident(incidentId)).signatures[0].signedAt).toMatch(/^2027-03-02T06:0/);
+  });
+
+  it('cannot be given by a witness who is not named', async () => {
+    const incidentId = await startIncident(school);
+    const mediaId = await uploadSignature(school.teacher, school.childId);
+
+    const response = await school.teacher.put(`/incidents/${incidentId}/signatures/witness`, { mediaId });
+
+    expect(response.body.details.missingSections).toEqual(['witnesses']);
   });
 
   it('cannot be blank', async () => {
