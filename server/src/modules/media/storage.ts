@@ -4,6 +4,9 @@ import type { FileResponse } from '../../http/route-definition.ts';
 import { enqueueJobs, type QueuedJob } from '../../jobs/queue.ts';
 import { deleteMediaRows } from './queries.ts';
 
+/** How long a file is kept without a record. A phone sends the record after its file, and may be offline in between. */
+export const ATTACHMENT_PERIOD_DAYS = 30;
+
 /** Deleting through a job keeps the file if the transaction that deleted its row rolls back. */
 export const fileDeletionJob: QueuedJob<{ storageKey: string }> = {
   name: 'delete_file',

@@ -17,6 +17,7 @@ import type { Database } from '../../db/connection.ts';
 import { hasRow, isAnyOf } from '../../db/expressions.ts';
 import { getSingleRow } from '../../db/rows.ts';
 import { children } from '../../db/tables/children.ts';
+import { media } from '../../db/tables/media.ts';
 import { notifications } from '../../db/tables/notifications.ts';
 import { type ReportPdfRow, reportPdfs, type ReportRow, reports } from '../../db/tables/reports.ts';
 import { type UserRow, users } from '../../db/tables/users.ts';
@@ -152,6 +153,25 @@ export async function selectAttachedMediaIds(
     .from(reports)
     .where(and(eq(reports.childId, childId), arrayOverlaps(reports.mediaIds, mediaIds)));
   return mediaIds.filter((mediaId) => rows.some((row) => row.mediaIds.includes(mediaId)));
+}
+
+/** Returns the files, of every school, that were uploaded for a report and that no report shows. */
+export async function selectUnattachedMediaIds(database: Database, uploadedBefore: Date): Promise<string[]> {
+  const isAttached = hasRow(
+    reports,
+    and(eq(reports.childId, media.childId), sql`${media.id} = any(${reports.mediaIds})`),
+  );
+  const rows = await database
+    .select({ id: media.id })
+    .from(media)
+    .where(
+      and(
+        inArray(media.purpose, ['baby_photo', 'incident_photo', 'signature']),
+        lt(media.createdAt, uploadedBefore),
+        not(isAttached),
+      ),
+    );
+  return rows.map((row) => row.id);
 }
 
 /** A parent loses a file that a correction removed. */
