@@ -17,6 +17,9 @@ export const incidents = {
   restricted: 'Beperk',
   restrictedMessage:
     'Net skoolhoofde en die aanmelder sien hierdie verslag. Die kind se voogde kan dit nie sien nie en word nie ingelig nie. Dit is jou eie plig om dit op Vorm 22 aan te meld: Dassie meld niks by die owerhede aan nie.',
+  noApproverTitle: 'Niemand kan dié verslag goedkeur nie',
+  noApproverMessage:
+    'Die skoolhoof is hierdie kind se voog en sal dit nie sien nie. Dien dit steeds in, en deel dan self die PDF met Maatskaplike Ontwikkeling of die polisie. Moenie op goedkeuring wag nie.',
   toFinish: 'Voorvalverslag om te voltooi',
   returnedWithReason: 'Voorval teruggestuur: {{reason}}',
   waitingForSignature: 'Wag op ’n ouer se handtekening',
@@ -41,14 +44,16 @@ export const incidents = {
   },
   summary: {
     title: 'Voorvalopsomming',
-    link: 'Maandopsomming',
+    link: 'Opsomming',
     acknowledgement: 'Erkenning van ontvangs',
     emptyTitle: 'Geen voorvalle in dié maand nie',
     emptyMessage: '’n Voorval tel hier sodra dit vir goedkeuring ingedien is.',
   },
   wizard: {
-    position: '{{sectionNumber}} van {{sectionCount}}',
+    position: '{{sectionNumber}}\u00A0van\u00A0{{sectionCount}}',
     next: 'Volgende: {{title}}',
+    nextShort: 'Volgende',
+    submitShort: 'Dien in',
     close: 'Stoor en maak toe',
     overview: 'Alle afdelings',
     states: { complete: 'Klaar', missing: 'Moet nog', blocking: 'Nodig voordat jy kan indien', optional: 'Opsioneel' },

@@ -17,6 +17,9 @@ export const incidents = {
   restricted: 'Restricted',
   restrictedMessage:
     'Only principals and the author see this report. The child’s guardians can’t see it and are not notified. Reporting it on Form 22 is your own duty: Dassie reports nothing to the authorities.',
+  noApproverTitle: 'Nobody can approve this report',
+  noApproverMessage:
+    'The principal is this child’s guardian and won’t see it. Still send it, then share its PDF with Social Development or the police yourself. Don’t wait for approval.',
   toFinish: 'Incident report to finish',
   returnedWithReason: 'Incident returned: {{reason}}',
   waitingForSignature: 'Waiting for a parent’s signature',
@@ -41,14 +44,16 @@ export const incidents = {
   },
   summary: {
     title: 'Incident summary',
-    link: 'Monthly summary',
+    link: 'Summary',
     acknowledgement: 'Acknowledgement',
     emptyTitle: 'No incidents in this month',
     emptyMessage: 'An incident counts here once it is sent for approval.',
   },
   wizard: {
-    position: '{{sectionNumber}} of {{sectionCount}}',
+    position: '{{sectionNumber}}\u00A0of\u00A0{{sectionCount}}',
     next: 'Next: {{title}}',
+    nextShort: 'Next',
+    submitShort: 'Send',
     close: 'Save and close',
     overview: 'All sections',
     states: { complete: 'Done', missing: 'To do', blocking: 'Needed before you can send', optional: 'Optional' },

@@ -10,7 +10,7 @@ import { Row } from '@/components/row';
 import { useAccount } from '@/hooks/use-account';
 import { tones } from '@/theme';
 
-import { RestrictedBanner } from '../incidents/incident-tags';
+import { RestrictionBanners } from '../incidents/restriction-banners';
 import type { SectionProps } from './types';
 
 /** What follows from the answer about abuse, from that section on. A call is offered only once the answer is no. */
@@ -21,7 +21,7 @@ export function SectionNotices({ editor: { incident }, form, section }: SectionP
   if (sectionKeys.indexOf(section.key) < sectionKeys.indexOf('classification')) return null;
 
   const isAbuseSuspected = incident.sections.classification?.isAbuseSuspected;
-  if (isAbuseSuspected) return <RestrictedBanner />;
+  if (isAbuseSuspected) return <RestrictionBanners childId={incident.childId} />;
 
   const guardians = form.guardians.filter(({ childId }) => childId === incident.childId);
   if (isAbuseSuspected === undefined) {

@@ -13,7 +13,8 @@ import { combineQueries } from '@/hooks/use-screen-query';
 import { IncidentWizard } from '../incident-wizard/incident-wizard';
 import { ApprovalActions } from '../reports/approval-actions';
 import { IncidentDetails } from './incident-details';
-import { RestrictedBanner, STAGE_APPEARANCES } from './incident-tags';
+import { STAGE_APPEARANCES } from './incident-tags';
+import { RestrictionBanners } from './restriction-banners';
 
 function StaffBanners({ incident }: { incident: FormattedIncident }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,9 @@ function StaffBanners({ incident }: { incident: FormattedIncident }): ReactNode 
   return (
     <>
       <ReadOnlyPlanBanner />
-      {incident.isAbuseSuspected && <RestrictedBanner />}
+      {incident.isAbuseSuspected && (
+        <RestrictionBanners childId={incident.childId} isApproved={incident.approvedAt !== null} />
+      )}
       {incident.stage === 'unsigned' && !incident.isSuperseded && (
         <Banner
           {...STAGE_APPEARANCES.unsigned}

@@ -1,12 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IncidentSeverity, IncidentStage } from '@/api/types';
-import { Banner } from '@/components/banner';
 import type { IconAppearance } from '@/components/icon-tile';
 import { Tag } from '@/components/tag';
 import { spacing } from '@/theme';
@@ -36,18 +34,6 @@ export function SeverityTag({ severity }: { severity: IncidentSeverity | null })
 export function RestrictedTag(): ReactNode {
   const { t } = useTranslation();
   return <Tag tone="accent" icon={Lock} label={t('incidents.restricted')} />;
-}
-
-export function RestrictedBanner(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      tone="accent"
-      icon={ShieldAlert}
-      title={t('incidents.restricted')}
-      message={t('incidents.restrictedMessage')}
-    />
-  );
 }
 
 export function TagRow({ children }: { children: ReactNode }): ReactNode {

@@ -18,7 +18,7 @@ import { ReviseButton } from './revise-button';
 
 function renderActions(report: ReportReference, document: ReportDocument | undefined): ReactNode {
   if (document?.allowedActions.includes('approve')) return <ApprovalActions report={report} document={document} />;
-  return document?.approvedAt ? <ExportActions report={report} document={document} /> : null;
+  return document?.isExportable ? <ExportActions report={report} document={document} /> : null;
 }
 
 /** A report as staff see it: a preview in either language, and the actions that its status allows. */

@@ -103,6 +103,8 @@ export const incidentFormSchema = z
     reporterDetails: answersSchema,
     staffNames: z.array(z.string()),
     guardians: z.array(z.object({ id: idSchema, childId: idSchema, name: z.string(), phone: z.string().nullable() })),
+    /** Every active principal is a guardian of these children, so nobody can approve their restricted incidents. */
+    childIdsWithoutApprover: z.array(idSchema),
   })
   .meta({ id: 'IncidentForm' });
 export type IncidentForm = z.output<typeof incidentFormSchema>;

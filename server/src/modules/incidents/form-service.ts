@@ -5,6 +5,7 @@ import { getTranslator } from '../../i18n/translator.ts';
 import type { Language } from '../../lib/enums.ts';
 import { selectGuardianContacts } from '../guardians/queries.ts';
 import { selectStaff } from '../staff/queries.ts';
+import type { StaffMember } from '../staff/schemas.ts';
 import { getFieldOptions } from './answers.ts';
 import { BODY_FIGURE, BODY_REGIONS } from './body-map.ts';
 import { FIELD_MAXIMUMS, INCIDENT_SECTIONS } from './form.ts';
@@ -38,19 +39,25 @@ export async function getReporterDetails(
 ): Promise<IncidentForm['reporterDetails']> {
   return {
     centreName: user.school.name,
-    registrationNumber: (await findRegistrationNumber(database, user.schoolId)) ?? '',
+    registrationNumber: (await findRegistrationNumber(database, user)) ?? '',
     reporterName: user.name,
     role: user.role,
   };
 }
 
 /** Returns the user first, then the colleagues in their class, then the other staff. */
-async function listStaffNames({ database, clock }: Dependencies, user: CurrentUser): Promise<string[]> {
-  const names = (await selectStaff(database, user.schoolId, clock.getTime()))
-    .filter((member) => member.status === 'active')
+function listStaffNames(user: CurrentUser, staff: StaffMember[]): string[] {
+  const names = staff
     .toSorted((first, second) => Number(second.classId === user.classId) - Number(first.classId === user.classId))
     .map((member) => member.name);
   return [...new Set([user.name, ...names])];
+}
+
+function listChildIdsWithoutApprover(staff: StaffMember[], guardians: IncidentForm['guardians']): string[] {
+  const [firstChildIds = [], ...otherChildIds] = staff
+    .filter(({ role }) => role === 'principal')
+    .map((principal) => guardians.filter(({ id }) => id === principal.id).map(({ childId }) => childId));
+  return firstChildIds.filter((childId) => otherChildIds.every((childIds) => childIds.includes(childId)));
 }
 
 export async function getIncidentForm(
@@ -58,17 +65,19 @@ export async function getIncidentForm(
   user: CurrentUser,
   language: Language = user.language,
 ): Promise<IncidentForm> {
-  const [reporterDetails, staffNames, guardians] = await Promise.all([
+  const [reporterDetails, staff, guardians] = await Promise.all([
     getReporterDetails(dependencies, user),
-    listStaffNames(dependencies, user),
+    selectStaff(dependencies.database, user.schoolId, dependencies.clock.getTime()),
     selectGuardianContacts(dependencies.database, user.schoolId),
   ]);
+  const activeStaff = staff.filter(({ status }) => status === 'active');
   return {
     sections: TRANSLATED_SECTIONS[language],
     bodyFigure: BODY_FIGURE,
     bodyRegions: BODY_REGIONS[language],
     reporterDetails,
-    staffNames,
+    staffNames: listStaffNames(user, activeStaff),
     guardians,
+    childIdsWithoutApprover: listChildIdsWithoutApprover(activeStaff, guardians),
   };
 }

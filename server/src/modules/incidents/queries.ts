@@ -156,14 +156,14 @@ export function selectReportedIncidentDates(
 
 export const countUnsignedIncidents = prepareReportCount('count_unsigned_incidents', isUnsigned);
 
-/** Returns the registration number on the school's newest incident that has one. */
-export async function findRegistrationNumber(database: Database, schoolId: string): Promise<string | undefined> {
+/** Returns the registration number on the newest incident that has one and is visible to `user`. */
+export async function findRegistrationNumber(database: Database, user: UserRow): Promise<string | undefined> {
   const registrationNumber = extractAnswer('reporterDetails', 'registrationNumber');
   const [row] = await database
     .select({ registrationNumber })
     .from(incidents)
     .innerJoin(reports, eq(reports.id, incidents.id))
-    .where(and(eq(reports.schoolId, schoolId), hasReportType('incident'), ne(registrationNumber, '')))
+    .where(and(hasReportType('incident'), isReportVisibleTo(user), ne(registrationNumber, '')))
     .orderBy(desc(reports.sequenceNumber))
     .limit(1);
   return row?.registrationNumber;

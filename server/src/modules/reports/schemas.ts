@@ -42,7 +42,14 @@ export const reportSchema = z
   .meta({ id: 'Report' });
 
 export const reportDocumentSchema = reportSchema
-  .extend({ title: z.string(), fileName: z.string(), language: languageSchema, pageUrls: z.array(z.string()) })
+  .extend({
+    title: z.string(),
+    fileName: z.string(),
+    language: languageSchema,
+    pageUrls: z.array(z.string()),
+    /** Whether the app offers to print and share the PDF. */
+    isExportable: z.boolean(),
+  })
   .meta({ id: 'ReportDocument' });
 export type ReportDocument = z.output<typeof reportDocumentSchema>;
 

@@ -52,6 +52,8 @@ export async function getReportDocument(
     fileName: buildFileName(pdf.title, 'pdf'),
     language,
     pageUrls,
+    // Reporting suspected abuse to the authorities must not wait for an approval.
+    isExportable: report.approvedAt !== null || (report.isRestricted && report.status === 'submitted'),
   };
 }
 

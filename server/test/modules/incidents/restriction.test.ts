@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { listItems, readBody } from '../../support/api-client.ts';
 import { readPdfText } from '../../support/files.ts';
@@ -32,7 +32,7 @@ describe('with an unclassified draft, and a submitted and an approved restricted
       guardianTeacher: await createStaffGuardian(school, 'teacher'),
       guardianPrincipal: await createStaffGuardian(school, 'principal'),
     };
-    await startIncident(school);
+    await startIncident(school, { reporterDetails: { registrationNumber: 'C 1234' } });
     await createSubmittedIncident(school, SUSPECTED_ABUSE);
     const approvedId = await createFilledIncident(school, SUSPECTED_ABUSE);
     const { url } = await attachEvidence(school, approvedId);
@@ -76,10 +76,11 @@ describe('with an unclassified draft, and a submitted and an approved restricted
 
   it.each([
     ['/approval-queue', { incidents: [] }],
+    ['/incident-form', { reporterDetails: { registrationNumber: '' } }],
     ['/home/staff', { approvalCount: 0, care: { unsignedIncidentCount: 0 } }],
     ['/home/family', { children: [{ care: { incidentsToSign: [] } }] }],
     ['/incident-summaries/2027-03', { incidentCount: 0, incidents: [] }],
-  ])('%s counts none of them for a principal who is a guardian', async (path, expectedBody) => {
+  ])('%s reveals none of them to a principal who is a guardian', async (path, expectedBody) => {
     expect(await readBody(users.guardianPrincipal.get(path))).toMatchObject(expectedBody);
   });
 
@@ -110,4 +111,41 @@ it('keeps the correction of a restricted incident restricted', async () => {
   await publishIncident(school, id);
 
   expect(await listItems(school.parent, '/incidents')).toEqual([]);
+});
+
+it.each([
+  [true, 'restricted', SUSPECTED_ABUSE],
+  [false, 'unrestricted', {}],
+])('sets isExportable=%s for a submitted %s incident', async (isExportable, _description, sections) => {
+  const school = await createTestSchool();
+  const incidentId = await createSubmittedIncident(school, sections);
+
+  expect(await readBody(school.teacher.get(`/incidents/${incidentId}/document`))).toMatchObject({ isExportable });
+});
+
+describe('a child of the only principal', () => {
+  let school;
+  beforeEach(async () => {
+    school = await createTestSchool();
+    await createInvite(school.principal, { role: 'parent', email: school.principal.email, childIds: [school.childId] });
+  });
+
+  const listChildIdsWithoutApprover = async () =>
+    (await readBody(school.teacher.get('/incident-form'))).childIdsWithoutApprover;
+
+  it('has no approver', async () => {
+    expect(await listChildIdsWithoutApprover()).toEqual([school.childId]);
+  });
+
+  it('has an approver once another principal joins', async () => {
+    await createUser(school.principal, { role: 'principal' });
+
+    expect(await listChildIdsWithoutApprover()).toEqual([]);
+  });
+
+  it('has no approver if that principal is also a guardian', async () => {
+    await createStaffGuardian(school, 'principal');
+
+    expect(await listChildIdsWithoutApprover()).toEqual([school.childId]);
+  });
 });
