@@ -1,7 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
+import { useState } from 'react';
 
 import { getIncident, type StaffSignature } from '@/api/endpoints/incidents';
 import type { ChildSummary, IncidentChanges, IncidentForm } from '@/api/types';
@@ -18,13 +16,11 @@ import { enqueueUpload, enqueueWrite } from '@/outbox/outbox';
 import { showErrorToast } from '@/store/toast';
 
 import type { ScreenQuery } from './types';
+import { useAutosave } from './use-autosave';
 import { usePendingWrites, useUnsentEntries } from './use-outbox';
 import { useScreenQuery } from './use-screen-query';
 
 export type { IncidentDraft };
-
-const SAVE_DELAY_MS = 700;
-const MAX_SAVE_DELAY_MS = 5000;
 
 export interface IncidentEditor {
   /** Includes the changes that are not queued yet. */
@@ -81,7 +77,6 @@ export function useIncidentDraft(incidentId: string): ScreenQuery<IncidentDraft>
   return { ...query, data: incident && pendingWrites.reduce(applyIncidentWrite, incident) };
 }
 
-/** Queues changes when input pauses, when the app leaves the foreground, and when the editor closes. */
 export function useIncidentEditor(queuedIncident: IncidentDraft): IncidentEditor {
   const { id, childId, childName } = queuedIncident;
   const record = { recordId: id, label: childName };
@@ -93,14 +88,7 @@ export function useIncidentEditor(queuedIncident: IncidentDraft): IncidentEditor
     setUnsavedChanges(undefined);
   }
 
-  const scheduleSave = useDebouncedCallback(saveChanges, SAVE_DELAY_MS, { maxWait: MAX_SAVE_DELAY_MS });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', scheduleSave.flush);
-    return () => {
-      subscription.remove();
-      scheduleSave.flush();
-    };
-  }, [scheduleSave]);
+  const scheduleSave = useAutosave(saveChanges);
 
   function editIncident(changes: IncidentChanges): void {
     const mergedChanges = mergeIncidentChanges(unsavedChanges ?? {}, changes);
