@@ -1,7 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
 import { findButton, tapButton } from './actions';
 import { createTestSchool } from './api';
 
 const PHOTO_PATH = 'mobile/assets/images/icon.png';
+
+export const SECTIONS_BEFORE_INJURIES = {
+  timeAndLocation: { date: '2025-03-04', time: '10:00', location: 'playground' },
+  classification: { type: 'fall', severity: 'minor', isAbuseSuspected: false },
+  description: { account: 'Tripped on the step.' },
+};
+
+export const COMPLETE_SECTIONS = {
+  ...SECTIONS_BEFORE_INJURIES,
+  injuries: { hasNoInjury: true, hasHeadKnock: false, hasLostConsciousness: false },
+  supervision: { responsibleAdult: 'Pieter Marais', adultCount: 2, childCount: 18 },
+  witnesses: { witnessName: 'Anele Dlamini', role: 'principal', observation: 'saw_event' },
+  firstAid: { firstAidStatus: 'none_needed' },
+  guardianNotification: { guardianStatus: 'not_yet', delayReason: 'No answer' },
+};
+
+export async function createIncidentDraft({ teacher, childId }, sections) {
+  return `/incidents/${(await teacher.post('/incidents', { clientId: randomUUID(), childId, sections })).id}`;
+}
 
 export async function createBabySchool() {
   const school = await createTestSchool();
@@ -19,10 +40,10 @@ export async function drawSignature(page) {
   await page.mouse.up();
 }
 
-export async function addSignature(page, buttonName) {
+export async function addSignature(page, buttonName, saveLabel = 'Save signature') {
   await tapButton(page, buttonName);
   await drawSignature(page);
-  await tapButton(page, 'Save signature');
+  await tapButton(page, saveLabel);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 

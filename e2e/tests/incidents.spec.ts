@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
 import {
   chooseOption,
+  confirmDialog,
   disconnectApi,
   fillFields,
   findButton,
@@ -14,29 +13,17 @@ import {
   tapTab,
 } from '../support/actions';
 import { createTestSchool } from '../support/api';
-import { addSignature, choosePhoto, tapBodyMap } from '../support/care';
+import {
+  addSignature,
+  choosePhoto,
+  COMPLETE_SECTIONS,
+  createIncidentDraft,
+  SECTIONS_BEFORE_INJURIES,
+  tapBodyMap,
+} from '../support/care';
 import { test } from '../support/fixtures';
 
 const RIGHT_KNEE = { x: 0.4, y: 0.74 };
-
-const SECTIONS_BEFORE_INJURIES = {
-  timeAndLocation: { date: '2025-03-04', time: '10:00', location: 'playground' },
-  classification: { type: 'fall', severity: 'minor', isAbuseSuspected: false },
-  description: { account: 'Tripped on the step.' },
-};
-
-const COMPLETE_SECTIONS = {
-  ...SECTIONS_BEFORE_INJURIES,
-  injuries: { hasNoInjury: true, hasHeadKnock: false, hasLostConsciousness: false },
-  supervision: { responsibleAdult: 'Pieter Marais', adultCount: 2, childCount: 18 },
-  witnesses: { witnessName: 'Anele Dlamini', role: 'principal', observation: 'saw_event' },
-  firstAid: { firstAidStatus: 'none_needed' },
-  guardianNotification: { guardianStatus: 'not_yet', delayReason: 'No answer' },
-};
-
-async function createDraft({ teacher, childId }, sections) {
-  return `/incidents/${(await teacher.post('/incidents', { clientId: randomUUID(), childId, sections })).id}`;
-}
 
 async function startIncident(page) {
   await tapTab(page, 'New');
@@ -105,7 +92,7 @@ test('acceptance 7: without the witness signature, submit is blocked and the sec
   openApp,
 }) => {
   const school = await createTestSchool();
-  const path = await createDraft(school, COMPLETE_SECTIONS);
+  const path = await createIncidentDraft(school, COMPLETE_SECTIONS);
   const page = await openApp(school.teacher, path);
   await addSignature(page, 'Sign as teacher');
 
@@ -122,7 +109,7 @@ test('acceptance 7: without the witness signature, submit is blocked and the sec
 
 test('a blocked submit opens the first missing section', async ({ openApp }) => {
   const school = await createTestSchool();
-  const page = await openApp(school.teacher, await createDraft(school, { ...COMPLETE_SECTIONS, firstAid: {} }));
+  const page = await openApp(school.teacher, await createIncidentDraft(school, { ...COMPLETE_SECTIONS, firstAid: {} }));
   await tapButton(page, 'All sections');
   await tapButton(page, '15. Signatures');
 
@@ -137,7 +124,10 @@ test('a blocked submit opens the first missing section', async ({ openApp }) => 
 
 test('Next points out an unanswered question that is out of view', async ({ openApp }) => {
   const school = await createTestSchool();
-  const path = await createDraft(school, { ...COMPLETE_SECTIONS, classification: { type: 'fall', severity: 'minor' } });
+  const path = await createIncidentDraft(school, {
+    ...COMPLETE_SECTIONS,
+    classification: { type: 'fall', severity: 'minor' },
+  });
   const page = await openApp(school.teacher, path, { viewport: { width: 360, height: 640 } });
 
   await tapButton(page, 'Next');
@@ -165,9 +155,24 @@ test('a draft started without a signal survives a restart and is sent on reconne
     .toMatchObject([{ location: 'playground' }]);
 });
 
+test('a draft started without a signal can be deleted without one', async ({ openApp }) => {
+  const { teacher, childId } = await createTestSchool();
+  const page = await openApp(teacher, `/children/${childId}?tab=incidents`);
+  await findButton(page, 'No incidents').waitFor();
+  await disconnectApi(page);
+  await tapButton(page, 'New');
+
+  await tapButton(page, 'All sections');
+  await tapButton(page, 'Delete draft');
+  await confirmDialog(page, 'Delete draft');
+
+  await expect(findButton(page, 'No incidents')).toBeVisible();
+  await expect(findText(page, 'saved on this phone')).toBeHidden();
+});
+
 test('a body-map point lands on the same body part on a small phone and on a tablet', async ({ openApp }) => {
   const school = await createTestSchool();
-  const path = await createDraft(school, SECTIONS_BEFORE_INJURIES);
+  const path = await createIncidentDraft(school, SECTIONS_BEFORE_INJURIES);
   const page = await openApp(school.teacher, path, { viewport: { width: 360, height: 740 } });
   await tapBodyMap(page, 'Front of the body', RIGHT_KNEE);
   await tapButton(page.getByRole('dialog'), 'Save');
@@ -192,7 +197,7 @@ test('suspected abuse replaces the offer to phone a guardian with the Form 22 du
   await school.parent.patch('/me', { phone: '082 123 4567' });
   const page = await openApp(
     school.teacher,
-    await createDraft(school, { ...SECTIONS_BEFORE_INJURIES, classification: { isAbuseSuspected: false } }),
+    await createIncidentDraft(school, { ...SECTIONS_BEFORE_INJURIES, classification: { isAbuseSuspected: false } }),
   );
   await expect(findButton(page, 'Phone Marli Botha')).toBeVisible();
 

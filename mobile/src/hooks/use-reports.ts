@@ -16,6 +16,7 @@ import { discardRecordWrites, flushRecordWrites } from '@/outbox/outbox';
 
 import type { Mutation, ScreenQuery } from './types';
 import { type ExportDestination, useExportFile } from './use-export-file';
+import { useUnsentEntries } from './use-outbox';
 import { useScreenQuery } from './use-screen-query';
 
 export type { ReportReference };
@@ -54,9 +55,13 @@ export function useReviseReport(report: ReportReference): Mutation<void, Transit
   return useMutation({ mutationFn: () => reviseReport(report) });
 }
 
+/** A draft whose creation is still in the outbox is discarded without a request. */
 export function useDiscardReport(report: ReportReference): Mutation {
+  const isUnsent = useUnsentEntries().some(({ clientId }) => clientId === report.reportId);
   return useMutation({
-    mutationFn: () => discardReport(report),
+    mutationFn: async () => {
+      if (!isUnsent) await discardReport(report);
+    },
     onSuccess: () => discardRecordWrites(report.reportId),
   });
 }

@@ -7,11 +7,9 @@ import { useTranslation } from 'react-i18next';
 import type { Assessment } from '@/api/types';
 import { MenuButton } from '@/components/menu-button';
 import { Header } from '@/components/screen/header';
-import { useDiscardReport } from '@/hooks/use-reports';
-import { navigateBack } from '@/lib/navigation';
 import { joinDetails } from '@/lib/text';
-import { requestConfirmation } from '@/store/confirmation';
-import { showErrorToast } from '@/store/toast';
+
+import { useDraftDeletion } from '../reports/use-draft-deletion';
 
 export function EditorHeader({
   assessment: { id, childName, templateName, term, allowedActions },
@@ -19,18 +17,7 @@ export function EditorHeader({
   assessment: Assessment;
 }): ReactNode {
   const { t } = useTranslation();
-  const discardReport = useDiscardReport({ reportType: 'assessments', reportId: id });
-
-  function confirmDeletion(): void {
-    requestConfirmation({
-      title: t('reports.deleteDraftTitle'),
-      message: t('reports.deleteDraftMessage'),
-      confirmLabel: t('reports.deleteDraft'),
-      isDestructive: true,
-      onConfirm: () => discardReport.mutate(undefined, { onSuccess: navigateBack, onError: showErrorToast }),
-    });
-  }
-
+  const { confirmDeletion } = useDraftDeletion({ reportType: 'assessments', reportId: id });
   const menu = (
     <MenuButton
       title={templateName}

@@ -3,26 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { type ReportReference, useDiscardReport } from '@/hooks/use-reports';
-import { navigateBack } from '@/lib/navigation';
-import { requestConfirmation } from '@/store/confirmation';
-import { showErrorToast } from '@/store/toast';
+import type { ReportReference } from '@/hooks/use-reports';
 
-/** Deletes the draft after a confirmation, and leaves its editor. */
+import { useDraftDeletion } from './use-draft-deletion';
+
 export function DiscardDraftButton({ report }: { report: ReportReference }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending } = useDiscardReport(report);
-  const label = t('reports.deleteDraft');
-
-  function confirmDeletion(): void {
-    requestConfirmation({
-      title: t('reports.deleteDraftTitle'),
-      message: t('reports.deleteDraftMessage'),
-      confirmLabel: label,
-      isDestructive: true,
-      onConfirm: () => mutate(undefined, { onSuccess: navigateBack, onError: showErrorToast }),
-    });
-  }
-
-  return <Button variant="dangerTonal" icon={Trash} label={label} isLoading={isPending} onPress={confirmDeletion} />;
+  const { confirmDeletion, isDeleting } = useDraftDeletion(report);
+  return (
+    <Button
+      variant="dangerTonal"
+      icon={Trash}
+      label={t('reports.deleteDraft')}
+      isLoading={isDeleting}
+      onPress={confirmDeletion}
+    />
+  );
 }
