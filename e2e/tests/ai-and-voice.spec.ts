@@ -61,6 +61,19 @@ test('a failed AI request asks for a retry and keeps the teacher’s text', asyn
   await expect(findField(page, 'Comment in English')).toHaveValue('My own words.');
 });
 
+test('sending asks about an AI draft that was left in another area', async ({ openApp }) => {
+  const school = await createTestSchool();
+  const page = await openApp(school.teacher, await createRatedAssessment(school));
+  await tapButton(page, 'Write with AI');
+  await findField(page, 'AI draft').waitFor();
+  await tapButton(page, 'Next: Patterns');
+
+  await tapButton(page, 'Send for approval');
+  await confirmDialog(page, 'Send without it');
+
+  await expect(page).toHaveURL(/home$/);
+});
+
 test('Standard has no AI button', async ({ openApp }) => {
   const school = await createTestSchool();
   await school.principal.patch('/school', { plan: 'standard' });

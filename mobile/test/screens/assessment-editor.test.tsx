@@ -12,8 +12,10 @@ import { renderWithProviders } from '../support/render';
 jest.mock('expo-router', () => ({
   useLocalSearchParams: () => ({ assessmentId: 'report' }),
   useIsFocused: () => true,
+  useNavigation: jest.fn(),
   useRoute: () => ({ name: 'assessment' }),
 }));
+jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
 // Without a layout, the list would render no row. This one renders all 300.
 jest.mock('@shopify/flash-list', () => {

@@ -1,13 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GeneratedText } from '@/api/types';
 import { Button } from '@/components/button';
 import { ErrorBanner } from '@/components/form/error-banner';
+import { FieldFrame, type FieldFrameProps } from '@/components/form/field-frame';
 import { Input } from '@/components/form/input';
 import { Columns } from '@/components/layout';
 import { Tag } from '@/components/tag';
@@ -16,8 +17,11 @@ import { useAiFeatures } from '@/hooks/use-ai';
 import { appendParagraph } from '@/lib/text';
 import { radii, spacing, tones } from '@/theme';
 
-interface AiDraftProps {
+interface AiDraftProps extends Pick<FieldFrameProps, 'errorMessage' | 'fieldRef'> {
   generateText: Mutation<undefined, GeneratedText>;
+  /** Null while no draft is under review. */
+  draftText: string | null;
+  onChangeDraft: (draftText: string | null) => void;
   /** The text of the field that the draft is for. */
   currentText: string;
   maxLength: number;
@@ -26,32 +30,44 @@ interface AiDraftProps {
   otherButton?: ReactNode;
 }
 
-/** Asks for a draft and holds it for review. The field's own text changes only when the teacher accepts the draft. */
-export function AiDraft({ generateText, currentText, maxLength, onAccept, otherButton }: AiDraftProps): ReactNode {
+/** Asks for a draft and shows it for review. The field's own text changes only when the teacher accepts the draft. */
+export function AiDraft({
+  generateText,
+  draftText,
+  onChangeDraft,
+  currentText,
+  maxLength,
+  onAccept,
+  otherButton,
+  errorMessage,
+  fieldRef,
+}: AiDraftProps): ReactNode {
   const { t } = useTranslation();
   const { canGenerate } = useAiFeatures();
-  const [draftText, setDraftText] = useState<string>();
   const hasText = currentText.trim() !== '';
   const combinedText = appendParagraph(currentText, draftText ?? '');
 
   function acceptText(text: string): void {
     onAccept(text);
-    setDraftText(undefined);
+    onChangeDraft(null);
   }
 
-  if (!canGenerate) return otherButton;
+  if (!canGenerate && draftText === null) return otherButton;
   return (
     <>
-      {draftText !== undefined && (
+      {draftText !== null && (
         <View style={styles.draft}>
           <Tag tone="accent" icon={Sparkles} label={t('ai.pleaseReview')} />
-          <Input
-            aria-label={t('ai.draft')}
-            multiline
-            maxLength={maxLength}
-            value={draftText}
-            onChangeText={setDraftText}
-          />
+          <FieldFrame label={t('ai.editHint')} errorMessage={errorMessage} fieldRef={fieldRef}>
+            <Input
+              aria-label={t('ai.draft')}
+              multiline
+              maxLength={maxLength}
+              value={draftText}
+              isInvalid={errorMessage !== undefined}
+              onChangeText={onChangeDraft}
+            />
+          </FieldFrame>
           <Button
             variant="secondary"
             icon={Check}
@@ -63,7 +79,7 @@ export function AiDraft({ generateText, currentText, maxLength, onAccept, otherB
             {hasText && combinedText.length <= maxLength && (
               <Button variant="link" icon={Plus} label={t('ai.addToText')} onPress={() => acceptText(combinedText)} />
             )}
-            <Button variant="link" label={t('common.discard')} onPress={() => setDraftText(undefined)} />
+            <Button variant="link" label={t('common.discard')} onPress={() => onChangeDraft(null)} />
           </Columns>
         </View>
       )}
@@ -73,9 +89,9 @@ export function AiDraft({ generateText, currentText, maxLength, onAccept, otherB
         <Button
           variant="tonal"
           icon={Sparkles}
-          label={t(draftText === undefined ? 'ai.write' : 'ai.writeAgain')}
+          label={t(draftText === null ? 'ai.write' : 'ai.writeAgain')}
           isLoading={generateText.isPending}
-          onPress={() => generateText.mutate(undefined, { onSuccess: ({ text }) => setDraftText(text) })}
+          onPress={() => generateText.mutate(undefined, { onSuccess: ({ text }) => onChangeDraft(text) })}
         />
       </Columns>
     </>

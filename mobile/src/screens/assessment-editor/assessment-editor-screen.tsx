@@ -25,6 +25,7 @@ import { RateRestCard } from './rate-rest-card';
 import { SkillRow } from './skill-row';
 import { SubmitFooter } from './submit-footer';
 import { useCommentAutosave } from './use-comment-autosave';
+import { useCommentDrafts } from './use-comment-drafts';
 
 function AssessmentEditor({
   assessment,
@@ -37,6 +38,7 @@ function AssessmentEditor({
   const { id, childId, childName, term, areas, redFlags, allowedActions } = assessment;
   const editAssessment = useEditAssessment(id, childName);
   const autosave = useCommentAutosave(assessment);
+  const commentDrafts = useCommentDrafts();
   const [areaIndex, setAreaIndex] = useState(() =>
     Math.max(
       0,
@@ -73,7 +75,11 @@ function AssessmentEditor({
           />
         </>
       }
-      footer={allowedActions.includes('submit') && <SubmitFooter assessmentId={id} onBeforeSubmit={autosave.saveNow} />}
+      footer={
+        allowedActions.includes('submit') && (
+          <SubmitFooter assessmentId={id} drafts={commentDrafts} onBeforeSubmit={autosave.saveNow} />
+        )
+      }
     >
       <ListBody
         key={areaIndex}
@@ -118,7 +124,12 @@ function AssessmentEditor({
                 onPress={() => selectArea(areaIndex + 1)}
               />
             )}
-            <CommentCard assessment={assessment} autosave={autosave} onRecord={() => setObservationMode('spoken')} />
+            <CommentCard
+              assessment={assessment}
+              autosave={autosave}
+              drafts={commentDrafts}
+              onRecord={() => setObservationMode('spoken')}
+            />
             <SectionHeading
               title={t('observations.ofTerm', { term })}
               action={{ label: t('common.new'), onPress: () => setObservationMode('typed') }}

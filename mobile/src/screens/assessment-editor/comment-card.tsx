@@ -12,18 +12,21 @@ import { useGenerateComment } from '@/hooks/use-ai';
 import { AiDraft } from '../ai/ai-draft';
 import { RecordButton } from '../observations/recorder-panel';
 import { COMMENT_FIELDS, type CommentAutosave } from './use-comment-autosave';
+import type { CommentDrafts } from './use-comment-drafts';
 
 const MAX_COMMENT_LENGTH = 4000;
 
 interface CommentCardProps {
   assessment: Assessment;
   autosave: CommentAutosave;
+  drafts: CommentDrafts;
   onRecord?: () => void;
 }
 
 function CommentInput({
   assessment,
   autosave,
+  drafts,
   language,
   onRecord,
 }: CommentCardProps & { language: Language }): ReactNode {
@@ -46,6 +49,8 @@ function CommentInput({
   }
 
   function acceptDraft(text: string): void {
+    // The other language's input keeps its focus, and can have a scheduled save.
+    autosave.saveNow();
     autosave.scheduleSave(language, text);
     commitText();
   }
@@ -66,6 +71,8 @@ function CommentInput({
       {isEditable && (
         <AiDraft
           generateText={generateComment}
+          draftText={drafts.texts[language]}
+          onChangeDraft={(text) => drafts.setText(language, text)}
           currentText={commentText}
           maxLength={MAX_COMMENT_LENGTH}
           onAccept={acceptDraft}
@@ -76,20 +83,16 @@ function CommentInput({
   );
 }
 
-export function CommentCard({ assessment, autosave, onRecord }: CommentCardProps): ReactNode {
+export function CommentCard({ onRecord, ...inputProps }: CommentCardProps): ReactNode {
   const { t } = useTranslation();
+  const { assessment } = inputProps;
   const otherLanguage = assessment.outputLanguage === 'en' ? 'af' : 'en';
   const isReadByGuardian = assessment.guardianLanguages.includes(otherLanguage);
   // Fixed at mount, so that the input does not vanish when its text is deleted.
   const [hadOtherComment] = useState(assessment[COMMENT_FIELDS[otherLanguage]] !== '');
   return (
     <Card>
-      <CommentInput
-        assessment={assessment}
-        autosave={autosave}
-        language={assessment.outputLanguage}
-        onRecord={onRecord}
-      />
+      <CommentInput {...inputProps} language={assessment.outputLanguage} onRecord={onRecord} />
       {isReadByGuardian && (
         <Banner
           tone="accent"
@@ -97,9 +100,7 @@ export function CommentCard({ assessment, autosave, onRecord }: CommentCardProps
           message={t('assessments.guardianReads', { language: t(`common.languages.${otherLanguage}`) })}
         />
       )}
-      {(isReadByGuardian || hadOtherComment) && (
-        <CommentInput assessment={assessment} autosave={autosave} language={otherLanguage} />
-      )}
+      {(isReadByGuardian || hadOtherComment) && <CommentInput {...inputProps} language={otherLanguage} />}
     </Card>
   );
 }

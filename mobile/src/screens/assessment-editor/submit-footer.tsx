@@ -9,13 +9,15 @@ import { navigateBack } from '@/lib/navigation';
 import { requestConfirmation } from '@/store/confirmation';
 import { showErrorToast, showToast } from '@/store/toast';
 
-export function SubmitFooter({
-  assessmentId,
-  onBeforeSubmit,
-}: {
+import type { CommentDrafts } from './use-comment-drafts';
+
+interface SubmitFooterProps {
   assessmentId: string;
+  drafts: CommentDrafts;
   onBeforeSubmit: () => void;
-}): ReactNode {
+}
+
+export function SubmitFooter({ assessmentId, drafts, onBeforeSubmit }: SubmitFooterProps): ReactNode {
   const { t } = useTranslation();
   const submitReport = useSubmitReport({ reportType: 'assessments', reportId: assessmentId });
 
@@ -44,11 +46,27 @@ export function SubmitFooter({
   }
 
   function submitAssessment(): void {
+    drafts.discardDrafts();
     onBeforeSubmit();
     submitReport.mutate({}, { onSuccess: handleSubmitted, onError: handleError });
   }
 
+  function confirmUnusedDraft(): void {
+    requestConfirmation({
+      title: t('ai.unusedTitle'),
+      message: t('ai.unusedMessage'),
+      confirmLabel: t('ai.sendWithout'),
+      cancelLabel: t('common.keepEditing'),
+      onConfirm: submitAssessment,
+    });
+  }
+
   return (
-    <Button icon={Send} label={t('reports.submit')} isLoading={submitReport.isPending} onPress={submitAssessment} />
+    <Button
+      icon={Send}
+      label={t('reports.submit')}
+      isLoading={submitReport.isPending}
+      onPress={drafts.hasDraft ? confirmUnusedDraft : submitAssessment}
+    />
   );
 }

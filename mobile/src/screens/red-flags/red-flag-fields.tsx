@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { Fragment, type ReactNode } from 'react';
-import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { useController, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { RedFlag, SuggestionRequest, WritingLanguages } from '@/api/types';
@@ -12,12 +12,19 @@ import { Text } from '@/components/text';
 import { useGenerateSuggestion } from '@/hooks/use-ai';
 
 import { AiDraft } from '../ai/ai-draft';
+import type { AiDraftTexts } from '../ai/draft-texts';
 import { RED_FLAG_APPEARANCES, RED_FLAG_STATUSES } from './red-flag-statuses';
 
 const MAX_TEXT_LENGTH = 2000;
 const SUGGESTION_FIELDS = { en: 'parentSuggestionEn', af: 'parentSuggestionAf' } as const;
 
-export type RedFlagValues = Pick<RedFlag, 'description' | 'parentSuggestionEn' | 'parentSuggestionAf' | 'status'>;
+export interface RedFlagValues extends Pick<
+  RedFlag,
+  'description' | 'parentSuggestionEn' | 'parentSuggestionAf' | 'status'
+> {
+  /** Form values, so that a draft under review blocks saving and counts as an unsaved change. */
+  aiDrafts: AiDraftTexts;
+}
 
 interface RedFlagFieldsProps {
   form: UseFormReturn<RedFlagValues>;
@@ -32,12 +39,25 @@ function SuggestionDraft({
   form: UseFormReturn<RedFlagValues>;
   request: Required<SuggestionRequest>;
 }): ReactNode {
+  const { t } = useTranslation();
   const name = SUGGESTION_FIELDS[request.language];
   const generateSuggestion = useGenerateSuggestion(request);
   const currentText = useWatch({ control: form.control, name });
+  const {
+    field: { value: draftText, onChange: changeDraft, ref: fieldRef },
+    fieldState,
+  } = useController({
+    control: form.control,
+    name: `aiDrafts.${request.language}`,
+    rules: { validate: (text) => text === null },
+  });
   return (
     <AiDraft
       generateText={generateSuggestion}
+      draftText={draftText}
+      onChangeDraft={changeDraft}
+      errorMessage={fieldState.invalid ? t('ai.decideFirst') : undefined}
+      fieldRef={fieldRef}
       currentText={currentText}
       maxLength={MAX_TEXT_LENGTH}
       onAccept={(text) => form.setValue(name, text, { shouldDirty: true })}

@@ -18,8 +18,15 @@ import { navigateBack } from '@/lib/navigation';
 import { requestConfirmation } from '@/store/confirmation';
 import { showErrorToast } from '@/store/toast';
 
+import { NO_AI_DRAFTS } from '../ai/draft-texts';
 import { ChooseChildScreen } from '../children/choose-child-screen';
 import { RedFlagFields, type RedFlagValues } from './red-flag-fields';
+
+type StoredValues = Omit<RedFlagValues, 'aiDrafts'>;
+
+function pickStoredValues({ description, parentSuggestionEn, parentSuggestionAf, status }: StoredValues): StoredValues {
+  return { description, parentSuggestionEn, parentSuggestionAf, status };
+}
 
 function NewRedFlagForm(subject: { childId: string; skillId?: string; skillText?: string }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +34,13 @@ function NewRedFlagForm(subject: { childId: string; skillId?: string; skillText?
   const query = combineQueries(useChild(childId), useWritingLanguages(childId));
   const createRedFlag = useCreateRedFlag();
   const form = useForm<RedFlagValues>({
-    defaultValues: { description: '', parentSuggestionEn: '', parentSuggestionAf: '', status: 'open' },
+    defaultValues: {
+      description: '',
+      parentSuggestionEn: '',
+      parentSuggestionAf: '',
+      status: 'open',
+      aiDrafts: NO_AI_DRAFTS,
+    },
   });
   return (
     <QueryScreen query={query} title={t('redFlags.new')} skeleton="form">
@@ -36,7 +49,9 @@ function NewRedFlagForm(subject: { childId: string; skillId?: string; skillText?
           form={form}
           title={formatFullName(child)}
           subtitle={t('redFlags.new')}
-          onSubmit={(values) => createRedFlag.mutateAsync({ ...values, childId, skillId }).then(navigateBack)}
+          onSubmit={(values) =>
+            createRedFlag.mutateAsync({ ...pickStoredValues(values), childId, skillId }).then(navigateBack)
+          }
         >
           <RedFlagFields form={form} subject={subject} languages={languages} />
         </FormScreen>
@@ -58,16 +73,19 @@ export function NewRedFlagScreen(): ReactNode {
 
 function EditRedFlagForm({ redFlag }: { redFlag: RedFlag }): ReactNode {
   const { t } = useTranslation();
-  const { id, childId, childName, authorName, description, parentSuggestionEn, parentSuggestionAf, status } = redFlag;
+  const { id, childId, childName, authorName } = redFlag;
   const languagesQuery = useWritingLanguages(childId);
   const updateRedFlag = useUpdateRedFlag(id);
   const deleteRedFlag = useDeleteRedFlag(id);
-  const savedValues = { description, parentSuggestionEn, parentSuggestionAf, status };
+  const savedValues = pickStoredValues(redFlag);
   // The form opens on cached values, and takes a colleague's later edits for the fields that this user has not changed.
-  const form = useForm<RedFlagValues>({ values: savedValues, resetOptions: { keepDirtyValues: true } });
+  const form = useForm<RedFlagValues>({
+    values: { ...savedValues, aiDrafts: NO_AI_DRAFTS },
+    resetOptions: { keepDirtyValues: true },
+  });
 
   async function saveChanges(values: RedFlagValues): Promise<void> {
-    const changes = pickChangedValues(values, savedValues);
+    const changes = pickChangedValues(pickStoredValues(values), savedValues);
     if (changes) await updateRedFlag.mutateAsync(changes);
     navigateBack();
   }
