@@ -39,13 +39,14 @@ export function useRecordingPlayback(source: RecordingSource): {
       }
       player.play();
     },
-    onError: showErrorToast,
     meta: { skipsInvalidation: true },
   });
 
   return {
     status,
     isLoading: startPlayback.isPending,
-    togglePlayback: () => (status.playing ? player.pause() : startPlayback.mutate()),
+    // A callback of `mutate` is skipped after unmount, when the released player rejects the finished download.
+    togglePlayback: () =>
+      status.playing ? player.pause() : startPlayback.mutate(undefined, { onError: showErrorToast }),
   };
 }

@@ -6,7 +6,7 @@ import {
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { LocalFile } from '@/device/device-services';
 import { useDeviceServices } from '@/device/environment';
@@ -37,11 +37,20 @@ export interface VoiceRecorder {
 /** The recorded file is deleted when it is discarded or the component unmounts, unless it was moved before. */
 export function useVoiceRecorder(): VoiceRecorder {
   const { cachedFiles } = useDeviceServices();
-  const audioRecorder = useAudioRecorder(SPEECH_OPTIONS);
   const [phase, setPhase] = useState<RecorderPhase>({ name: 'idle' });
+  // An encoding error, and on Android a failed `stop`, arrive only as a status with `hasError`.
+  const audioRecorder = useAudioRecorder(SPEECH_OPTIONS, ({ hasError }) => {
+    if (hasError) setPhase({ name: 'failed' });
+  });
+  const stopResultRef = useRef<Promise<LocalFile | undefined>>(undefined);
   const [fileUri, setFileUri] = useState<string | null>(null);
 
   useEffect(() => (fileUri ? () => cachedFiles.deleteFile(fileUri) : undefined), [fileUri, cachedFiles]);
+
+  // Android refuses to prepare a recorder that is still prepared, so a retry needs a stopped one.
+  useEffect(() => {
+    if (phase.name === 'failed' && audioRecorder.getStatus().canRecord) audioRecorder.stop().catch(console.warn);
+  }, [phase.name, audioRecorder]);
 
   /** For example, a phone call holds the microphone. */
   function handleFailure(): undefined {
@@ -70,12 +79,13 @@ export function useVoiceRecorder(): VoiceRecorder {
     if (!uri) throw new Error('The recorder stopped with uri=null');
     const file = { uri, mimeType: 'audio/mp4' };
     setFileUri(uri);
-    setPhase({ name: 'recorded', file });
+    setPhase((currentPhase) => (currentPhase.name === 'failed' ? currentPhase : { name: 'recorded', file }));
     return file;
   }
 
   async function finishRecording(): Promise<LocalFile | undefined> {
-    if (phase.name === 'recording') return closeMicrophone().catch(handleFailure);
+    if (phase.name === 'recording') stopResultRef.current = closeMicrophone().catch(handleFailure);
+    if (phase.name === 'recording' || phase.name === 'stopping') return stopResultRef.current;
     return phase.name === 'recorded' ? phase.file : undefined;
   }
 

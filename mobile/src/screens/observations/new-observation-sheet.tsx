@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAiFeatures } from '@/hooks/use-ai';
 import { useAddObservation } from '@/hooks/use-observations';
+import { useTextBackup } from '@/hooks/use-text-backup';
 import { useVoiceRecorder } from '@/hooks/use-voice-recorder';
 import { showToast } from '@/store/toast';
 
@@ -30,6 +31,11 @@ export function NewObservationSheet({ childId, childName, mode, onClose }: NewOb
   const form = useForm<ObservationValues>({ defaultValues: { text: '', hasRecording: false } });
   const { phase } = recorder;
   const hasRecording = ['recording', 'stopping', 'recorded'].includes(phase.name);
+  useTextBackup(
+    `observation/${childId}`,
+    () => form.getValues('text'),
+    (text) => form.setValue('text', text, { shouldDirty: true }),
+  );
 
   const handleMount = useEffectEvent(() => {
     if (mode === 'spoken') recorder.startRecording();
