@@ -5,6 +5,7 @@ import {
   confirmDialog,
   disconnectApi,
   fillFields,
+  findButton,
   findText,
   reconnectApi,
   restartApp,
@@ -74,6 +75,19 @@ test('a comment in one language is submitted after a confirmation', async ({ ope
   await expect
     .poll(() => school.teacher.get(path))
     .toMatchObject({ status: 'submitted', commentEn: 'Carli counts well.' });
+});
+
+test('approving a report that was approved meanwhile shows its current actions', async ({ openApp }) => {
+  const school = await createTestSchool();
+  const path = await createRatedAssessment(school);
+  await school.teacher.post(`${path}/submit`);
+  const page = await openApp(school.principal, `/reports${path}`);
+  await findButton(page, 'Approve').waitFor();
+  await school.principal.post(`${path}/approve`);
+
+  await tapButton(page, 'Approve');
+
+  await expect(findButton(page, 'Share PDF')).toBeVisible();
 });
 
 test('a correction opens a new version in the editor', async ({ openApp }) => {

@@ -3,6 +3,9 @@ import type { BabyEntry, BabyEntryResult, BabyReport, BabyReportSummary, BatchRe
 
 type WriteTarget = operations['deleteBabyEntry']['parameters']['query'];
 
+/** The server renders two PDFs per report, so a larger batch could exceed the request timeout. */
+const APPROVAL_BATCH_SIZE = 20;
+
 export function listPublishedBabyReports(childId: string, cursor?: string): Promise<Page<BabyReportSummary>> {
   return sendRequest('get', '/baby-reports', { query: { childId, cursor, version: 'published' } });
 }
@@ -34,6 +37,13 @@ export function submitBabyReports(reportIds: string[]): Promise<BatchResult> {
   return sendRequest('post', '/baby-reports/submit', { body: { reportIds } });
 }
 
-export function approveBabyReports(reportIds: string[]): Promise<BatchResult> {
-  return sendRequest('post', '/baby-reports/approve', { body: { reportIds } });
+export async function approveBabyReports(reportIds: string[]): Promise<BatchResult> {
+  const result: BatchResult = { completedIds: [], skippedIds: [] };
+  for (let index = 0; index < reportIds.length; index += APPROVAL_BATCH_SIZE) {
+    const body = { reportIds: reportIds.slice(index, index + APPROVAL_BATCH_SIZE) };
+    const { completedIds, skippedIds } = await sendRequest('post', '/baby-reports/approve', { body });
+    result.completedIds.push(...completedIds);
+    result.skippedIds.push(...skippedIds);
+  }
+  return result;
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/request-error';
 import type { ReportDocument } from '@/api/types';
 import { Button } from '@/components/button';
 import { ErrorBanner } from '@/components/form/error-banner';
@@ -11,9 +12,12 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-field';
 import { Columns } from '@/components/layout';
 import { type ReportReference, useApproveReport, useReturnReport } from '@/hooks/use-reports';
+import { refetchActiveQueries } from '@/hooks/use-screen-query';
 import { getFirstName } from '@/lib/names';
 import { navigateBack } from '@/lib/navigation';
-import { showToast } from '@/store/toast';
+import { showErrorToast, showToast } from '@/store/toast';
+
+const MAX_REASON_LENGTH = 1000;
 
 interface ApprovalActionsProps {
   report: ReportReference;
@@ -40,7 +44,14 @@ function ReturnSheet({ report, document, onClose }: ApprovalActionsProps & { onC
       onSubmit={sendReason}
       onClose={onClose}
     >
-      <TextField form={form} name="reason" label={t('reports.returnReason')} hint={t('reports.returnHint')} multiline />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('reports.returnReason')}
+        hint={t('reports.returnHint')}
+        maxLength={MAX_REASON_LENGTH}
+        multiline
+      />
     </FormSheet>
   );
 }
@@ -53,6 +64,13 @@ export function ApprovalActions({ report, document }: ApprovalActionsProps): Rea
   function handleApproved(): void {
     showToast(t('reports.approvedToast'));
     navigateBack();
+  }
+
+  /** After another user's transition, the refetched report removes these actions and their error banner. */
+  function handleError(error: Error): void {
+    if (!hasErrorCode(error, 'INVALID_TRANSITION')) return;
+    showErrorToast(error);
+    void refetchActiveQueries();
   }
 
   return (
@@ -70,7 +88,7 @@ export function ApprovalActions({ report, document }: ApprovalActionsProps): Rea
           icon={Check}
           label={t('reports.approve')}
           isLoading={approveReport.isPending}
-          onPress={() => approveReport.mutate(undefined, { onSuccess: handleApproved })}
+          onPress={() => approveReport.mutate(undefined, { onSuccess: handleApproved, onError: handleError })}
         />
       </Columns>
       {isReturning && <ReturnSheet report={report} document={document} onClose={() => setIsReturning(false)} />}
