@@ -6,6 +6,6 @@ export const assessments = {
   inOtherLanguage: '{{heading}} (in Afrikaans)',
   suggestions: 'Ideas to try at home',
   generalSuggestion: 'From the teacher',
-  achievedCount: '{{achievedCount}} of {{skillCount}}',
+  achievedCount: '{{achievedCount}} of {{skillCount}} achieved',
   ratings: { achieved: 'Achieved', emerging: 'Emerging', not_yet: 'Not yet', not_observed: 'Not observed' },
 };

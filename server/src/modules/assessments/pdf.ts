@@ -31,6 +31,7 @@ const RATING_TAGS: Record<Rating | 'not_observed', Omit<Tag, 'label'>> = {
 const COLUMN_GAP = 24;
 const BAR_HEIGHT = 8;
 const BAR_ROW_HEIGHT = 37;
+const COUNT_COLUMN_WIDTH = 98;
 const TAG_COLUMN_WIDTH = 140;
 const ROW_PADDING = 6;
 
@@ -44,15 +45,16 @@ function drawAreaBar(
   const achievedCount = countRating('achieved');
   const countText = getTranslator(language)('assessments.achievedCount', { achievedCount, skillCount: skills.length });
   drawText(document, name, 'label', box);
-  drawText(document, countText, 'caption', { ...box, y: box.y + 1, align: 'right' });
+  drawText(document, countText, 'caption', { ...box, y: box.y + 15, align: 'right' });
 
   const barY = box.y + 17;
+  const barWidth = box.width - COUNT_COLUMN_WIDTH;
   const fillBar = (skillCount: number, color: string): void => {
-    document.rect(box.x, barY, (box.width * skillCount) / skills.length, BAR_HEIGHT).fill(color);
+    document.rect(box.x, barY, (barWidth * skillCount) / skills.length, BAR_HEIGHT).fill(color);
   };
   document
     .save()
-    .roundedRect(box.x, barY, box.width, BAR_HEIGHT, BAR_HEIGHT / 2)
+    .roundedRect(box.x, barY, barWidth, BAR_HEIGHT, BAR_HEIGHT / 2)
     .clip();
   fillBar(skills.length, COLORS.divider);
   fillBar(achievedCount + countRating('emerging'), COLORS.highlight);
