@@ -7,6 +7,7 @@ import type { BabyEntry } from '@/api/types';
 import { IconTile } from '@/components/icon-tile';
 import { PhotoThumbnail } from '@/components/photos/photo-thumbnail';
 import { Row, type RowProps } from '@/components/row';
+import { useIsNarrowLayout } from '@/components/screen/window-size';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { joinDetails } from '@/lib/text';
@@ -23,6 +24,7 @@ interface EntryRowProps extends Pick<RowProps, 'accessory' | 'onPress'> {
 
 export function EntryRow({ entry, currentTime, isPending, accessory, onPress }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { title, detail } = describeEntry(t, entry, currentTime);
   const { mediaId, note } = entry.value;
   const leading = (
@@ -30,7 +32,7 @@ export function EntryRow({ entry, currentTime, isPending, accessory, onPress }: 
       <Text variant="time" color="textSecondary">
         {entry.time}
       </Text>
-      <IconTile {...ENTRY_APPEARANCES[entry.type]} />
+      {!isNarrow && <IconTile {...ENTRY_APPEARANCES[entry.type]} />}
     </View>
   );
   const thumbnail = mediaId && (

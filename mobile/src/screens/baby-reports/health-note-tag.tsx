@@ -5,10 +5,10 @@ import type { BabyTotals } from '@/api/types';
 import { Tag } from '@/components/tag';
 
 import { ENTRY_APPEARANCES } from './entry-appearances';
-import { formatDecimal } from './report-text';
+import { formatTemperature } from './report-text';
 
 export function HealthNoteTag({ totals: { maxTemperature } }: { totals: BabyTotals }): ReactNode {
   const { t } = useTranslation();
-  const temperatureText = maxTemperature ? `: ${formatDecimal(t, maxTemperature)} °C` : '';
+  const temperatureText = maxTemperature ? `: ${formatTemperature(t, maxTemperature)}` : '';
   return <Tag {...ENTRY_APPEARANCES.health} label={t('babyReports.healthNote') + temperatureText} />;
 }

@@ -17,6 +17,10 @@ export function formatDecimal(t: TFunction, value: number): string {
   return value.toFixed(1).replace('.', t('babyReports.decimalSeparator'));
 }
 
+export function formatTemperature(t: TFunction, temperature: number): string {
+  return `${formatDecimal(t, temperature)}\u00A0°C`;
+}
+
 export function isOpenSleep({ type, value }: BabyEntry): boolean {
   return type === 'sleep' && value.endTime === undefined;
 }
@@ -47,7 +51,7 @@ export function describeEntry(t: TFunction, entry: BabyEntry, currentTime?: stri
   if (entry.type === 'sleep') return describeSleep(t, entry, currentTime);
   if (condition) return { title: t(`babyReports.nappies.${condition}`) };
   if (mood) return { title: t(`babyReports.moods.${mood}`) };
-  if (temperature) return { title: `${formatDecimal(t, temperature)} °C` };
+  if (temperature) return { title: formatTemperature(t, temperature) };
   return {
     title: feedType ? t(`babyReports.feedTypes.${feedType}`) : t(`babyReports.entryTypes.${entry.type}`),
     detail: joinDetails(volumeMl !== undefined && `${volumeMl} ml`, portion && t(`babyReports.portions.${portion}`)),

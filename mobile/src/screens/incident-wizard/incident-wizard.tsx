@@ -1,7 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { hasErrorCode } from '@/api/request-error';
 import type { IncidentForm, IncidentSection } from '@/api/types';
@@ -18,22 +16,9 @@ import { ReportStatusBanner } from '../reports/report-status-banner';
 import { findFieldProblem, getSectionState, getShownFields } from './form-rules';
 import { SectionForm } from './section-form';
 import type { WizardStep } from './section-overview-sheet';
+import { useBackButtonSteps } from './use-back-button-steps';
 import { WizardFooter } from './wizard-footer';
 import { WizardHeader } from './wizard-header';
-
-/** Makes Android's back button open the previous step. On the first step it leaves the screen as usual. */
-function useBackButtonSteps(stepIndex: number, selectStep: (stepIndex: number) => void): void {
-  const isFocused = useIsFocused();
-  const handleBackPress = useEffectEvent(() => {
-    if (!isFocused || stepIndex === 0) return false;
-    selectStep(stepIndex - 1);
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
-}
 
 export function IncidentWizard({ draft, form }: { draft: IncidentDraft; form: IncidentForm }): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IncidentSection } from '@/api/types';
 import { DividedRows } from '@/components/card';
-import type { IconAppearance } from '@/components/icon-tile';
+import { type IconAppearance, IconTile } from '@/components/icon-tile';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 
@@ -53,7 +53,7 @@ export function SectionOverviewSheet({ incidentId, steps, onSelect, onClose }: S
         {steps.map(({ section, state }, index) => (
           <Row
             key={section.key}
-            {...STATE_APPEARANCES[state]}
+            leading={<IconTile {...STATE_APPEARANCES[state]} />}
             title={`${index + 1}. ${section.title}`}
             subtitle={t(`incidents.wizard.states.${state}`)}
             onPress={() => selectStep(index)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { useIsNarrowLayout } from '@/components/screen/window-size';
 import { spacing } from '@/theme';
 
 import type { WizardStep } from './section-overview-sheet';
@@ -30,6 +31,7 @@ export function WizardFooter({
   onSubmit,
 }: WizardFooterProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const blockingTitles = steps.filter(({ state }) => state === 'blocking').map(({ section }) => section.shortTitle);
   const nextIndex = steps.findIndex(
     ({ state }, index) =>
@@ -52,11 +54,19 @@ export function WizardFooter({
         <View style={styles.mainButton}>
           {nextStep ? (
             <Button
-              label={t('incidents.wizard.next', { title: nextStep.section.shortTitle })}
+              label={
+                isNarrow
+                  ? t('incidents.wizard.nextShort')
+                  : t('incidents.wizard.next', { title: nextStep.section.shortTitle })
+              }
               onPress={() => onNext(nextIndex)}
             />
           ) : (
-            <Button label={t('reports.submit')} isLoading={isSubmitting} onPress={onSubmit} />
+            <Button
+              label={t(isNarrow ? 'incidents.wizard.submitShort' : 'reports.submit')}
+              isLoading={isSubmitting}
+              onPress={onSubmit}
+            />
           )}
         </View>
       </View>

@@ -56,7 +56,7 @@ export function SubmittedAssessmentRow({ assessment }: { assessment: AssessmentS
     <Row
       icon={FileText}
       title={childName}
-      subtitle={`${templateName}\n${joinDetails(t('common.term', { term }), details)}`}
+      subtitle={`${joinDetails(templateName, t('common.term', { term }))}\n${details}`}
       onPress={() => router.push(`/reports/assessments/${id}`)}
     />
   );
@@ -72,6 +72,7 @@ export function SubmittedBabyReportRow({ report, isSelected, onToggle }: Submitt
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { id, childName, childPhotoUrl, date, version, totals, photoIds } = report;
+  const dateText = joinDetails(formatDate(date, 'dayMonth'), version > 1 && t('reports.version', { version }));
   const checkbox = (
     <Touchable
       role="checkbox"
@@ -88,11 +89,7 @@ export function SubmittedBabyReportRow({ report, isSelected, onToggle }: Submitt
       <Row
         leading={<Avatar name={childName} photoUrl={childPhotoUrl} />}
         title={childName}
-        subtitle={joinDetails(
-          formatDate(date, 'dayMonth'),
-          version > 1 && t('reports.version', { version }),
-          describeTotals(t, totals),
-        )}
+        subtitle={`${dateText}\n${describeTotals(t, totals)}`}
         accessory={checkbox}
         onPress={() => router.push(`/baby-reports/${id}`)}
       >
