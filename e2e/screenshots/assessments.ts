@@ -39,3 +39,32 @@ defineRouteScene('report-parent', 'parent', async () => {
   const childId = await findDemoId('/children', { firstName: 'Carli' });
   return `/family/reports/assessments/${await findDemoId(`/assessments?status=approved&childId=${childId}`, {})}`;
 });
+
+defineRouteScene('assessment-progress', 'principal', '/assessments');
+defineRouteScene('assessment-new', 'teacher', '/assessments/new');
+defineRouteScene('assessment-read-only', 'teacher', () => getAssessmentPath('submitted'));
+
+defineScene('assessment-note', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', await getAssessmentPath('draft'));
+  await tapButton(page, strings.assessments.note);
+  return page;
+});
+
+defineScene('assessment-saving', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', await getAssessmentPath('draft'));
+  await page.route('**/submit', () => undefined);
+  await tapButton(page, strings.reports.submit);
+  return page;
+});
+
+defineScene('class-template-sheet', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', await getClassPath());
+  await tapButton(page, strings.assessments.rateClass);
+  return page;
+});
+
+defineScene('report-revision', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', `/reports${await getAssessmentPath('approved')}`);
+  await tapButton(page, strings.reports.revise);
+  return page;
+});

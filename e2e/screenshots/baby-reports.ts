@@ -1,4 +1,5 @@
-import { findText, tapButton, tapTab } from '../support/actions';
+import { chooseOption, fillFields, findText, tapButton, tapTab } from '../support/actions';
+import { createBabySchool } from '../support/care';
 import { defineRouteScene, defineScene, findDemoId } from '../support/scenes';
 
 const getChildPath = async (firstName) => `/children/${await findDemoId('/children', { firstName })}`;
@@ -42,5 +43,41 @@ defineScene('baby-approval', async ({ openAs, strings }) => {
   const page = await openAs('principal', '/approve');
   await tapTab(page, strings.reports.queueFilters.babyReports);
   await page.getByRole('checkbox').first().click();
+  return page;
+});
+
+defineScene('baby-entry-invalid', async ({ openAs, strings }) => {
+  const page = await openAs('thandi', await getTimelinePath('Sipho'));
+  await tapButton(page, strings.babyReports.entryTypes.health);
+  await fillFields(page, { [strings.babyReports.fields.temperature]: '379' });
+  await tapButton(page, strings.common.save);
+  await page.getByRole('alert').waitFor();
+  return page;
+});
+
+defineScene('baby-asleep', async ({ openAs, strings }) => {
+  const { teacher, childId } = await createBabySchool();
+  const page = await openAs(teacher, `/children/${childId}/baby-report`);
+  await tapButton(page, strings.babyReports.entryTypes.sleep);
+  await tapButton(page, strings.common.save);
+  await findText(page, strings.reports.deleteDraft).waitFor();
+  return page;
+});
+
+defineScene('baby-addon-off', async ({ openAs }) => {
+  const { principal } = await createBabySchool();
+  await principal.patch('/school', { babyAddon: false });
+  return openAs(principal, '/baby-reports');
+});
+
+defineScene('baby-photo', async ({ openAs, strings }) => {
+  const page = await openAs('principal', `/reports${await getReportPath({ status: 'approved' })}`);
+  await tapButton(page, strings.photos.open);
+  return page;
+});
+
+defineScene('consent-withdrawal', async ({ openAs, strings }) => {
+  const page = await openAs('principal', `${await getChildPath('Zoë')}?tab=consents`);
+  await chooseOption(page, strings.consents.refuse);
   return page;
 });

@@ -85,3 +85,49 @@ defineScene('observation-microphone-denied', async ({ openAs, strings }) => {
   await findText(page, strings.observations.microphoneDeniedTitle).waitFor();
   return page;
 });
+
+defineScene('observation-invalid', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', '/observations/new');
+  await tapButton(page, 'Ayanda Nkosi');
+  await tapButton(page, strings.common.save);
+  await page.getByRole('alert').waitFor();
+  return page;
+});
+
+defineScene('observation-edit', async ({ openAs }) => {
+  const page = await openAs('teacher', await getChildPath('observations'));
+  await tapButton(page, 'Clapped the syllables');
+  return page;
+});
+
+defineScene('assessment-unused-ai-draft', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', await getDraftPath());
+  await tapButton(page, strings.ai.write);
+  await findText(page, strings.ai.pleaseReview).waitFor();
+  await tapButton(page, strings.reports.submit);
+  return page;
+});
+
+defineScene('red-flag-invalid', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', `/red-flags/new?childId=${await getChildId('Ayanda')}`);
+  await tapButton(page, strings.common.save);
+  await page.getByRole('alert').waitFor();
+  return page;
+});
+
+defineScene('red-flag-unused-ai-draft', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', await getRedFlagPath());
+  await tapButton(page, strings.ai.write);
+  await findText(page, strings.ai.pleaseReview).waitFor();
+  await tapButton(page, strings.common.save);
+  await findText(page, strings.ai.decideFirst).waitFor();
+  return page;
+});
+
+defineScene('template-invalid', async ({ openAs, strings }) => {
+  const page = await openAs('teacher', `${await getTemplatePath()}/copy`);
+  await fillFields(page, { [strings.templates.name]: '' });
+  await tapButton(page, strings.common.save);
+  await page.getByRole('alert').waitFor();
+  return page;
+});

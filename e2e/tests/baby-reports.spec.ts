@@ -56,6 +56,17 @@ test('a baby report written without a signal reaches the parent after approval',
   await expect(findButton(parentPage, 'Open the photo')).toBeVisible();
 });
 
+test('a wet nappy takes 4 taps from Home', async ({ openApp }) => {
+  const { teacher } = await createBabySchool();
+  const page = await openApp(teacher);
+
+  for (const buttonName of ['Baby reports', 'Carli Botha', 'Nappy', 'Save']) await tapButton(page, buttonName);
+
+  await expect
+    .poll(async () => (await teacher.get('/baby-days/2026-03-03')).items)
+    .toMatchObject([{ entries: [{ value: { condition: 'wet' } }] }]);
+});
+
 test('a sleep is started, ended and deleted', async ({ openApp }) => {
   const school = await createBabySchool();
   const page = await openTimeline(openApp, school);

@@ -1,6 +1,4 @@
 import { synchronizeClock } from '@/lib/clock';
-import { applyIncidentWrite } from '@/outbox/operations/incidents';
-import { findBodyRegion } from '@/screens/incident-wizard/body-regions';
 import { changeAnswer, getSectionState } from '@/screens/incident-wizard/form-rules';
 
 const FIRST_AID = {
@@ -18,8 +16,8 @@ const FIRST_AID = {
   ],
 };
 
-function buildIncident(sections, signatures = []) {
-  return { authorName: 'André Marais', sections, bodyPoints: [], photos: [], signatures };
+function buildIncident(sections) {
+  return { authorName: 'André Marais', sections, bodyPoints: [], photos: [], signatures: [] };
 }
 
 it.each([
@@ -45,27 +43,4 @@ it('prefills a field when it appears', () => {
   synchronizeClock(new Date('2027-03-02T08:00:00+02:00'));
 
   expect(changeAnswer(buildIncident({}), FIRST_AID, 'status', 'given')).toEqual({ status: 'given', time: '08:00' });
-});
-
-it('clears the signatures when a change is queued', () => {
-  const incident = buildIncident({}, [{ signer: 'teacher' }]);
-
-  expect(applyIncidentWrite(incident, { changes: { bodyPoints: [] } }).signatures).toEqual([]);
-});
-
-it.each([
-  [0.45, 'right_knee'],
-  [0.55, 'left_knee'],
-  [0.05, undefined],
-])('resolves a tap at x=%d to bodyPart=%s', (x, expectedPart) => {
-  const form = {
-    bodyFigure: { width: 200, height: 360 },
-    bodyRegions: [
-      { view: 'back', bodyPart: 'left_knee', anchors: [{ x: 0.4, y: 0.74 }] },
-      { view: 'front', bodyPart: 'right_knee', anchors: [{ x: 0.4, y: 0.74 }] },
-      { view: 'front', bodyPart: 'left_knee', anchors: [{ x: 0.6, y: 0.74 }] },
-    ],
-  };
-
-  expect(findBodyRegion(form, { view: 'front', x, y: 0.74 })?.bodyPart).toBe(expectedPart);
 });

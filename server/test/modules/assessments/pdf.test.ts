@@ -6,9 +6,11 @@ import {
   createApprovedAssessment,
   createFullAssessment,
   createRatedAssessment,
+  FIRST_SKILL_ID,
   listAssessedSkills,
 } from '../../support/assessments.ts';
 import { readPdfPages, readPdfText, uploadLogo } from '../../support/files.ts';
+import { createTemplate } from '../../support/learning.ts';
 import { createTestSchool } from '../../support/school.ts';
 
 describe('language', () => {
@@ -82,6 +84,26 @@ describe('content', () => {
     await school.principal.patch(`/children/${school.childId}`, { firstName: 'Karli' });
 
     expect(approvedPdf.equals(await readBody(school.parent.get(path)))).toBe(true);
+  });
+
+  it('stays byte-identical after approval when its template changes', async () => {
+    const school = await createTestSchool();
+    const { id: templateId } = await createTemplate(school);
+    const path = `/assessments/${await createApprovedAssessment(school, { templateId })}/pdf`;
+    const approvedPdf = await readBody(school.parent.get(path));
+
+    await readBody(school.teacher.patch(`/templates/${templateId}`, { name: 'Counting', skillIds: [FIRST_SKILL_ID] }));
+
+    expect(approvedPdf.equals(await readBody(school.parent.get(path)))).toBe(true);
+  });
+
+  it('embeds the school’s logo', async () => {
+    const school = await createTestSchool();
+    await uploadLogo(school.principal);
+
+    const pdf = await readBody(school.parent.get(`/assessments/${await createApprovedAssessment(school)}/pdf`));
+
+    expect(pdf.includes('/Subtype /Image')).toBe(true);
   });
 
   it('has no image for a page past the last', async () => {

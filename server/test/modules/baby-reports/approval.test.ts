@@ -55,6 +55,23 @@ it('refuses to submit a report without entries', async () => {
   expect(formatError(await school.teacher.post(`/baby-reports/${reportId}/submit`))).toBe('409 NO_ENTRIES');
 });
 
+it('approves a submitted report after the add-on is switched off', async () => {
+  const reportId = await createSubmittedBabyReport(school);
+  await readBody(school.principal.patch('/school', { babyAddon: false }));
+
+  expect((await school.principal.post(`/baby-reports/${reportId}/approve`)).body.status).toBe('approved');
+});
+
+it('lists a returned report on its author’s Home with the reason', async () => {
+  const id = await createSubmittedBabyReport(school);
+
+  await readBody(school.principal.post(`/baby-reports/${id}/return`, { reason: 'Add the feeds.' }));
+
+  expect((await readBody(school.teacher.get('/home/staff'))).care.returnedBabyReports).toMatchObject([
+    { id, returnReason: 'Add the feeds.' },
+  ]);
+});
+
 describe('a late entry', () => {
   it('reopens a submitted report', async () => {
     const id = await createSubmittedBabyReport(school);

@@ -29,6 +29,15 @@ describe('approval', () => {
     expect(await listItems(school.parent, '/assessments')).toMatchObject([{ id: approvedId }]);
   });
 
+  it('works for an assessment on Standard', async () => {
+    const school = await createTestSchool();
+    await readBody(school.principal.patch('/school', { plan: 'standard' }));
+
+    const assessmentId = await createApprovedAssessment(school);
+
+    expect((await school.parent.get(`/assessments/${assessmentId}/pdf`)).status).toBe(200);
+  });
+
   it('queues the longest-waiting report first', async () => {
     const school = await createTestSchool();
     const firstId = await createSubmittedAssessment(school);
