@@ -112,8 +112,10 @@ export async function listSubmittedBabyReports(dependencies: Dependencies, user:
   );
 }
 
+/** Returns the reports that the user can correct, which without the add-on is none. */
 export async function listReturnedBabyReports(dependencies: Dependencies, user: CurrentUser): Promise<BabyReport[]> {
-  return presentBabyReports(dependencies, user, await selectReturnedBabyReports(dependencies.database, user));
+  const reports = presentBabyReports(dependencies, user, await selectReturnedBabyReports(dependencies.database, user));
+  return reports.filter(({ allowedActions }) => allowedActions.includes('edit'));
 }
 
 /** Returns the past week's approved reports of the user's own children, latest date first. */

@@ -45,8 +45,10 @@ export async function listSubmittedIncidents(
   );
 }
 
+/** Returns the drafts that the user can finish, which on Standard is none. */
 export async function listOwnIncidentDrafts(dependencies: Dependencies, user: CurrentUser): Promise<IncidentSummary[]> {
-  return presentIncidents(dependencies, user, await selectOwnDrafts(dependencies.database, user));
+  const drafts = presentIncidents(dependencies, user, await selectOwnDrafts(dependencies.database, user));
+  return drafts.filter(({ allowedActions }) => allowedActions.includes('edit'));
 }
 
 /** Returns the unsigned incidents of the user's own children. */

@@ -62,14 +62,23 @@ it('approves a submitted report after the add-on is switched off', async () => {
   expect((await school.principal.post(`/baby-reports/${reportId}/approve`)).body.status).toBe('approved');
 });
 
-it('lists a returned report on its author’s Home with the reason', async () => {
-  const id = await createSubmittedBabyReport(school);
+describe('a returned report', () => {
+  beforeEach(async () => {
+    const reportId = await createSubmittedBabyReport(school);
+    await readBody(school.principal.post(`/baby-reports/${reportId}/return`, { reason: 'Add the feeds.' }));
+  });
 
-  await readBody(school.principal.post(`/baby-reports/${id}/return`, { reason: 'Add the feeds.' }));
+  const listReturnedReports = async () => (await readBody(school.teacher.get('/home/staff'))).care.returnedBabyReports;
 
-  expect((await readBody(school.teacher.get('/home/staff'))).care.returnedBabyReports).toMatchObject([
-    { id, returnReason: 'Add the feeds.' },
-  ]);
+  it('is on its author’s Home with the reason', async () => {
+    expect(await listReturnedReports()).toMatchObject([{ returnReason: 'Add the feeds.' }]);
+  });
+
+  it('leaves Home when the add-on is switched off', async () => {
+    await readBody(school.principal.patch('/school', { babyAddon: false }));
+
+    expect(await listReturnedReports()).toEqual([]);
+  });
 });
 
 describe('a late entry', () => {

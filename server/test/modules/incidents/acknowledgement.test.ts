@@ -169,6 +169,13 @@ describe('on Standard', () => {
     expect((await acknowledgeIncident(school, incidentId)).body.status).toBe('acknowledged');
   });
 
+  it('Home does not ask the author to finish a draft', async () => {
+    await createFilledIncident(school);
+    await readBody(school.principal.patch('/school', { plan: 'standard' }));
+
+    expect((await readBody(school.teacher.get('/home/staff'))).care.incidentDrafts).toEqual([]);
+  });
+
   it('a draft cannot be submitted', async () => {
     const incidentId = await createSignedIncident(school);
     await readBody(school.principal.patch('/school', { plan: 'standard' }));
