@@ -19,7 +19,7 @@ export const incidents = {
     'Net skoolhoofde en die aanmelder sien hierdie verslag. Die kind se voogde kan dit nie sien nie en word nie ingelig nie. Dit is jou eie plig om dit op Vorm 22 aan te meld: Dassie meld niks by die owerhede aan nie.',
   noApproverTitle: 'Niemand kan dié verslag goedkeur nie',
   noApproverMessage:
-    'Die skoolhoof is hierdie kind se voog en sal dit nie sien nie. Dien dit steeds in, en deel dan self die PDF met Maatskaplike Ontwikkeling of die polisie. Moenie op goedkeuring wag nie.',
+    'Die skoolhoof is hierdie kind se voog en sal dit nie sien nie. Moenie op goedkeuring wag nie: deel self die PDF met Maatskaplike Ontwikkeling of die polisie sodra die verslag ingedien is.',
   toFinish: 'Voorvalverslag om te voltooi',
   returnedWithReason: 'Voorval teruggestuur: {{reason}}',
   waitingForSignature: 'Wag op ’n ouer se handtekening',

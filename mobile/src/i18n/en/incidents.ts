@@ -19,7 +19,7 @@ export const incidents = {
     'Only principals and the author see this report. The child’s guardians can’t see it and are not notified. Reporting it on Form 22 is your own duty: Dassie reports nothing to the authorities.',
   noApproverTitle: 'Nobody can approve this report',
   noApproverMessage:
-    'The principal is this child’s guardian and won’t see it. Still send it, then share its PDF with Social Development or the police yourself. Don’t wait for approval.',
+    'The principal is this child’s guardian and won’t see it. Don’t wait for approval: once the report is sent, share its PDF with Social Development or the police yourself.',
   toFinish: 'Incident report to finish',
   returnedWithReason: 'Incident returned: {{reason}}',
   waitingForSignature: 'Waiting for a parent’s signature',

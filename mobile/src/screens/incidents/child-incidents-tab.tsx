@@ -41,7 +41,7 @@ export function ChildIncidentsTab({ child }: { child: ChildSummary }): ReactNode
               />
             )}
             {incidents.map((incident) => (
-              <IncidentRow key={incident.id} incident={incident} />
+              <IncidentRow key={incident.id} incident={incident} showsChild={false} />
             ))}
           </RowCard>
         )}

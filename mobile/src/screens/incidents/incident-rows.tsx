@@ -26,7 +26,13 @@ export function IncidentTags({ incident }: { incident: IncidentSummary }): React
   );
 }
 
-export function IncidentRow({ incident }: { incident: IncidentSummary }): ReactNode {
+export function IncidentRow({
+  incident,
+  showsChild = true,
+}: {
+  incident: IncidentSummary;
+  showsChild?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { id, childName, typeLabel, unsignedGuardianNames } = incident;
   const occurrenceText = useOccurrenceText(incident);
@@ -34,8 +40,8 @@ export function IncidentRow({ incident }: { incident: IncidentSummary }): ReactN
     <Row
       icon={Bandage}
       tone="error"
-      title={childName}
-      subtitle={joinDetails(typeLabel, occurrenceText)}
+      title={showsChild ? childName : (typeLabel ?? t('incidents.incident'))}
+      subtitle={joinDetails(showsChild && typeLabel, occurrenceText)}
       onPress={() => router.push(`/incidents/${id}`)}
     >
       <IncidentTags incident={incident} />
