@@ -16,7 +16,8 @@ export function useDraftDeletion(report: ReportReference): { confirmDeletion: ()
       message: t('reports.deleteDraftMessage'),
       confirmLabel: t('reports.deleteDraft'),
       isDestructive: true,
-      onConfirm: () => discardReport.mutate(undefined, { onSuccess: navigateBack, onError: showErrorToast }),
+      // Deleting an unsent draft unmounts its editor, which would cancel the callbacks of `mutate`.
+      onConfirm: () => void discardReport.mutateAsync().then(navigateBack, showErrorToast),
     });
   }
 
