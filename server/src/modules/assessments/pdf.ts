@@ -44,11 +44,11 @@ function drawAreaBar(
   const countRating = (rating: Rating): number => skills.filter((skill) => skill.rating === rating).length;
   const achievedCount = countRating('achieved');
   const countText = getTranslator(language)('assessments.achievedCount', { achievedCount, skillCount: skills.length });
+  const barWidth = box.width - COUNT_COLUMN_WIDTH;
   drawText(document, name, 'label', box);
-  drawText(document, countText, 'caption', { ...box, y: box.y + 15, align: 'right' });
+  drawText(document, countText, 'caption', { ...box, x: box.x + barWidth + 8, y: box.y + 15 });
 
   const barY = box.y + 17;
-  const barWidth = box.width - COUNT_COLUMN_WIDTH;
   const fillBar = (skillCount: number, color: string): void => {
     document.rect(box.x, barY, (barWidth * skillCount) / skills.length, BAR_HEIGHT).fill(color);
   };
