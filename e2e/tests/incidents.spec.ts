@@ -167,7 +167,7 @@ test('a draft started without a signal can be deleted without one', async ({ ope
   await confirmDialog(page, 'Delete draft');
 
   await expect(findButton(page, 'No incidents')).toBeVisible();
-  await expect(findText(page, 'saved on this phone')).toBeHidden();
+  await expect(findText(page, /changes? (is|are) saved on this phone/)).toBeHidden();
 });
 
 test('a body-map point lands on the same body part on a small phone and on a tablet', async ({ openApp }) => {
