@@ -27,7 +27,7 @@ export function SegmentedControl<Value>({
     onChange(selectedValue);
   }
   const equalBasis = options.length > 3 ? '40%' : '30%';
-  const flexBasis = useIsNarrowLayout() ? 'auto' : equalBasis;
+  const widthStyle = useIsNarrowLayout() ? styles.narrowSegment : ({ flexBasis: equalBasis } as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ icon: Icon, tone = 'primary', ...option }) => {
@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             disabled={isDisabled}
-            style={[styles.segment, { flexBasis }, isSelected && { backgroundColor: tones[tone].solid }]}
+            style={[styles.segment, widthStyle, isSelected && { backgroundColor: tones[tone].solid }]}
             onPress={() => selectValue(option.value)}
           >
             {Icon && <Icon size={15} strokeWidth={2.3} color={color} />}
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: tones.neutral.container,
   },
+  narrowSegment: { paddingHorizontal: spacing.gap },
 });

@@ -12,6 +12,7 @@ import { deleteUnattachedAudio } from '../modules/observations/jobs.ts';
 import { deleteUnattachedPickupPhotos } from '../modules/pickup-people/photos.ts';
 import { processTrials } from '../modules/plans/jobs.ts';
 import { sendExpiryAlerts } from '../modules/qualifications/jobs.ts';
+import { deleteUnattachedReportFiles } from '../modules/reports/jobs.ts';
 import { purgeRetainedRecords } from '../modules/retention/jobs.ts';
 import { processClosedSchools, schoolFilesDeletionJob } from '../modules/schools/jobs.ts';
 import { type QueuedJob, unlockAbandonedJobs } from './queue.ts';
@@ -38,6 +39,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'delete_expired_rate_limits', schedule: '0 * * * *', run: deleteExpiredRateLimits },
   { name: 'process_absence_cutoffs', schedule: '* * * * *', run: processAbsenceCutoffs },
   { name: 'delete_unattached_audio', schedule: '0 23 * * *', run: deleteUnattachedAudio },
+  { name: 'delete_unattached_report_files', schedule: '0 23 * * *', run: deleteUnattachedReportFiles },
   { name: 'delete_unattached_pickup_photos', schedule: '0 23 * * *', run: deleteUnattachedPickupPhotos },
   { name: 'process_trials', schedule: '0 22 * * *', run: processTrials },
   { name: 'send_incident_reminders', schedule: '*/5 * * * *', run: sendIncidentReminders },

@@ -54,7 +54,7 @@ export const common = {
   save: 'Stoor',
   seeAll: 'Sien alles',
   showMore: 'Wys meer',
-  term: 'Kwartaal {{term}}',
+  term: 'Kwartaal\u00A0{{term}}',
   termOfYear: 'Kwartaal {{term}}, {{year}}',
   years_one: '{{count}} jaar',
   years_other: '{{count}} jaar',

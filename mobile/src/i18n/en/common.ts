@@ -54,7 +54,7 @@ export const common = {
   save: 'Save',
   seeAll: 'See all',
   showMore: 'Show more',
-  term: 'Term {{term}}',
+  term: 'Term\u00A0{{term}}',
   termOfYear: 'Term {{term}}, {{year}}',
   years_one: '{{count}} year',
   years_other: '{{count}} years',

@@ -55,6 +55,32 @@ it('refuses to submit a report without entries', async () => {
   expect(formatError(await school.teacher.post(`/baby-reports/${reportId}/submit`))).toBe('409 NO_ENTRIES');
 });
 
+it('approves a submitted report after the add-on is switched off', async () => {
+  const reportId = await createSubmittedBabyReport(school);
+  await readBody(school.principal.patch('/school', { babyAddon: false }));
+
+  expect((await school.principal.post(`/baby-reports/${reportId}/approve`)).body.status).toBe('approved');
+});
+
+describe('a returned report', () => {
+  beforeEach(async () => {
+    const reportId = await createSubmittedBabyReport(school);
+    await readBody(school.principal.post(`/baby-reports/${reportId}/return`, { reason: 'Add the feeds.' }));
+  });
+
+  const listReturnedReports = async () => (await readBody(school.teacher.get('/home/staff'))).care.returnedBabyReports;
+
+  it('is on its author’s Home with the reason', async () => {
+    expect(await listReturnedReports()).toMatchObject([{ returnReason: 'Add the feeds.' }]);
+  });
+
+  it('leaves Home when the add-on is switched off', async () => {
+    await readBody(school.principal.patch('/school', { babyAddon: false }));
+
+    expect(await listReturnedReports()).toEqual([]);
+  });
+});
+
 describe('a late entry', () => {
   it('reopens a submitted report', async () => {
     const id = await createSubmittedBabyReport(school);
