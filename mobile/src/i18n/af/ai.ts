@@ -9,6 +9,6 @@ export const ai = {
   addToText: 'Voeg by',
   decideFirst: 'Gebruik eers dié teks, of gooi dit weg.',
   unusedTitle: 'Dien sonder die KI-konsep in?',
-  unusedMessage: 'Jy het die konsep nog nie gebruik nie, so dit sal nie in die verslag wees nie.',
+  unusedMessage: 'Jy het die konsep nog nie gebruik nie, dus sal dit nie in die verslag wees nie.',
   sendWithout: 'Dien daarsonder in',
 };

@@ -9,7 +9,7 @@ export const consents = {
   allow: 'Laat toe',
   refuse: 'Weier',
   readOnly: '’n Ouer antwoord op hul eie foon, of die skoolhoof teken ’n papiervorm aan.',
-  overruled: 'Foto’s bly af solank ’n ander antwoord nee is. Sien die geskiedenis hieronder.',
+  overruled: 'Foto’s bly afgeskakel solank ’n ander antwoord nee is. Sien die geskiedenis hieronder.',
   withdraw: 'Trek toestemming terug',
   withdrawTitle: 'Trek fototoestemming terug?',
   withdrawMessage:
@@ -21,7 +21,7 @@ export const consents = {
   onPaper: 'Op papier, aangeteken deur {{name}}',
   noLongerApplies: 'Geld nie meer nie',
   emptyTitle: 'Nog geen antwoord nie',
-  emptyMessage: 'Foto’s is af totdat toestemming gegee word.',
+  emptyMessage: 'Foto’s is afgeskakel totdat toestemming gegee word.',
   profilePhoto: 'Profielfoto',
   profilePhotoHint: 'Personeel sien dit langs die naam in lyste.',
   profilePhotoNeedsConsent: 'Hiervoor is fototoestemming nodig.',

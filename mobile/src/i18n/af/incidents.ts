@@ -24,7 +24,7 @@ export const incidents = {
   returnedWithReason: 'Voorval teruggestuur: {{reason}}',
   waitingForSignature: 'Wag op ’n ouer se handtekening',
   waitingFor: 'Wag op {{names}}',
-  noGuardian: 'Geen ouer is aan hierdie kind gekoppel nie, so niemand kan nog teken nie.',
+  noGuardian: 'Geen ouer is aan hierdie kind gekoppel nie, dus kan niemand dit teken nie.',
   seeGuardians: 'Sien kontakbesonderhede',
   toSign: 'Voorval om te teken',
   acknowledge: 'Teken en erken ontvangs',

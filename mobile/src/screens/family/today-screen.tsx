@@ -49,7 +49,7 @@ export function TodayScreen(): ReactNode {
       {(child) => (
         <ScrollBody onRefresh={refetchActiveQueries}>
           <TodayCard child={child} />
-          <IncidentsToSignCard child={child} />
+          <IncidentsToSignCard />
           <LatestBabyReportCard child={child} />
           <ReportAbsenceCard child={child} />
           <LatestAssessments child={child} />

@@ -4,27 +4,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { FamilyChild } from '@/api/types';
 import { RowCard } from '@/components/card';
 import { Row } from '@/components/row';
+import { useFamilyHome } from '@/hooks/use-home';
 import { useFormatters } from '@/hooks/use-language';
 import { joinDetails } from '@/lib/text';
 import { colors } from '@/theme';
 
-export function IncidentsToSignCard({ child }: { child: FamilyChild }): ReactNode {
+/** Covers all the guardian's children, so that the choice of child hides no incident. */
+export function IncidentsToSignCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { incidentsToSign } = child.care;
+  const children = useFamilyHome().data?.children ?? [];
+  const incidentsToSign = children.flatMap((child) => child.care.incidentsToSign);
   if (incidentsToSign.length === 0) return null;
   return (
     <RowCard style={styles.card}>
-      {incidentsToSign.map(({ id, date, typeLabel }) => (
+      {incidentsToSign.map(({ id, childName, date, typeLabel }) => (
         <Row
           key={id}
           icon={Signature}
           tone="warning"
           title={t('incidents.toSign')}
-          subtitle={joinDetails(date && formatDate(date, 'weekday'), typeLabel)}
+          subtitle={joinDetails(children.length > 1 && childName, date && formatDate(date, 'dayMonth'), typeLabel)}
           onPress={() => router.push(`/family/incidents/${id}`)}
         />
       ))}

@@ -117,7 +117,7 @@ export const incidentForm = {
     caseNumber: 'Saaknommer',
     photos: 'Foto’s',
     cause: 'Waarskynlike oorsaak',
-    action: 'Stappe om te neem',
+    action: 'Stappe wat gedoen gaan word',
     responsiblePerson: 'Verantwoordelike persoon',
     dueDate: 'Sperdatum',
     teacher: 'Onderwyser',
