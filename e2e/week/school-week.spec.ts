@@ -16,7 +16,7 @@ for (const language of ['en', 'af']) {
   test(`a new school runs a week in language=${language}`, async ({ openApp }) => {
     test.slow();
     const week = await createWeekContext(openApp, language);
-    const { t, pages, advanceTime, capturePage } = week;
+    const { pages, advanceTime, capturePage } = week;
     let qrToken;
 
     await test.step('the principal sets the school up', async () => {

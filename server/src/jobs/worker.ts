@@ -70,7 +70,10 @@ export async function runWorker(dependencies: Dependencies, signal: AbortSignal)
   while (!signal.aborted) {
     try {
       const runner = await startRunner(dependencies);
-      if ((await Promise.race([runner.promise, abortPromise])) === 'abort') return await runner.stop();
+      if ((await Promise.race([runner.promise, abortPromise])) === 'abort') {
+        await runner.stop();
+        return;
+      }
       dependencies.logger.warn('Job worker stopped');
     } catch (error) {
       dependencies.logger.error({ error }, 'Job worker failed');

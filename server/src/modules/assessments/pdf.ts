@@ -33,7 +33,7 @@ const BAR_HEIGHT = 8;
 const BAR_ROW_HEIGHT = 37;
 const COUNT_COLUMN_WIDTH = 98;
 const TAG_COLUMN_WIDTH = 140;
-const ROW_PADDING = 6;
+const ROW_PADDING = 5;
 
 function drawAreaBar(
   document: PDFKit.PDFDocument,
