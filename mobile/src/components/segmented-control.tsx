@@ -27,7 +27,8 @@ export function SegmentedControl<Value>({
     onChange(selectedValue);
   }
   const equalBasis = options.length > 3 ? '40%' : '30%';
-  const widthStyle = useIsNarrowLayout() ? styles.narrowSegment : ({ flexBasis: equalBasis } as const);
+  const isNarrow = useIsNarrowLayout();
+  const widthStyle = isNarrow ? styles.narrowSegment : ({ flexBasis: equalBasis } as const);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ icon: Icon, tone = 'primary', ...option }) => {
@@ -42,7 +43,7 @@ export function SegmentedControl<Value>({
             style={[styles.segment, widthStyle, isSelected && { backgroundColor: tones[tone].solid }]}
             onPress={() => selectValue(option.value)}
           >
-            {Icon && <Icon size={15} strokeWidth={2.3} color={color} />}
+            {Icon && !isNarrow && <Icon size={15} strokeWidth={2.3} color={color} />}
             <Text variant={Icon ? 'tag' : 'label'} isCentered style={{ color }}>
               {option.label}
             </Text>
@@ -70,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: tones.neutral.container,
   },
-  narrowSegment: { paddingHorizontal: spacing.gap },
+  narrowSegment: { paddingHorizontal: spacing.small },
 });
