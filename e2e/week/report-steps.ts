@@ -140,11 +140,12 @@ export async function resubmitAssessment(week) {
   await submitReport(week);
 }
 
-export async function shareAssessment({ t, pages: { parent }, openTab }) {
+export async function shareAssessment({ t, translateServerText, pages: { parent }, openTab }) {
   await openTab(parent, t('tabs.today'));
   await tapTab(parent, 'Carli');
   await parent.getByRole('button', { name: /Mathematics|Wiskunde/ }).click();
   const download = parent.waitForEvent('download');
   await tapButton(parent, t('reports.sharePdf'));
-  expect((await download).suggestedFilename()).toContain(t('common.term', { term: 1 }));
+  const termText = translateServerText('assessments.term', { term: 1, year: 2027 }).replace(',', '');
+  expect((await download).suggestedFilename()).toContain(termText);
 }

@@ -12,6 +12,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CodeScanner } from '@/components/code-scanner';
 import { Row } from '@/components/row';
+import { useIsNarrowLayout } from '@/components/screen/window-size';
 import { useIsLandscapePhone } from '@/components/screen/window-size';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useSubmitClockEvent } from '@/hooks/use-kiosk';
@@ -42,6 +43,7 @@ interface ClockPanelProps {
 
 export function ClockPanel({ staff, onConfirmationChange }: ClockPanelProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const isLandscapePhone = useIsLandscapePhone();
   const submitClockEvent = useSubmitClockEvent();
   const [method, setMethod] = useState<ClockMethod>('pin');
@@ -98,7 +100,7 @@ export function ClockPanel({ staff, onConfirmationChange }: ClockPanelProps): Re
       {method !== 'barcode' && member && (
         <>
           <Row
-            leading={<Avatar name={member.name} />}
+            leading={!isNarrow && <Avatar name={member.name} />}
             title={member.name}
             subtitle={t(`kiosk.prompts.${method}`)}
             accessory={<Button variant="link" label={t('kiosk.notYou')} onPress={resetPanel} />}
