@@ -1,14 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { chooseOption, fillFields, findButton, findText, tapButton, tapTab } from '../support/actions';
-import { drawSignature } from '../support/care';
-
-async function signReport({ t }, page, buttonName) {
-  await tapButton(page, buttonName);
-  await drawSignature(page);
-  await tapButton(page, t('signatures.save'));
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
+import { addSignature } from '../support/care';
 
 async function submitReport({ t, pages: { teacher } }) {
   await tapButton(teacher, t('reports.submit'));
@@ -76,8 +69,8 @@ export async function draftIncident(week) {
   await chooseOption(page, translateServerText('incidentForm.options.not_yet'));
   await fillFields(page, { [getFieldLabel('delayReason')]: 'No signal' });
   for (let sectionNumber = 11; sectionNumber < 15; sectionNumber++) await finishSection();
-  await signReport(week, page, t('signatures.signAs.teacher'));
-  await signReport(week, page, t('signatures.signAs.witness'));
+  await addSignature(page, t('signatures.signAs.teacher'), t('signatures.save'));
+  await addSignature(page, t('signatures.signAs.witness'), t('signatures.save'));
   await tapButton(page, t('reports.submit'));
   await expect(findText(page, t('errors.codes.NETWORK_ERROR'))).toBeVisible();
   await week.capturePage(page, '2-incident-offline');
@@ -104,7 +97,7 @@ export async function acknowledgeIncident(week) {
   await openTab(page, t('tabs.today'));
   await capturePage(page, '2-parent');
   await tapButton(page, t('incidents.toSign'));
-  await signReport(week, page, t('incidents.acknowledge'));
+  await addSignature(page, t('incidents.acknowledge'), t('signatures.save'));
   await openTab(page, t('tabs.today'));
   await expect(findButton(page, t('incidents.toSign'))).toBeHidden();
 }

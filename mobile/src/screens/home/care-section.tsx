@@ -8,18 +8,16 @@ import type { StaffHome } from '@/api/types';
 import { RowCard } from '@/components/card';
 import { Row } from '@/components/row';
 import { useAccount } from '@/hooks/use-account';
-import { useChildren } from '@/hooks/use-children';
 import { useUnsentIncidentDrafts } from '@/hooks/use-incident-draft';
 import { useIncidentForm } from '@/hooks/use-incidents';
 
 import { IncidentDraftRow } from '../incidents/incident-rows';
 import { REPORT_STATUS_APPEARANCES } from '../reports/report-status-tag';
 
-/** The user's open incidents and baby reports. It also caches what starting either needs without a signal. */
+/** The user's open incidents and baby reports. It also caches the incident form for offline use. */
 export function CareSection({ home: { care, classes } }: { home: StaffHome }): ReactNode {
   const { t } = useTranslation();
   useIncidentForm();
-  useChildren();
   const hasBabyAddon = useAccount().data?.babyAddon;
   const unsentDrafts = useUnsentIncidentDrafts().filter(
     (draft) => !care.incidentDrafts.some(({ id }) => id === draft.id),

@@ -23,6 +23,7 @@ function buildRegister(period: AttendancePeriod, schoolClass: PeriodClass, date:
       const { firstName, lastName, photoUrl, allergies } = child;
       const day = period.getDay(child, date);
       const isInClass = day.classId === schoolClass.id || day.activeClassId === schoolClass.id;
+      // Spreading `day` into a new object for each child measurably slows a register.
       return day.isEnrolled && isInClass ? [Object.assign(day, { firstName, lastName, photoUrl, allergies })] : [];
     }),
   };

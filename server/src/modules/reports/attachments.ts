@@ -5,7 +5,8 @@ import type { CurrentUser } from '../../http/authentication.ts';
 import { FieldError, NotFoundError } from '../../http/errors.ts';
 import { selectMedia } from '../media/queries.ts';
 import { deleteMedia } from '../media/storage.ts';
-import { isMediaInVisibleReport, selectAttachedMediaIds, updateReportRow } from './queries.ts';
+import { isMediaInVisibleReport, selectAttachedMediaIds } from './attachment-queries.ts';
+import { updateReportRow } from './queries.ts';
 
 export interface Attachment {
   mediaId: string;
