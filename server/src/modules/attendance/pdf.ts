@@ -1,6 +1,7 @@
 import { formatDate, getTranslator } from '../../i18n/translator.ts';
 import { COLORS } from '../../lib/colors.ts';
 import { ATTENDANCE_STATUSES } from '../../lib/enums.ts';
+import { formatFullName } from '../../lib/names.ts';
 import { drawDivider, drawPanel, drawSectionHeading } from '../../pdf/blocks.ts';
 import { getContentWidth, PAGE_MARGIN, reserveHeight } from '../../pdf/page-frame.ts';
 import { drawText, measureTextHeight } from '../../pdf/text.ts';
@@ -57,7 +58,7 @@ function buildBodyRows({ dates, language }: MonthlyRegister, rows: MonthlyRow[])
   const t = getTranslator(language);
   const codes = t('attendance.codes', { returnObjects: true });
   const childRows = rows.map(({ child, cells, counts }) => ({
-    label: `${child.firstName} ${child.lastName}`,
+    label: formatFullName(child),
     days: cells.map((cell) => (cell ? { ...CELL_COLORS[cell], text: codes[cell] } : { text: '' })),
     totals: formatTotals(counts),
   }));

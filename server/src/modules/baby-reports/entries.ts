@@ -1,5 +1,6 @@
 import type { BabyEntry, BabyEntryValue } from '../../db/tables/baby-reports.ts';
 import { FieldError } from '../../http/errors.ts';
+import { getMinuteOfDay } from '../../lib/durations.ts';
 import type { BabyTotals } from './schemas.ts';
 
 type ValueField = keyof BabyEntryValue;
@@ -33,10 +34,6 @@ export function validateEntry({ type, time, value }: BabyEntry): void {
 
 export function getPhotoIds(entries: BabyEntry[]): string[] {
   return entries.flatMap(({ value }) => value.mediaId ?? []);
-}
-
-function getMinuteOfDay(time: string): number {
-  return 60 * Number(time.slice(0, 2)) + Number(time.slice(3));
 }
 
 /** Overlapping minutes count once, as two phones can record the same sleep. A sleep without an end adds none. */

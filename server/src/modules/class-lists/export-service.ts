@@ -1,5 +1,3 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
-
 import type { Dependencies } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import type { FileResponse } from '../../http/route-definition.ts';
@@ -7,18 +5,13 @@ import { getTranslator } from '../../i18n/translator.ts';
 import { createCsvFile } from '../../lib/csv.ts';
 import type { Language } from '../../lib/enums.ts';
 import { groupBy } from '../../lib/group-by.ts';
+import { formatPhone } from '../../lib/phone.ts';
 import { buildIdentityReadEvents, recordAuditEvents } from '../audit/service.ts';
 import { type Child, selectChildren } from '../children/queries.ts';
 import { type GuardianContact, selectGuardianContacts } from '../guardians/queries.ts';
 import { GUARDIAN_FIELDS, type ImportField, importFieldSchema } from './schemas.ts';
 
 type ExportRow = Partial<Record<ImportField, string | null>>;
-
-/** The spaces make Excel keep the number as text, with its leading zero. */
-function formatPhone(phone: string | null): string | undefined {
-  const phoneNumber = parsePhoneNumberFromString(phone ?? '');
-  return phoneNumber?.format(phoneNumber.country === 'ZA' ? 'NATIONAL' : 'INTERNATIONAL');
-}
 
 /** The spaces keep Excel from rounding the number to `2,20316E+12`. */
 function formatIdNumber(idNumber: string | null): string | undefined {
@@ -39,6 +32,7 @@ function buildChildRows(child: Child, guardians: GuardianContact[], language: La
     if (!guardian) break;
     row[fields.name] = guardian.name;
     row[fields.email] = guardian.email;
+    // The spaces make Excel keep the number as text, with its leading zero.
     row[fields.phone] = formatPhone(guardian.phone);
   }
   const remainingGuardians = guardians.slice(GUARDIAN_FIELDS.length);

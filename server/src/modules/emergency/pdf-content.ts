@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
 
 import { COLORS } from '../../lib/colors.ts';
+import { formatFullName } from '../../lib/names.ts';
+import { formatPhone } from '../../lib/phone.ts';
 import type { TextStyle } from '../../pdf/text.ts';
 import type { EmergencyProfile } from './schemas.ts';
 
@@ -19,12 +20,6 @@ export interface EmergencyListRow {
 export interface EmergencyPdfContent {
   rows: EmergencyListRow[];
   emptyText: string;
-}
-
-function formatPhone(phone: string | null): string | null {
-  if (!phone) return null;
-  const phoneNumber = parsePhoneNumberWithError(phone);
-  return phoneNumber.country === 'ZA' ? phoneNumber.formatNational() : phoneNumber.formatInternational();
 }
 
 function buildContactLine(name: string | null, role: string, phone: string | null): Line {
@@ -53,7 +48,7 @@ function listLines(t: TFunction, profile: EmergencyProfile): Line[] {
 export function buildEmergencyPdfContent(t: TFunction, profiles: EmergencyProfile[]): EmergencyPdfContent {
   return {
     rows: profiles.map((profile) => ({
-      name: `${profile.firstName} ${profile.lastName}`,
+      name: formatFullName(profile),
       lines: listLines(t, profile),
     })),
     emptyText: t('emergency.noChildren'),

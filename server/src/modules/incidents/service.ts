@@ -8,6 +8,7 @@ import { type Dependencies, runInTransaction } from '../../dependencies.ts';
 import type { CurrentUser } from '../../http/authentication.ts';
 import { ApiError, FieldError, NotFoundError } from '../../http/errors.ts';
 import type { Language } from '../../lib/enums.ts';
+import { formatFullName } from '../../lib/names.ts';
 import { getSchoolDate, getSchoolTime } from '../../lib/school-time.ts';
 import type { Child } from '../children/queries.ts';
 import { getChild } from '../children/service.ts';
@@ -54,10 +55,10 @@ export async function getFormattedIncident(
 
 async function prefillSections(dependencies: Dependencies, user: CurrentUser, child: Child): Promise<IncidentSections> {
   const now = dependencies.clock.getTime();
-  const { firstName, lastName, dateOfBirth, className, allergies } = child;
+  const { dateOfBirth, className, allergies } = child;
   return {
     reporterDetails: await getReporterDetails(dependencies, user),
-    childDetails: { childName: `${firstName} ${lastName}`, dateOfBirth, className, allergies: allergies ?? '' },
+    childDetails: { childName: formatFullName(child), dateOfBirth, className, allergies: allergies ?? '' },
     timeAndLocation: { date: getSchoolDate(now), time: getSchoolTime(now) },
   };
 }
